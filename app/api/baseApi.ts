@@ -1,0 +1,30 @@
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+
+import { type ApiError, toApiError } from './errors';
+
+export interface ApiRequest extends Pick<AxiosRequestConfig, 'method' | 'params' | 'responseType' | 'timeout'> {
+  url: string;
+  body?: unknown;
+  headers?: Record<string, string | null | undefined>;
+}
+
+/** The part of the thunk extra argument that the base query reads. */
+export interface ApiDependencies {
+  httpClient: AxiosInstance;
+}
+
+const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async ({ body, ...config }, { extra }) => {
+  try {
+    const response = await (extra as ApiDependencies).httpClient.request<unknown>({ ...config, data: body });
+    return { data: response.data };
+  } catch (error) {
+    return { error: toApiError(error) };
+  }
+};
+
+export const baseApi = createApi({
+  baseQuery: sendRequest,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});

@@ -1,0 +1,54 @@
+import { isAxiosError } from 'axios';
+
+/** The error of every failed request. It is a plain object because Redux stores it. */
+export interface ApiError {
+  /** The HTTP status, or null when no response arrived. */
+  status: number | null;
+  /** The server's snake_case code, or `network_error`, `timeout` or `unknown`. */
+  code: string;
+  /** A technical message. Users see the translation of `code` instead. */
+  message: string;
+  details: Record<string, unknown>;
+}
+
+const GATEWAY_STATUSES = [502, 504];
+const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+
+function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+export function isApiError(error: unknown): error is ApiError {
+  return isRecord(error) && typeof error.code === 'string' && 'status' in error && isRecord(error.details);
+}
+
+export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {
+  return isApiError(error) && codes.includes(error.code);
+}
+
+/** True when the API server's answer did not arrive, so the request may or may not have been applied. */
+export function isUnansweredError(error: unknown): boolean {
+  return hasErrorCode(error, 'network_error', 'timeout');
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (!isAxiosError<unknown>(error)) {
+    return { status: null, code: 'unknown', message: String(error), details: {} };
+  }
+  const { response, message } = error;
+  if (!response) {
+    const code = TIMEOUT_CODES.includes(error.code ?? '') ? 'timeout' : 'network_error';
+    return { status: null, code, message, details: {} };
+  }
+  const { status, data } = response;
+  if (isRecord(data) && typeof data.code === 'string') {
+    return {
+      status,
+      code: data.code,
+      message: String(data.message),
+      details: isRecord(data.details) ? data.details : {},
+    };
+  }
+  // A reverse proxy sends these statuses when the API server behind it does not answer.
+  return { status, code: GATEWAY_STATUSES.includes(status) ? 'network_error' : 'unknown', message, details: {} };
+}

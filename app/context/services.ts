@@ -1,0 +1,107 @@
+import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { BluetoothTransport } from './bluetooth';
+
+export type Unsubscribe = () => void;
+export type PermissionResult = 'granted' | 'denied';
+
+/** String storage that survives restarts. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** Storage in the iOS Keychain or behind the Android Keystore. */
+export type SecureStorage = Omit<KeyValueStorage, 'getAllKeys'>;
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state, then after each change. */
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface CameraViewProps {
+  /** While false, the view reports no codes. */
+  isActive: boolean;
+  isTorchOn: boolean;
+  /** Called for each frame that holds a barcode or a QR code, so one code repeats while it stays in view. */
+  onCode(code: string): void;
+  /** Called when the phone has no back camera or the camera fails to start. */
+  onError(error: Error): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface Camera {
+  /** Shows the system prompt unless the user has already answered it. */
+  requestPermission(): Promise<PermissionResult>;
+  /** The live picture. Render it only after the permission is granted. */
+  View: ComponentType<CameraViewProps>;
+}
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+  /** The value to append to a FormData. React Native's FormData takes `{uri, name, type}`. */
+  formDataValue: Blob | { uri: string; name: string; type: string };
+}
+
+export type PickResult = { status: 'picked'; file: PickedFile } | { status: 'cancelled' } | { status: 'denied' };
+
+export interface PhotoPicker {
+  pickPhoto(source: 'camera' | 'library'): Promise<PickResult>;
+}
+
+export interface DocumentPicker {
+  /** Picks one CSV or Excel file. */
+  pickSpreadsheet(): Promise<PickResult>;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  base64: string;
+}
+
+/** The system share sheet. Both methods also resolve when the user dismisses it. */
+export interface Sharing {
+  shareText(text: string, title?: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+export interface DeviceInfo {
+  appVersion: string;
+  buildNumber: string;
+  /** Opens this app's page in the system settings. */
+  openAppSettings(): Promise<void>;
+}
+
+export interface Locale {
+  /** BCP 47 tags in the user's order of preference. */
+  getLanguageTags(): string[];
+}
+
+/** Tells the app which kind of data another phone of the store has changed. */
+export interface Notifier {
+  /** Delivers topics until unsubscribed. The topic `ready` follows each connection, including reconnections. */
+  subscribe(token: string, listener: (topic: string) => void): Unsubscribe;
+}
+
+/** Everything that the app takes from the phone. index.js passes native adapters; the preview and tests pass fakes. */
+export interface Services {
+  /** The API's address, without a trailing slash. */
+  apiBaseUrl: string;
+  storage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  network: NetworkMonitor;
+  bluetooth: BluetoothTransport;
+  camera: Camera;
+  photoPicker: PhotoPicker;
+  documentPicker: DocumentPicker;
+  sharing: Sharing;
+  deviceInfo: DeviceInfo;
+  locale: Locale;
+  notifier: Notifier;
+}

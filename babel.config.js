@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['module-resolver', { cwd: __dirname, alias: { '@': './app' } }],
+    ['transform-inline-environment-variables', { include: ['KAIZHANG_API_URL'] }],
+  ],
+};
