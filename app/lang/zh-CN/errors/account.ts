@@ -1,0 +1,4 @@
+import type { accountErrors as source } from '../../en/errors/account';
+import type { ChineseTranslation } from '../../types';
+
+export const accountErrors: ChineseTranslation<typeof source> = {};

@@ -1,0 +1,4 @@
+import type { members as source } from '../en/members';
+import type { ChineseTranslation } from '../types';
+
+export const members: ChineseTranslation<typeof source> = {};
