@@ -1,0 +1,94 @@
+"""What a handler takes to reach its store's data. Dependencies check the token and never query the database."""
+
+from collections.abc import AsyncIterator, Callable, Iterator
+from contextlib import AbstractContextManager, contextmanager
+from dataclasses import dataclass
+from typing import Annotated, TypeVar
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam, select
+
+from kaizhang.access.tokens import TokenClaims, decode_token
+from kaizhang.access.transactions import Requirement, StaffTransaction, StoreNotFoundError, open_store_transaction
+from kaizhang.auth.errors import StoreSetupRequiredError
+from kaizhang.auth.models import SignIn
+from kaizhang.core.errors import NotSignedInError
+from kaizhang.runtime import CurrentRuntime, Runtime
+from kaizhang.staff.models import Staff
+
+Result = TypeVar("Result")
+
+SELECT_SIGNED_IN_STAFF = (
+    select(Staff).join(SignIn).where(SignIn.id == bindparam("sign_in_id"), Staff.active_phone.is_not(None))
+)
+
+
+@dataclass(frozen=True)
+class StoreAccess:
+    runtime: Runtime
+    store_id: UUID
+    sign_in_id: UUID
+
+    def read(self, requirement: Requirement | None = None) -> AbstractContextManager[StaffTransaction]:
+        return self._open_transaction(requirement, lock=False)
+
+    def write(self, requirement: Requirement | None = None) -> AbstractContextManager[StaffTransaction]:
+        """Lock the store, then load the staff member. Commits on exit; make no network call inside."""
+        return self._open_transaction(requirement, lock=True)
+
+    async def run_queued(self, write_step: Callable[[], Result]) -> Result:
+        """Run one step of an async handler in a worker thread, holding the store's semaphore only for that step."""
+        async with self.runtime.get_write_semaphore(self.store_id):
+            return await run_in_threadpool(write_step)
+
+    @contextmanager
+    def _open_transaction(self, requirement: Requirement | None, *, lock: bool) -> Iterator[StaffTransaction]:
+        try:
+            with open_store_transaction(self.runtime, self.store_id, lock=lock) as base:
+                staff = base.session.scalar(SELECT_SIGNED_IN_STAFF, {"sign_in_id": self.sign_in_id})
+                if staff is None:
+                    raise NotSignedInError("The token was revoked, or its staff member is deactivated")
+                transaction = StaffTransaction(base.session, base.store, base.now, base.changed_topics, staff)
+                if requirement is not None:
+                    transaction.require(requirement)
+                yield transaction
+        except StoreNotFoundError as error:
+            raise NotSignedInError("The token's store was deleted") from error
+
+
+def create_store_access(runtime: Runtime, claims: TokenClaims) -> StoreAccess:
+    if claims.store_id is None:
+        raise StoreSetupRequiredError
+    return StoreAccess(runtime, claims.store_id, claims.sign_in_id)
+
+
+async def get_token_claims(
+    runtime: CurrentRuntime,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
+) -> TokenClaims:
+    if credentials is None:
+        raise NotSignedInError("The Authorization header has no bearer token")
+    return decode_token(credentials.credentials, runtime.settings.token_secret, runtime.services.clock.now())
+
+
+CurrentClaims = Annotated[TokenClaims, Depends(get_token_claims)]
+
+
+async def get_store_access(runtime: CurrentRuntime, claims: CurrentClaims) -> StoreAccess:
+    return create_store_access(runtime, claims)
+
+
+# For reads, and for async handlers that wrap each write in `run_queued`.
+ReadAccess = Annotated[StoreAccess, Depends(get_store_access)]
+
+
+async def queue_store_write(access: ReadAccess) -> AsyncIterator[StoreAccess]:
+    async with access.runtime.get_write_semaphore(access.store_id):
+        yield access
+
+
+# Holds the store's write semaphore until the handler returns.
+WriteAccess = Annotated[StoreAccess, Depends(queue_store_write, scope="function")]

@@ -1,0 +1,41 @@
+"""Signed bearer tokens."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+
+from kaizhang.core.errors import NotSignedInError
+
+TOKEN_LIFETIME = timedelta(days=30)
+ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    sign_in_id: UUID
+    # Both are None in the token of a new phone number, which permits only Store Setup.
+    store_id: UUID | None
+    staff_id: UUID | None
+
+
+def encode_token(claims: TokenClaims, secret: SecretStr, expires_at: datetime) -> str:
+    payload: dict[str, object] = {"sid": claims.sign_in_id.hex, "exp": expires_at}
+    if claims.store_id and claims.staff_id:
+        payload |= {"store": claims.store_id.hex, "sub": claims.staff_id.hex}
+    return jwt.encode(payload, secret.get_secret_value(), ALGORITHM)
+
+
+def decode_token(token: str, secret: SecretStr, now: datetime) -> TokenClaims:
+    try:
+        # PyJWT would compare `exp` with the system time instead of the injected clock.
+        payload = jwt.decode(token, secret.get_secret_value(), [ALGORITHM], {"verify_exp": False, "require": ["exp"]})
+    except jwt.InvalidTokenError as error:
+        raise NotSignedInError("The bearer token is not valid") from error
+    if payload["exp"] <= now.timestamp():
+        raise NotSignedInError("The bearer token has expired")
+    if "store" not in payload:
+        return TokenClaims(UUID(payload["sid"]), None, None)
+    return TokenClaims(UUID(payload["sid"]), UUID(payload["store"]), UUID(payload["sub"]))

@@ -1,0 +1,54 @@
+"""The services and connections of one server process."""
+
+import asyncio
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+from weakref import WeakValueDictionary
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+
+from kaizhang.auth.sms_gateway import SmsGateway
+from kaizhang.core.clock import Clock
+from kaizhang.core.database import create_database_engine, create_session_factory
+from kaizhang.events.bus import EventBus
+from kaizhang.mail.mailer import Mailer
+from kaizhang.payments.provider import ProviderFactory
+from kaizhang.settings import Settings
+
+# One write holds the store lock while the next prepares. Any more would only occupy threads and connections.
+CONCURRENT_WRITES_PER_STORE = 2
+
+
+@dataclass(frozen=True)
+class Services:
+    """Everything outside the database that the server talks to. Each entry point supplies its own."""
+
+    clock: Clock
+    sms_gateway: SmsGateway
+    payment_providers: ProviderFactory
+    event_bus: EventBus
+    # None when the operator has configured no SMTP server.
+    mailer: Mailer | None
+
+
+class Runtime:
+    def __init__(self, settings: Settings, services: Services) -> None:
+        self.settings = settings
+        self.services = services
+        self.engine = create_database_engine(settings.database_url, settings.database_pool_size)
+        self.session_factory = create_session_factory(self.engine)
+        self._write_semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
+
+    def get_write_semaphore(self, store_id: UUID) -> asyncio.Semaphore:
+        """A busy store's writes wait here, holding no thread or connection that another store needs."""
+        return self._write_semaphores.setdefault(store_id, asyncio.Semaphore(CONCURRENT_WRITES_PER_STORE))
+
+
+async def get_runtime(connection: HTTPConnection) -> Runtime:
+    runtime: Runtime = connection.app.state.runtime
+    return runtime
+
+
+CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
