@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import pricingCases from '../../contracts/pricing.json';
 
 import { sumIntegers } from './fixedPoint';
 import { priceCart, type PricingInput, type PricingLine } from './pricing';
 import { decodeQuantity } from './quantity';
+import pricingCases from '../../contracts/pricing.json';
 
 interface PricingCase {
   name: string;
