@@ -3,7 +3,8 @@ import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
 import { type ApiError, toApiError } from './errors';
 
-export interface ApiRequest extends Pick<AxiosRequestConfig, 'method' | 'params' | 'responseType' | 'timeout'> {
+export interface ApiRequest
+  extends Pick<AxiosRequestConfig, 'method' | 'params' | 'responseType' | 'timeout' | 'onUploadProgress'> {
   url: string;
   body?: unknown;
   headers?: Record<string, string | null | undefined>;
@@ -14,7 +15,9 @@ export interface ApiDependencies {
   httpClient: AxiosInstance;
 }
 
-const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async ({ body, ...config }, { extra }) => {
+export type ApiBaseQuery = BaseQueryFn<ApiRequest, unknown, ApiError>;
+
+const sendRequest: ApiBaseQuery = async ({ body, ...config }, { extra }) => {
   try {
     const response = await (extra as ApiDependencies).httpClient.request<unknown>({ ...config, data: body });
     return { data: response.data };
@@ -25,6 +28,5 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async ({ body, .
 
 export const baseApi = createApi({
   baseQuery: sendRequest,
-  refetchOnReconnect: true,
   endpoints: () => ({}),
 });

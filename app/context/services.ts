@@ -83,10 +83,16 @@ export interface Locale {
   getLanguageTags(): string[];
 }
 
-/** Tells the app which kind of data another phone of the store has changed. */
+export interface NotifierMessage {
+  /** The kind of data that changed, `ready` after each connection, or `disconnected` after each lost one. */
+  topic: string;
+}
+
+/** Tells the app which data another phone of the store has changed. */
 export interface Notifier {
-  /** Delivers topics until unsubscribed. The topic `ready` follows each connection, including reconnections. */
-  subscribe(token: string, listener: (topic: string) => void): Unsubscribe;
+  /** Receives the store's messages until unsubscribed. `getToken` is called for each connection attempt. */
+  register(getToken: () => string | null): Unsubscribe;
+  onMessage(listener: (message: NotifierMessage) => void): Unsubscribe;
 }
 
 /** Everything that the app takes from the phone. index.js passes native adapters; the preview and tests pass fakes. */

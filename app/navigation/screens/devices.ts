@@ -1,0 +1,7 @@
+import type { StackScreenTable } from '../types';
+
+export type DevicesStackParams = {
+  Devices: undefined;
+};
+
+export const devicesScreens: StackScreenTable<DevicesStackParams> = {};

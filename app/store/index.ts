@@ -1,0 +1,10 @@
+// createAppStore is left out because it imports every slice, and slices import this file.
+export { type Capability, hasPermission, selectAuthStatus, selectHasPermission, selectSession } from './auth/selectors';
+export { sessionEnded, sessionStarted, sessionUpdated } from './auth/slice';
+export { beginStoreSetup, refreshSession, signIn, signOut } from './auth/thunks';
+export { useAppDispatch, useAppSelector, useAppStore, useIsOnline, usePermission, useSession } from './hooks';
+export { appResumed, appStarted, connectionRestored } from './lifecycle';
+export { selectIsOnline } from './network/slice';
+export { persistSlice } from './persistence';
+export { selectSettings, settingsChanged } from './settings/slice';
+export type { AppDispatch, AppStartListening, AppThunk, RootState } from './types';
