@@ -21,17 +21,21 @@ class TokenClaims:
     staff_id: UUID | None
 
 
+def load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+
+
 def encode_token(claims: TokenClaims, secret: SecretStr, expires_at: datetime) -> str:
     payload: dict[str, object] = {"sid": claims.sign_in_id.hex, "exp": expires_at}
     if claims.store_id and claims.staff_id:
         payload |= {"store": claims.store_id.hex, "sub": claims.staff_id.hex}
-    return jwt.encode(payload, secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_key(secret), ALGORITHM)
 
 
 def decode_token(token: str, secret: SecretStr, now: datetime) -> TokenClaims:
     try:
         # PyJWT would compare `exp` with the system time instead of the injected clock.
-        payload = jwt.decode(token, secret.get_secret_value(), [ALGORITHM], {"verify_exp": False, "require": ["exp"]})
+        payload = jwt.decode(token, load_key(secret), [ALGORITHM], {"verify_exp": False, "require": ["exp"]})
     except jwt.InvalidTokenError as error:
         raise NotSignedInError("The bearer token is not valid") from error
     if payload["exp"] <= now.timestamp():
