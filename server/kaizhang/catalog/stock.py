@@ -1,0 +1,95 @@
+"""The only writer of stock levels. Every change appends a stock entry."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import case, insert, update
+from sqlalchemy.orm.attributes import set_committed_value
+
+from kaizhang.access.transactions import StaffTransaction, StoreTransaction
+from kaizhang.catalog.models import Product, StockEntry, StockEntryType
+from kaizhang.core.models import generate_id
+from kaizhang.stores.models import Store
+
+
+@dataclass(frozen=True)
+class StockChange:
+    product: Product
+    change_thousandths: int
+    unit_cost_cents: int | None = None
+
+
+def change_stock(
+    transaction: StoreTransaction,
+    changes: Sequence[StockChange],
+    entry_type: StockEntryType,
+    *,
+    order_id: UUID | None = None,
+    reason: str | None = None,
+) -> None:
+    """Apply `changes` in two statements. Untracked products are skipped, and stock may become negative."""
+    stock_by_product: dict[Product, int] = {}
+    entries = []
+    for change in changes:
+        if change.product.stock_thousandths is None:
+            continue
+        stock = stock_by_product.get(change.product, change.product.stock_thousandths) + change.change_thousandths
+        stock_by_product[change.product] = stock
+        entry = build_stock_entry(transaction, change.product.id, entry_type, change.change_thousandths, stock)
+        entries.append(entry | {"unit_cost_cents": change.unit_cost_cents, "order_id": order_id, "reason": reason})
+    if entries:
+        write_stock_levels(transaction, stock_by_product)
+        insert_stock_entries(transaction, entries)
+
+
+def start_tracking(transaction: StoreTransaction, product: Product, initial_thousandths: int) -> None:
+    product.stock_thousandths = 0
+    change_stock(transaction, [StockChange(product, initial_thousandths)], StockEntryType.INITIAL)
+
+
+def stop_tracking(transaction: StoreTransaction, product: Product) -> None:
+    if product.stock_thousandths is not None:
+        change_stock(transaction, [StockChange(product, -product.stock_thousandths)], StockEntryType.TRACKING_STOPPED)
+        product.stock_thousandths = None
+
+
+def build_stock_entry(
+    transaction: StoreTransaction,
+    product_id: UUID,
+    entry_type: StockEntryType,
+    change_thousandths: int,
+    stock_thousandths: int,
+) -> dict[str, object]:
+    return {
+        "id": generate_id(),
+        "store_id": transaction.store.id,
+        "product_id": product_id,
+        "type": entry_type,
+        "change_thousandths": change_thousandths,
+        "stock_thousandths": stock_thousandths,
+        "staff_id": transaction.staff.id if isinstance(transaction, StaffTransaction) else None,
+        "created_at": transaction.now,
+    }
+
+
+def insert_stock_entries(transaction: StoreTransaction, entries: Sequence[dict[str, object]]) -> None:
+    # Without render_nulls, rows that differ in which values are null go into separate statements.
+    transaction.session.execute(insert(StockEntry).execution_options(render_nulls=True), entries)
+
+
+def write_stock_levels(transaction: StoreTransaction, stock_by_product: dict[Product, int]) -> None:
+    """One multiple-table UPDATE also advances the catalog version, which saves every sale a statement."""
+    version = transaction.store.catalog_version + 1
+    stock_by_id = case(*((Product.id == product.id, stock) for product, stock in stock_by_product.items()))
+    transaction.session.execute(
+        update(Product)
+        .where(Product.id.in_([product.id for product in stock_by_product]), Store.id == Product.store_id)
+        .values({Product.stock_thousandths: stock_by_id, Product.version: version, Store.catalog_version: version})
+        .execution_options(synchronize_session=False)
+    )
+    set_committed_value(transaction.store, "catalog_version", version)
+    for product, stock in stock_by_product.items():
+        set_committed_value(product, "stock_thousandths", stock)
+        set_committed_value(product, "version", version)
+    transaction.publish("catalog")
