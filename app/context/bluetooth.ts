@@ -29,6 +29,7 @@ export interface BluetoothLink {
   write(characteristic: GattCharacteristic, bytes: Uint8Array, options: { withResponse: boolean }): Promise<void>;
   /** Delivers notifications until the link closes. */
   subscribe(characteristic: GattCharacteristic, listener: (bytes: Uint8Array) => void): void;
+  /** Also resolves if the link has already closed. */
   disconnect(): Promise<void>;
 }
 
