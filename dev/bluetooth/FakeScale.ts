@@ -1,6 +1,7 @@
 import type { Advertisement, GattCharacteristic } from '@/context/bluetooth';
 import { expandUuid } from '@/hardware/bluetooth/uuid';
 
+import { encodeAscii } from './bytes';
 import { FakePeripheral, type FakePeripheralSession } from './FakePeripheral';
 
 export type FakeScaleStatus = 'stable' | 'unstable' | 'overload' | 'silent';
@@ -49,7 +50,7 @@ export class FakeScale extends FakePeripheral {
     });
   }
 
-  receiveBytes(): void {
+  receiveBytes(_bytes: Uint8Array): void {
     // A scale in continuous mode ignores poll requests.
   }
 
@@ -59,8 +60,10 @@ export class FakeScale extends FakePeripheral {
     }
     const sign = this.weightGrams < 0 ? '-' : '+';
     const kilograms = (Math.abs(this.weightGrams) / 1000).toFixed(3).padStart(7);
-    const frame = `${STATUS_CODES[this.status]},GS,${sign}${kilograms}kg\r\n`;
-    const bytes = Uint8Array.from(frame, (character) => character.charCodeAt(0));
+    this.sendBytes(encodeAscii(`${STATUS_CODES[this.status]},GS,${sign}${kilograms}kg\r\n`));
+  }
+
+  sendBytes(bytes: Uint8Array): void {
     for (let offset = 0; offset < bytes.length; offset += NOTIFICATION_SIZE_BYTES) {
       this.session?.notify(bytes.slice(offset, offset + NOTIFICATION_SIZE_BYTES));
     }

@@ -1,3 +1,5 @@
+import { formatHex } from './bytes';
+
 export interface PrintedLine {
   text: string;
   /** The line's width in Font A columns, before scaling. */
@@ -70,10 +72,6 @@ const COMMANDS: Command[] = [
   createStyleCommand([0x1b, 0x45], WEIGHTS),
   createStyleCommand([0x1d, 0x21], SIZES),
 ];
-
-function formatHex(bytes: number[]): string {
-  return bytes.map((byte) => byte.toString(16).padStart(2, '0')).join(' ');
-}
 
 function decodeLine(bytes: number[], state: PrinterState): PrintedLine {
   // TextDecoder shares no code with the encoder's library.

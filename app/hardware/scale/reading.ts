@@ -1,3 +1,5 @@
+import { multiplyByRatio } from '@/utils/fixedPoint';
+
 export type ScaleReading = { status: 'stable' | 'unstable'; weightGrams: number } | { status: 'outOfRange' };
 
 /** Grams per unit as a ratio of integers. */
@@ -22,8 +24,10 @@ export function parseWeightGrams(value: string, unit: string): number | null {
   }
   const [, sign, integerDigits = '', fractionDigits = ''] = match;
   const [numerator, denominator] = ratio;
-  const grams = Math.round(
-    (Number(integerDigits + fractionDigits) * numerator) / (denominator * 10 ** fractionDigits.length)
+  const grams = multiplyByRatio(
+    Number(integerDigits + fractionDigits),
+    numerator,
+    denominator * 10 ** fractionDigits.length
   );
   return sign === '-' && grams > 0 ? -grams : grams;
 }
