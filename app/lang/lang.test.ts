@@ -1,7 +1,7 @@
+import { createI18n, resolveLanguage } from '.';
 import { en } from './en';
 import { zhCN } from './zh-CN';
 
-import { createI18n, resolveLanguage } from '.';
 
 function flattenTexts(table: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(table).flatMap(([key, value]): [string, string][] =>
