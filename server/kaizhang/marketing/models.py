@@ -1,0 +1,90 @@
+from datetime import date, datetime
+from enum import StrEnum
+from typing import Any
+
+from sqlalchemy import JSON, CheckConstraint, Index, String
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kaizhang.core.models import Base, PrimaryKey, StoreId
+
+
+class CardPlanType(StrEnum):
+    STORED_VALUE = "stored_value"
+    DISCOUNT = "discount"
+    VISIT = "visit"
+
+
+class CouponKind(StrEnum):
+    AMOUNT_OFF = "amount_off"
+    PERCENT_OFF = "percent_off"
+
+
+class CouponState(StrEnum):
+    ISSUING = "issuing"
+    STOPPED = "stopped"
+    FULLY_ISSUED = "fully_issued"
+    EXPIRED = "expired"
+
+
+class CampaignKind(StrEnum):
+    TOPUP_BONUS = "topup_bonus"
+    DISCOUNT = "discount"
+
+
+class CardPlan(Base):
+    __tablename__ = "card_plans"
+
+    id: Mapped[PrimaryKey]
+    store_id: Mapped[StoreId]
+    type: Mapped[CardPlanType]
+    name: Mapped[str] = mapped_column(String(100))
+    price_cents: Mapped[int]
+    bonus_cents: Mapped[int]
+    discount_pct: Mapped[int | None]
+    visits: Mapped[int | None]
+    service_product_ids: Mapped[list[str]] = mapped_column(JSON)
+    valid_days: Mapped[int | None]
+    retired: Mapped[bool]
+
+
+class Coupon(Base):
+    __tablename__ = "coupons"
+    __table_args__ = (CheckConstraint("issued_count <= total_qty", name="issued_within_total"),)
+
+    id: Mapped[PrimaryKey]
+    store_id: Mapped[StoreId]
+    name: Mapped[str] = mapped_column(String(100))
+    kind: Mapped[CouponKind]
+    # Fen for `amount_off`; the percentage taken off for `percent_off`.
+    value: Mapped[int]
+    min_spend_cents: Mapped[int]
+    valid_from: Mapped[date]
+    valid_to: Mapped[date]
+    total_qty: Mapped[int]
+    points_cost: Mapped[int | None]
+    stopped: Mapped[bool]
+    issued_count: Mapped[int]
+    redeemed_count: Mapped[int]
+
+    def get_state(self, today: date) -> CouponState:
+        if today > self.valid_to:
+            return CouponState.EXPIRED
+        if self.stopped:
+            return CouponState.STOPPED
+        return CouponState.FULLY_ISSUED if self.issued_count == self.total_qty else CouponState.ISSUING
+
+
+class Campaign(Base):
+    __tablename__ = "campaigns"
+    __table_args__ = (Index(None, "store_id", "ends_at"),)
+
+    id: Mapped[PrimaryKey]
+    store_id: Mapped[StoreId]
+    name: Mapped[str] = mapped_column(String(100))
+    kind: Mapped[CampaignKind]
+    # `DiscountParams` or `TopupBonusParams`, according to `kind`.
+    params: Mapped[dict[str, Any]] = mapped_column(JSON)
+    starts_at: Mapped[datetime]
+    # Exclusive.
+    ends_at: Mapped[datetime]
+    active: Mapped[bool]
