@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from kaizhang.access.transactions import StoreTransaction
 from kaizhang.core.models import generate_id
+from kaizhang.core.outputs import build_output
 from kaizhang.core.paging import fetch_page
 from kaizhang.marketing.errors import CouponNotIssuingError, CouponQuantityExceededError, CouponTotalBelowIssuedError
 from kaizhang.marketing.models import Coupon, CouponState
@@ -55,4 +56,4 @@ def reserve_quantity(transaction: StoreTransaction, coupon: Coupon, requested_co
 
 
 def build_coupon_output(coupon: Coupon, today: date) -> CouponOutput:
-    return CouponOutput.from_row(coupon, state=coupon.get_state(today))
+    return build_output(CouponOutput, coupon, state=coupon.get_state(today))
