@@ -35,7 +35,7 @@ class CardPlanInput(InputModel):
     bonus_cents: Cents = 0
     discount_pct: DiscountPct | None = None
     visits: VisitCount | None = None
-    service_product_ids: IdList = []
+    service_product_ids: IdList = Field(default_factory=list)
     valid_days: DayCount | None = None
 
 
@@ -124,7 +124,7 @@ class PromotionQuery(PageQuery):
 
 class DiscountParams(InputModel):
     discount_pct: DiscountPct
-    category_ids: IdList = Field([], description="Empty means all lines")
+    category_ids: IdList = Field(default_factory=list, description="Empty means all lines")
 
 
 class TopupBonusParams(InputModel):

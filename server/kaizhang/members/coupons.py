@@ -8,7 +8,6 @@ from kaizhang.access.transactions import StoreTransaction
 from kaizhang.core.errors import NotFoundError
 from kaizhang.members.errors import (
     CouponExpiredError,
-    CouponMinimumNotMetError,
     CouponNotStartedError,
     CouponOfOtherMemberError,
     CouponRedeemedError,
@@ -24,9 +23,8 @@ def get_member_coupon(transaction: StoreTransaction, member_coupon_id: UUID) -> 
     return member_coupon
 
 
-def get_usable_coupon(
-    transaction: StoreTransaction, member: Member, member_coupon_id: UUID, subtotal_cents: int
-) -> MemberCoupon:
+def get_usable_coupon(transaction: StoreTransaction, member: Member, member_coupon_id: UUID) -> MemberCoupon:
+    """Check the coupon's holder, status and dates. Pricing checks its minimum spend."""
     member_coupon = get_member_coupon(transaction, member_coupon_id)
     coupon = member_coupon.coupon
     if member_coupon.member_id != member.id:
@@ -37,8 +35,6 @@ def get_usable_coupon(
         raise CouponNotStartedError(coupon.valid_from)
     if transaction.today > coupon.valid_to:
         raise CouponExpiredError(coupon.valid_to)
-    if subtotal_cents < coupon.min_spend_cents:
-        raise CouponMinimumNotMetError(coupon.min_spend_cents, subtotal_cents)
     return member_coupon
 
 

@@ -157,16 +157,6 @@ class CouponExpiredError(RuleViolationError):
         super().__init__(f"The coupon expired after {valid_to}", {"validTo": valid_to})
 
 
-class CouponMinimumNotMetError(RuleViolationError):
-    code = "coupon_minimum_not_met"
-
-    def __init__(self, min_spend_cents: int, subtotal_cents: int) -> None:
-        super().__init__(
-            f"subtotalCents {subtotal_cents} is below the coupon's minSpendCents {min_spend_cents}",
-            {"minSpendCents": min_spend_cents, "subtotalCents": subtotal_cents},
-        )
-
-
 class CouponNotExchangeableError(RuleViolationError):
     code = "coupon_not_exchangeable"
 

@@ -2,8 +2,12 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
 from kaizhang.access.transactions import StaffTransaction, StoreTransaction
 from kaizhang.core.models import generate_id
+from kaizhang.core.paging import PageQuery, fetch_page
 from kaizhang.core.quantities import divide_half_up
 from kaizhang.members.errors import InsufficientBalanceError, SettlementExceedsDebtError
 from kaizhang.members.models import LedgerEntry, LedgerEntryType, Member
@@ -76,3 +80,11 @@ def spend_balance(transaction: StoreTransaction, member: Member, amount_cents: i
         order_id=order_id,
     )
     return bonus_share_cents
+
+
+def list_entries(
+    transaction: StoreTransaction, member_id: UUID, query: PageQuery
+) -> tuple[list[LedgerEntry], str | None]:
+    member = transaction.get_row(Member, member_id)
+    statement = select(LedgerEntry).options(joinedload(LedgerEntry.staff)).where(LedgerEntry.member_id == member.id)
+    return fetch_page(transaction.session, statement, query, [LedgerEntry.id])

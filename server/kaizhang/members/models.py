@@ -54,7 +54,7 @@ class Member(Base):
         Index(None, "store_id", "reversed_name"),
         Index(None, "store_id", "pinyin_initials"),
         Index(None, "store_id", "reversed_licence_plate"),
-        Index(None, "store_id", "last_active_at"),
+        Index(None, "store_id", "erased_at", "last_active_at"),
         Index(None, "store_id", "birth_month", "last_active_at"),
         Index(None, "store_id", "debt_cents"),
         Index(None, "store_id", "joined_on"),
@@ -75,7 +75,7 @@ class Member(Base):
     # The number of a card that the store's previous system issued.
     card_number: Mapped[str | None] = mapped_column(String(MAX_CARD_NUMBER_LENGTH))
     licence_plate: Mapped[str | None] = mapped_column(String(MAX_LICENCE_PLATE_LENGTH))
-    # Only `ledger.append_entry` changes these four. The balance includes its bonus part.
+    # After creation, only `ledger.append_entry` changes these four. The balance includes its bonus part.
     balance_cents: Mapped[int]
     bonus_cents: Mapped[int]
     debt_cents: Mapped[int]
@@ -191,8 +191,8 @@ class LedgerEntry(Base):
 
     @property
     def amount_cents(self) -> int:
-        """The signed change of the balance or of the debt. No entry changes both."""
-        return self.balance_delta_cents + self.debt_delta_cents
+        """The signed change of the balance, or of the debt when the balance is unchanged."""
+        return self.balance_delta_cents or self.debt_delta_cents
 
     @property
     def staff_name(self) -> str | None:

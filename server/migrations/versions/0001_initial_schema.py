@@ -231,8 +231,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_members_store_id_debt_cents"), "members", ["store_id", "debt_cents"], unique=False)
+    op.create_index(
+        op.f("ix_members_store_id_erased_at_last_active_at"),
+        "members",
+        ["store_id", "erased_at", "last_active_at"],
+        unique=False,
+    )
     op.create_index(op.f("ix_members_store_id_joined_on"), "members", ["store_id", "joined_on"], unique=False)
-    op.create_index(op.f("ix_members_store_id_last_active_at"), "members", ["store_id", "last_active_at"], unique=False)
     op.create_index(op.f("ix_members_store_id_name"), "members", ["store_id", "name"], unique=False)
     op.create_index(
         op.f("ix_members_store_id_pinyin_initials"), "members", ["store_id", "pinyin_initials"], unique=False

@@ -1,0 +1,66 @@
+"""Adding members and editing their identity."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+
+from kaizhang.access.transactions import StaffTransaction, StoreTransaction
+from kaizhang.core.models import generate_id
+from kaizhang.core.text import get_pinyin_initials
+from kaizhang.members.cards import list_active_cards
+from kaizhang.members.codes import generate_codes
+from kaizhang.members.errors import DuplicateCardNumberError, DuplicatePhoneError, PhoneChangeDeniedError
+from kaizhang.members.lookup import get_member
+from kaizhang.members.models import Member
+from kaizhang.members.schemas import MemberInput, MemberPatch
+from kaizhang.members.search import select_members
+
+OPTIONAL_FIELDS = frozenset({"birthday", "card_number", "licence_plate"})
+
+
+def create_member(transaction: StoreTransaction, body: MemberInput) -> Member:
+    member_id = generate_id()
+    check_unique_fields(transaction, member_id, body)
+    member = Member(
+        id=member_id,
+        store_id=transaction.store.id,
+        pinyin_initials=get_pinyin_initials(body.name),
+        code=generate_codes(transaction, 1)[0],
+        balance_cents=0,
+        bonus_cents=0,
+        debt_cents=0,
+        points=0,
+        created_at=transaction.now,
+        joined_on=transaction.today,
+        cards=[],
+        **body.model_dump(),
+    )
+    transaction.session.add(member)
+    transaction.publish("members", "reports")
+    return member
+
+
+def update_member(transaction: StaffTransaction, member_id: UUID, body: MemberPatch) -> Member:
+    member = get_member(transaction, member_id)
+    changes = body.get_changes(OPTIONAL_FIELDS)
+    # Whoever gives this phone number or shows this card at the counter can spend the member's money.
+    changes_identifier = any(changes[name] != getattr(member, name) for name in {"phone", "card_number"} & {*changes})
+    has_value = member.balance_cents > 0 or bool(list_active_cards(member, transaction.today))
+    if changes_identifier and has_value and not transaction.staff.is_owner:
+        raise PhoneChangeDeniedError(member_id)
+    check_unique_fields(transaction, member_id, body)
+    for name, value in changes.items():
+        setattr(member, name, value)
+    member.pinyin_initials = get_pinyin_initials(member.name)
+    transaction.publish("members")
+    return member
+
+
+def check_unique_fields(transaction: StoreTransaction, member_id: UUID, body: MemberInput | MemberPatch) -> None:
+    def find_other_member(condition: ColumnElement[bool]) -> Member | None:
+        return transaction.session.scalar(select_members(transaction).where(Member.id != member_id, condition))
+
+    if body.phone and (other_member := find_other_member(Member.reversed_phone == body.phone[::-1])):
+        raise DuplicatePhoneError(other_member)
+    if body.card_number and (other_member := find_other_member(Member.card_number == body.card_number)):
+        raise DuplicateCardNumberError(other_member)
