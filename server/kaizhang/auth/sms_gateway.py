@@ -7,7 +7,7 @@ import secrets
 from dataclasses import dataclass, field
 from typing import Protocol
 
-import httpx
+import httpx2
 
 from kaizhang.auth.errors import SmsUnavailableError
 from kaizhang.core.clock import Clock
@@ -42,8 +42,8 @@ class WebhookSmsGateway:
             "webhook-signature": sign_webhook(self.key, message_id, timestamp, body),
         }
         try:
-            httpx.post(self.url, content=body, headers=headers, timeout=WEBHOOK_TIMEOUT_SECONDS).raise_for_status()
-        except httpx.HTTPError as error:
+            httpx2.post(self.url, content=body, headers=headers, timeout=WEBHOOK_TIMEOUT_SECONDS).raise_for_status()
+        except httpx2.HTTPError as error:
             raise SmsUnavailableError(f"The SMS webhook failed with {type(error).__name__}") from error
 
 

@@ -5,7 +5,7 @@ import logging
 from kaizhang.core.middleware import current_request_id
 
 # These log full addresses or a line for every job run.
-VERBOSE_LOGGERS = ("apscheduler", "httpx", "uvicorn.access")
+VERBOSE_LOGGERS = ("apscheduler", "httpx2", "uvicorn.access")
 
 
 def add_request_id(record: logging.LogRecord) -> bool:

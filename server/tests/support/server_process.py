@@ -7,7 +7,7 @@ import sys
 import time
 from contextlib import contextmanager
 
-import httpx
+import httpx2
 
 from dev.databases import SERVER_DIRECTORY
 
@@ -48,6 +48,6 @@ def run_server_process(environment, arguments=("-m", "dev", "--no-demo-data")):
     port = find_free_port()
     with (
         run_listening_process([sys.executable, *arguments], port, {**environment, "PORT": str(port)}) as process,
-        httpx.Client(base_url=f"http://127.0.0.1:{port}", timeout=30, trust_env=False) as http,
+        httpx2.Client(base_url=f"http://127.0.0.1:{port}", timeout=30, trust_env=False) as http,
     ):
         yield process, http

@@ -1,0 +1,15 @@
+import pytest
+from fastapi.testclient import TestClient
+
+from tests.support.api_client import generate_phone
+
+
+@pytest.fixture
+def phone():
+    return generate_phone()
+
+
+@pytest.fixture
+def http(shared_app, runtime, request):
+    """Each test has its own client address, so that tests do not share the per-address limit."""
+    return TestClient(shared_app, client=(request.node.name[-64:], 50000))
