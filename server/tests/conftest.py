@@ -9,7 +9,7 @@ from hypothesis import settings as hypothesis_settings
 
 from dev.databases import create_temporary_database
 from dev.fake_providers import FakeProviderFactory
-from dev.fakes import FakeSmsGateway, FixedClock
+from dev.fakes import FakeSmsGateway, FixedClock, LoggingMailer
 from dev.settings import create_dev_settings
 from kaizhang.app import create_app
 from kaizhang.core.clock import STORE_TIME_ZONE
@@ -46,7 +46,7 @@ def payment_providers(clock):
 
 @pytest.fixture
 def mailer():
-    return None
+    return LoggingMailer()
 
 
 @pytest.fixture
