@@ -90,8 +90,10 @@ module.exports = {
   },
   overrides: [
     { files: ['*.ts', '*.tsx', '*.mts'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
-    { files: ['*.mts'], parser: '@typescript-eslint/parser', plugins: ['@typescript-eslint'] },
+    { files: ['*.mjs', '*.mts'], parser: '@typescript-eslint/parser', plugins: ['@typescript-eslint'] },
     { files: ['*.mjs', '*.mts'], env: { node: true, es2022: true } },
+    // Device protocols define bit masks and XOR checksums.
+    { files: ['app/hardware/**', 'dev/bluetooth/**'], rules: { 'no-bitwise': 'off' } },
     { files: ['dev/**'], env: { browser: true } },
     {
       files: ['app/**'],

@@ -1,11 +1,13 @@
-import type { EndpointDefinition, MutationDefinition } from '@reduxjs/toolkit/query';
+import type { MutationDefinition, QueryDefinition } from '@reduxjs/toolkit/query';
 
 import type { ApiBaseQuery } from './baseApi';
 import { isUnansweredError } from './errors';
 import { generatedApi } from './generated';
 import { getAffectedTopics, TOPICS, topicsChanged } from './topics';
 
-type Definition = EndpointDefinition<object, ApiBaseQuery, string, unknown>;
+type Definition =
+  | QueryDefinition<object, ApiBaseQuery, string, unknown>
+  | MutationDefinition<object, ApiBaseQuery, string, unknown>;
 
 /** The generated endpoint definitions by name. */
 export const endpointDefinitions = new Map<string, Definition>();

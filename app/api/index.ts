@@ -2,7 +2,7 @@ export { announceChanges, api } from './api';
 export type { ApiDependencies, ApiRequest } from './baseApi';
 export { type ApiError, hasErrorCode, isApiError, isUnansweredError } from './errors';
 export * from './generated';
-export type { GetSessionApiResponse as Session } from './generated';
+export type { SessionOutput as Session } from './generated';
 export { createHttpClient } from './httpClient';
 export { isTopic, type Topic, TOPICS, topicsChanged } from './topics';
 export { buildUploadRequest, type UploadInput, useSendPhotoMutation } from './uploads';

@@ -33,8 +33,12 @@ export function createAppStore(services: Services) {
   const httpClient = createHttpClient({
     baseUrl: services.apiBaseUrl,
     getToken: () => tokenStorage.getToken(),
-    onUnauthorized: (): void => void store.dispatch(sessionEnded('unauthorized')),
-    onUnanswered: (): void => void store.dispatch(requestUnanswered()),
+    onUnauthorized: (): void => {
+      store.dispatch(sessionEnded('unauthorized'));
+    },
+    onUnanswered: (): void => {
+      store.dispatch(requestUnanswered());
+    },
   });
   const extra: ThunkDependencies = { services, httpClient, tokenStorage };
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({ extra });

@@ -1,3 +1,6 @@
+import { MoreScreen } from '@/screens/More';
+import { PrivacyScreen } from '@/screens/Privacy';
+
 import type { StackScreenTable, TabScreenTable } from '../types';
 
 export type AccountStackParams = {
@@ -12,6 +15,8 @@ export type AccountTabParams = {
   More: undefined;
 };
 
-export const accountScreens: StackScreenTable<AccountStackParams> = {};
+export const accountScreens: StackScreenTable<AccountStackParams> = {
+  Privacy: { component: PrivacyScreen },
+};
 
-export const accountTabs: TabScreenTable<AccountTabParams> = {};
+export const accountTabs: TabScreenTable<AccountTabParams> = { More: MoreScreen };

@@ -4,7 +4,9 @@ import type { Session } from '@/api';
 
 /** `settingUp`: a new phone number is verified and has no store yet. */
 export type AuthStatus = 'restoring' | 'signedOut' | 'settingUp' | 'signedIn';
-export type SignOutReason = 'requested' | 'unauthorized';
+
+/** What the sign-in screen tells the user. */
+export type SignOutReason = 'unauthorized' | 'leftStore' | 'accountDeleted';
 
 export interface AuthState {
   status: AuthStatus;

@@ -43,7 +43,7 @@ export function signIn(token: string, session: Session): AppThunk<Promise<void>>
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { httpClient }) => {
     await Promise.allSettled([httpClient.post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS })]);
-    dispatch(sessionEnded('requested'));
+    dispatch(sessionEnded(null));
   };
 }
 

@@ -1,1 +1,20 @@
-export const accountErrors = {};
+export const accountErrors = {
+  unknown: 'Something went wrong. Please try again.',
+  network_error: 'Cannot reach the server. Check the connection and try again.',
+  timeout: 'The server is taking too long. Please try again.',
+  service_unavailable: 'The server is busy. Please try again in a moment.',
+  not_signed_in: 'You were signed out. Please sign in again.',
+  permission_denied: 'You do not have permission for this. Ask the owner.',
+  not_found: 'This record no longer exists.',
+  invalid_input: 'Something you entered is not valid. Check it and try again.',
+  too_large: 'This is too large to upload.',
+  client_ref_reused: 'This was already submitted with different details. Check the records before trying again.',
+  wrong_sms_code: 'Wrong code. Please try again.',
+  sms_code_expired: 'This code is no longer valid. Get a new one.',
+  sms_rate_limited: 'Too many codes were requested. Please wait before asking again.',
+  sms_unavailable: 'The SMS could not be sent. Please try again.',
+  store_setup_required: 'Set up your store first.',
+  phone_active_elsewhere: 'This number already works in a store. It has to leave that store first.',
+  duplicate_staff_phone: 'This number is already on your staff list.',
+  owner_immutable: 'The owner always stays active, with every permission.',
+};

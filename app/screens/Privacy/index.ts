@@ -1,0 +1,2 @@
+export { FirstLaunchScreen } from './FirstLaunchScreen';
+export { PrivacyScreen } from './PrivacyScreen';

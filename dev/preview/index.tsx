@@ -1,0 +1,5 @@
+import { createRoot } from 'react-dom/client';
+
+import { PreviewPage } from './panel/PreviewPage';
+
+createRoot(document.getElementById('root') as HTMLElement).render(<PreviewPage />);

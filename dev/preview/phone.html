@@ -1,0 +1,14 @@
+<!DOCTYPE html>
+<html lang="zh-CN">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./phone.css" />
+    <title>Kaizhang</title>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./phone.tsx"></script>
+  </body>
+</html>

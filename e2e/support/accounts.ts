@@ -1,0 +1,42 @@
+import type { Permission, Session } from '@/api';
+
+import { ApiClient } from './ApiClient';
+
+/** A staff member, with an API client that acts as them. */
+export interface Account extends Session {
+  phoneNumber: string;
+  api: ApiClient;
+}
+
+export type StoreInput = Partial<Pick<Session['store'], 'name' | 'industry' | 'edition'>>;
+
+let phoneNumberCount = 0;
+
+/** Returns a mobile number that this worker's database has not seen. */
+export function generatePhoneNumber(): string {
+  phoneNumberCount += 1;
+  return String(17_700_000_000 + phoneNumberCount);
+}
+
+async function signIn(baseUrl: string, phone: string): Promise<ApiClient> {
+  const { token } = await new ApiClient(baseUrl).post<{ token: string }>('/dev/sign-in', { phone });
+  return new ApiClient(baseUrl, token);
+}
+
+async function loadAccount(baseUrl: string, phoneNumber: string): Promise<Account> {
+  const api = await signIn(baseUrl, phoneNumber);
+  return { ...(await api.get<Session>('/auth/session')), phoneNumber, api };
+}
+
+export async function createOwner(baseUrl: string, store: StoreInput = {}): Promise<Account> {
+  const phoneNumber = generatePhoneNumber();
+  const setupApi = await signIn(baseUrl, phoneNumber);
+  await setupApi.post('/stores', { name: 'Sunrise Fruit', industry: 'produce', ...store });
+  return loadAccount(baseUrl, phoneNumber);
+}
+
+export async function createClerk(owner: Account, permissions: Permission[] = [], name = 'Lin'): Promise<Account> {
+  const phone = generatePhoneNumber();
+  await owner.api.post('/staff', { phone, name, permissions });
+  return loadAccount(owner.api.baseUrl, phone);
+}

@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export { type Account, createClerk, createOwner, generatePhoneNumber } from './accounts';
+export { ApiClient } from './ApiClient';
+export { test } from './fixtures';
+export type { Phone } from './Phone';
