@@ -1,0 +1,57 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from kaizhang.access.dependencies import ReadAccess, WriteAccess
+from kaizhang.access.transactions import OWNER
+from kaizhang.orders import creation, listing
+from kaizhang.orders.input_schemas import OrderInput, OrderListQuery
+from kaizhang.orders.queries import load_order
+from kaizhang.orders.queued_sales import clear_review_flags
+from kaizhang.orders.schemas import OrderAttentionOutput, OrderOutput, OrderPage, build_order_output
+
+router = APIRouter(tags=["orders"])
+
+
+@router.post("/orders", status_code=201)
+def create_order(body: OrderInput, access: WriteAccess) -> OrderOutput:
+    with access.write() as transaction:
+        return build_order_output(creation.create_order(transaction, body))
+
+
+@router.get("/orders")
+def list_orders(query: Annotated[OrderListQuery, Query()], access: ReadAccess) -> OrderPage:
+    with access.read() as transaction:
+        return listing.list_orders(transaction, query)
+
+
+@router.get("/orders/attention")
+def get_order_attention(access: ReadAccess) -> OrderAttentionOutput:
+    """Count the pending orders and, for the owner, the queued sales that need review."""
+    with access.read() as transaction:
+        return listing.count_orders_needing_attention(transaction)
+
+
+@router.post("/orders/review")
+def review_all_orders(access: WriteAccess) -> OrderAttentionOutput:
+    """Clear `needsReview` on every order of the store."""
+    with access.write(OWNER) as transaction:
+        clear_review_flags(transaction)
+        return listing.count_orders_needing_attention(transaction)
+
+
+@router.get("/orders/{order_id}")
+def get_order(order_id: UUID, access: ReadAccess) -> OrderOutput:
+    with access.read() as transaction:
+        return build_order_output(load_order(transaction, order_id))
+
+
+@router.post("/orders/{order_id}/review")
+def review_order(order_id: UUID, access: WriteAccess) -> OrderOutput:
+    """Clear the order's `needsReview`. Its `reviewReasons` stay as a record."""
+    with access.write(OWNER) as transaction:
+        order = load_order(transaction, order_id)
+        order.needs_review = False
+        transaction.publish("orders")
+        return build_order_output(order)
