@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { BluetoothTransport } from './bluetooth';
@@ -33,11 +33,21 @@ export interface CameraViewProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export interface PhotoCameraHandle {
+  takePhoto(): Promise<PickedFile>;
+}
+
+export interface PhotoCameraProps extends Pick<CameraViewProps, 'onError' | 'style'> {
+  ref: Ref<PhotoCameraHandle>;
+}
+
 export interface Camera {
   /** Shows the system prompt unless the user has already answered it. */
   requestPermission(): Promise<PermissionResult>;
   /** The live picture. Render it only after the permission is granted. */
   View: ComponentType<CameraViewProps>;
+  /** The live picture for taking a photo. */
+  PhotoView: ComponentType<PhotoCameraProps>;
 }
 
 export interface PickedFile {
@@ -51,12 +61,15 @@ export interface PickedFile {
 export type PickResult = { status: 'picked'; file: PickedFile } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface PhotoPicker {
-  pickPhoto(source: 'camera' | 'library'): Promise<PickResult>;
+  /** Picks one photo from the gallery. */
+  pickPhoto(): Promise<PickResult>;
 }
 
 export interface DocumentPicker {
   /** Picks one CSV or Excel file. */
   pickSpreadsheet(): Promise<PickResult>;
+  /** Picks a text file and returns its content, or null when cancelled. */
+  pickTextFile(): Promise<string | null>;
 }
 
 export interface SharedFile {

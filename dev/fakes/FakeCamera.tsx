@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Camera, CameraViewProps, PermissionResult } from '@/context';
+import type { Camera, CameraViewProps, PermissionResult, PhotoCameraProps, PickedFile } from '@/context';
 
+import { buildPickedFile } from './FakePicker';
 import { Observable } from './Observable';
 
 const styles = StyleSheet.create({
@@ -10,21 +11,23 @@ const styles = StyleSheet.create({
   lit: { backgroundColor: '#55524D' },
 });
 
-function useFakeCameraFeed(activeListener: Observable<CameraViewProps['onCode'] | null>, props: CameraViewProps): void {
-  const { isActive, onCode } = props;
-  useEffect(() => {
-    if (!isActive) {
-      return undefined;
-    }
-    activeListener.set(onCode);
-    return () => activeListener.set(null);
-  }, [activeListener, isActive, onCode]);
+function createScannerView(camera: FakeCamera): Camera['View'] {
+  return function FakeScannerView({ isActive, isTorchOn, onCode, style }: CameraViewProps) {
+    useEffect(() => {
+      if (!isActive) {
+        return undefined;
+      }
+      camera.activeListener.set(onCode);
+      return () => camera.activeListener.set(null);
+    }, [isActive, onCode]);
+    return <View testID="camera" style={[styles.picture, isTorchOn && styles.lit, style]} />;
+  };
 }
 
-function createCameraView(activeListener: Observable<CameraViewProps['onCode'] | null>): Camera['View'] {
-  return function FakeCameraView(props: CameraViewProps) {
-    useFakeCameraFeed(activeListener, props);
-    return <View testID="camera" style={[styles.picture, props.isTorchOn && styles.lit, props.style]} />;
+function createPhotoView(camera: FakeCamera): Camera['PhotoView'] {
+  return function FakePhotoView({ ref, style }: PhotoCameraProps) {
+    useImperativeHandle(ref, () => ({ takePhoto: () => camera.takePhoto() }));
+    return <View testID="camera" style={[styles.picture, style]} />;
   };
 }
 
@@ -32,7 +35,9 @@ export class FakeCamera implements Camera {
   readonly permission = new Observable<PermissionResult>('granted');
   /** The `onCode` of the active view, or null while the camera is released. */
   readonly activeListener = new Observable<CameraViewProps['onCode'] | null>(null);
-  readonly View = createCameraView(this.activeListener);
+  readonly View = createScannerView(this);
+  readonly PhotoView = createPhotoView(this);
+  takePhoto = async (): Promise<PickedFile> => buildPickedFile('photo.jpg', 'image/jpeg');
 
   async requestPermission(): Promise<PermissionResult> {
     return this.permission.get();

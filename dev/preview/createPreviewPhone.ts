@@ -4,7 +4,7 @@ import { createWebSocketNotifier } from '@/api';
 import type { Notifier, Services } from '@/context';
 
 import { createFakeServices, type FakeServices } from '../fakes';
-import { createBrowserStorage, pickBrowserFile } from './browserAdapters';
+import { createBrowserStorage, drawPhoto, pickBrowserFile, pickBrowserTextFile } from './browserAdapters';
 import { API_URL, requestJson } from './devServer';
 import { Observable } from '../fakes/Observable';
 
@@ -57,16 +57,15 @@ export function createPreviewPhone(): PreviewPhone {
   network.isConnected.subscribe((isConnected) => sessionStorage.setItem(OFFLINE_KEY, String(!isConnected)));
   axios.defaults.adapter = network.wrapAdapter(receiveSmsAfterRequest(axios.getAdapter('xhr'), lastSms));
 
+  camera.takePhoto = drawPhoto;
+
   const services: Services = {
     ...fakes,
     apiBaseUrl: API_URL,
     storage: createBrowserStorage('storage/'),
     secureStorage: createBrowserStorage('secure/'),
-    photoPicker: {
-      pickPhoto: async (source) =>
-        source === 'camera' && camera.permission.get() === 'denied' ? { status: 'denied' } : pickBrowserFile('image/*'),
-    },
-    documentPicker: { pickSpreadsheet: () => pickBrowserFile('.csv,.xls,.xlsx') },
+    photoPicker: { pickPhoto: () => pickBrowserFile('image/*') },
+    documentPicker: { pickSpreadsheet: () => pickBrowserFile('.csv,.xls,.xlsx'), pickTextFile: pickBrowserTextFile },
     locale: { getLanguageTags: () => [...navigator.languages] },
     notifier: createNotifier(network),
   };
