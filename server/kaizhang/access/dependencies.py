@@ -39,6 +39,15 @@ class StoreAccess:
         """Lock the store, then load the staff member. Commits on exit; make no network call inside."""
         return self._open_transaction(requirement, lock=True)
 
+    async def check_requirement(self, requirement: Requirement) -> None:
+        """Refuse the request of an async handler before it starts slow work outside a transaction."""
+
+        def load_staff() -> None:
+            with self.read() as transaction:
+                transaction.require(requirement)
+
+        await run_in_threadpool(load_staff)
+
     async def run_queued(self, write_step: Callable[[], Result]) -> Result:
         """Run one step of an async handler in a worker thread, holding the store's semaphore only for that step."""
         async with self.runtime.get_write_semaphore(self.store_id):

@@ -25,11 +25,7 @@ class UploadOutput(OutputModel):
 
 @router.post("/uploads", status_code=201)
 async def upload_photo(file: UploadFile, access: ReadAccess) -> UploadOutput:
-    def check_owner() -> None:
-        with access.read(OWNER):
-            pass
-
-    await to_thread.run_sync(check_owner)
+    await access.check_requirement(OWNER)
     content = await to_thread.run_sync(convert_photo, file.file, limiter=conversion_limiter)
     return UploadOutput(url=await save_photo(access.runtime.settings.upload_directory, access.store_id, content))
 

@@ -230,6 +230,16 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_table(
+        "imported_files",
+        sa.Column("store_id", sa.BINARY(16), nullable=False),
+        sa.Column("content_hash", sa.BINARY(length=32), nullable=False),
+        sa.Column("row_numbers", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_imported_files_store_id")),
+        sa.PrimaryKeyConstraint("store_id", "content_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "members",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
