@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { parseFixedPoint } from './fixedPoint';
+import { parseMoney } from './money';
+
+const MAX_NAME_LENGTH = 100;
+
+/** Converts a field's text with `parse`, and reports the translation key `message` when that returns null. */
+export function buildParsedSchema<Value>(parse: (text: string) => Value | null, message: string) {
+  return z.string().transform((text, context) => {
+    const value = parse(text);
+    if (value === null) {
+      context.addIssue({ code: 'custom', message });
+      return z.NEVER;
+    }
+    return value;
+  });
+}
+
+export function buildIntegerSchema(min: number, max: number, message: string) {
+  return buildParsedSchema((text) => {
+    const value = parseFixedPoint(text, 0);
+    return value !== null && value >= min && value <= max ? value : null;
+  }, message);
+}
+
+/** Converts blank text to null, and any other text with `schema`. */
+export function allowBlank<Value>(schema: z.ZodType<Value, string>) {
+  return z
+    .string()
+    .transform((text): string | null => text.trim() || null)
+    .pipe(schema.nullable());
+}
+
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1, 'common.validation.required')
+  .max(MAX_NAME_LENGTH, 'common.validation.tooLong');
+
+/** Converts typed yuan to fen. */
+export const amountSchema = buildParsedSchema(parseMoney, 'common.validation.amount');
+
+export const positiveAmountSchema = buildParsedSchema((text) => parseMoney(text) || null, 'common.validation.amount');
