@@ -17,7 +17,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     auth: persistSlice(authReducer, { key: 'auth', storage, version: 1, fields: ['session', 'tokenIssuedAtMs'] }),
     settings: persistSlice(settingsReducer, { key: 'settings', storage, version: 1 }),
     network: networkReducer,
-    ...createCheckoutReducers(storage),
+    ...createCheckoutReducers(),
     ...createPaymentReducers(storage),
     ...createDevicesReducers(storage),
   });

@@ -1,9 +1,14 @@
-import type { KeyValueStorage } from '@/context';
-
+import { addCartListeners } from '../cart/listeners';
+import { cartReducer } from '../cart/slice';
+import { addCatalogListeners } from '../catalog/listeners';
+import { catalogReducer } from '../catalog/slice';
 import type { AppStartListening } from '../types';
 
-export function createCheckoutReducers(_storage: KeyValueStorage) {
-  return {};
+export function createCheckoutReducers() {
+  return { cart: cartReducer, catalog: catalogReducer };
 }
 
-export function addCheckoutListeners(_startListening: AppStartListening): void {}
+export function addCheckoutListeners(startListening: AppStartListening): void {
+  addCartListeners(startListening);
+  addCatalogListeners(startListening);
+}

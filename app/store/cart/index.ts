@@ -1,0 +1,13 @@
+export {
+  type CouponOption,
+  type CouponProblem,
+  getUnitPriceCents,
+  listVisitCards,
+  type SaleLine,
+} from './memberBenefits';
+export { selectChargedLines, selectOrderRequest } from './orderRequest';
+export { resolveScannedCode, type ScannedCode } from './scannedCodes';
+export * from './selectors';
+export * from './slice';
+export { refreshCartPricing } from './thunks';
+export type * from './types';

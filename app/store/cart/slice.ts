@@ -1,0 +1,174 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { api } from '@/api';
+import { MAX_QTY_THOUSANDTHS, THOUSANDTHS_PER_UNIT } from '@/utils/quantity';
+
+import type { CatalogProduct } from '../catalog';
+import type { Cart, CartLine, CartLineEdit, CartMember } from './types';
+
+export interface CartState {
+  open: Cart;
+  held: Cart[];
+  /** The time, in epoch milliseconds, against which campaigns, cards and coupons are checked. */
+  pricedAt: number;
+}
+
+function getNextId(items: readonly { id: number }[]): number {
+  return Math.max(0, ...items.map(({ id }) => id)) + 1;
+}
+
+function createCart(id: number): Cart {
+  return {
+    id,
+    heldAt: null,
+    lines: [],
+    member: null,
+    applyMemberDiscount: true,
+    memberCouponId: null,
+    manualReductionCents: 0,
+    tableNo: '',
+    licencePlate: '',
+  };
+}
+
+function appendLine(
+  cart: Cart,
+  line: Pick<CartLine, 'product' | 'name' | 'qtyThousandths' | 'customPriceCents'>
+): void {
+  cart.lines.push({
+    id: getNextId(cart.lines),
+    note: '',
+    staffId: null,
+    usesVisitCard: true,
+    preferredCardId: null,
+    sentQtyThousandths: 0,
+    ...line,
+  });
+}
+
+/** Each weighing is its own line. Counted units join a line whose price, note and staff member are unedited. */
+function findMergeableLine(cart: Cart, product: CatalogProduct, qtyThousandths: number): CartLine | undefined {
+  return cart.lines.find(
+    (line) =>
+      !product.weighed &&
+      line.product?.id === product.id &&
+      line.customPriceCents === null &&
+      line.note === '' &&
+      line.staffId === null &&
+      line.qtyThousandths + qtyThousandths <= MAX_QTY_THOUSANDTHS
+  );
+}
+
+function setMember(cart: Cart, member: CartMember | null): void {
+  if (cart.member?.id !== member?.id) {
+    cart.applyMemberDiscount = true;
+    cart.memberCouponId = null;
+    if (cart.licencePlate === (cart.member?.licencePlate ?? '')) {
+      cart.licencePlate = member?.licencePlate ?? '';
+    }
+  }
+  cart.member = member;
+}
+
+const initialState: CartState = { open: createCart(1), held: [], pricedAt: 0 };
+
+const cartSlice = createSlice({
+  name: 'cart',
+  initialState,
+  reducers: {
+    cartsClosed: () => initialState,
+    cartsRestored(state, { payload: carts }: PayloadAction<Cart[]>) {
+      state.open = carts.find(({ heldAt }) => heldAt === null) ?? createCart(getNextId(carts));
+      state.held = carts.filter(({ heldAt }) => heldAt !== null);
+    },
+    pricingTimeChanged(state, { payload }: PayloadAction<number>) {
+      state.pricedAt = payload;
+    },
+    productAdded({ open }, { payload }: PayloadAction<{ product: CatalogProduct; qtyThousandths: number }>) {
+      const line = findMergeableLine(open, payload.product, payload.qtyThousandths);
+      if (line) {
+        line.qtyThousandths += payload.qtyThousandths;
+      } else {
+        appendLine(open, { ...payload, name: payload.product.name, customPriceCents: null });
+      }
+    },
+    amountAdded({ open }, { payload: { name, amountCents } }: PayloadAction<{ name: string; amountCents: number }>) {
+      appendLine(open, { product: null, name, qtyThousandths: THOUSANDTHS_PER_UNIT, customPriceCents: amountCents });
+    },
+    lineEdited({ open }, { payload }: PayloadAction<{ lineId: number; edit: CartLineEdit }>) {
+      const line = open.lines.find(({ id }) => id === payload.lineId);
+      if (line) {
+        Object.assign(line, payload.edit);
+        line.sentQtyThousandths = Math.min(line.sentQtyThousandths, line.qtyThousandths);
+      }
+    },
+    lineRemoved({ open }, { payload: lineId }: PayloadAction<number>) {
+      open.lines = open.lines.filter(({ id }) => id !== lineId);
+      if (open.lines.length === 0) {
+        open.manualReductionCents = 0;
+      }
+    },
+    /** `cart` is the cart as it was printed; it may have been edited or held since. */
+    kitchenTicketPrinted(state, { payload: cart }: PayloadAction<Cart>) {
+      const lines = [state.open, ...state.held].find(({ id }) => id === cart.id)?.lines ?? [];
+      for (const line of lines) {
+        const printedLine = cart.lines.find(({ id, name }) => id === line.id && name === line.name);
+        line.sentQtyThousandths = Math.min(printedLine?.qtyThousandths ?? 0, line.qtyThousandths);
+      }
+    },
+    memberAttached({ open }, { payload }: PayloadAction<CartMember>) {
+      setMember(open, payload);
+    },
+    memberDetached({ open }) {
+      setMember(open, null);
+    },
+    cartEdited({ open }, { payload }: PayloadAction<Partial<Omit<Cart, 'id' | 'heldAt' | 'lines' | 'member'>>>) {
+      Object.assign(open, payload);
+    },
+    cartCleared(state) {
+      state.open = createCart(getNextId([state.open, ...state.held]));
+    },
+    cartHeld(state, { payload: heldAt }: PayloadAction<number>) {
+      state.held.push({ ...state.open, heldAt });
+      state.open = createCart(getNextId(state.held));
+    },
+    /** Opens a held cart. An open cart that has lines is held in exchange. */
+    cartResumed(state, { payload: { cartId, now } }: PayloadAction<{ cartId: number; now: number }>) {
+      const cart = state.held.find(({ id }) => id === cartId);
+      if (cart) {
+        const exchanged = state.open.lines.length > 0 ? [{ ...state.open, heldAt: now }] : [];
+        state.held = [...state.held.filter(({ id }) => id !== cartId), ...exchanged];
+        state.open = { ...cart, heldAt: null };
+      }
+    },
+    heldCartDeleted(state, { payload: cartId }: PayloadAction<number>) {
+      state.held = state.held.filter(({ id }) => id !== cartId);
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addMatcher(api.endpoints.getMember.matchFulfilled, ({ open }, { payload }) => {
+      if (open.member?.id === payload.id) {
+        setMember(open, payload);
+      }
+    });
+  },
+});
+
+export const cartReducer = cartSlice.reducer;
+export const {
+  amountAdded,
+  cartCleared,
+  cartEdited,
+  cartHeld,
+  cartResumed,
+  cartsClosed,
+  cartsRestored,
+  heldCartDeleted,
+  kitchenTicketPrinted,
+  lineEdited,
+  lineRemoved,
+  memberAttached,
+  memberDetached,
+  pricingTimeChanged,
+  productAdded,
+} = cartSlice.actions;
