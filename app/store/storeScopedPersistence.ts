@@ -31,7 +31,7 @@ export function persistByStore<Value>(startListening: AppStartListening, slice: 
         return;
       }
       const { storage } = extra.services;
-      let saved = await pause(slice.read(storage, storeId));
+      let saved: Value | null = await pause(slice.read(storage, storeId));
       dispatch(slice.createRestoreAction(saved));
 
       let latest = slice.select(getState());

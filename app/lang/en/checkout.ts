@@ -2,7 +2,6 @@ export const checkout = {
   title: 'Checkout',
   searchPlaceholder: 'Name or barcode',
   scanBarcode: 'Scan barcode',
-  wedgeInput: 'Barcode scanner input',
   uncategorized: 'Other',
   pay: 'Pay',
   payAmount: 'Pay {{amount}}',
@@ -181,7 +180,8 @@ export const checkout = {
     submit: 'Save and add to cart',
   },
   scanner: {
-    torch: 'Torch',
+    torchOn: 'Turn the torch on',
+    torchOff: 'Turn the torch off',
     typeCode: 'Type the code',
     submit: 'Use this code',
     deniedTitle: 'Camera access is off',

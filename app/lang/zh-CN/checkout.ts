@@ -5,7 +5,6 @@ export const checkout: ChineseTranslation<typeof source> = {
   title: '收银',
   searchPlaceholder: '名称 / 拼音首字母 / 条码',
   scanBarcode: '扫商品条码',
-  wedgeInput: '扫码枪输入',
   uncategorized: '未分类',
   pay: '收款',
   payAmount: '收款 {{amount}}',
@@ -181,7 +180,8 @@ export const checkout: ChineseTranslation<typeof source> = {
     submit: '保存并加入购物车',
   },
   scanner: {
-    torch: '手电筒',
+    torchOn: '打开手电筒',
+    torchOff: '关闭手电筒',
     typeCode: '手动输入号码',
     submit: '确认号码',
     deniedTitle: '没有相机权限',
