@@ -6,6 +6,7 @@ import {
   formatShortMoney,
   formatSignedMoney,
   formatYuan,
+  listRoundDownReductions,
   MAX_AMOUNT_CENTS,
   parseMoney,
 } from './money';
@@ -33,6 +34,18 @@ describe('money formats', () => {
     [5, 'en', '5% off'],
   ])('formats %i percent off in %s as %s', (discountPct, language, expected) => {
     expect(formatDiscount(discountPct, language)).toBe(expected);
+  });
+});
+
+describe('listRoundDownReductions', () => {
+  it.each([
+    [8925, [5, 25]],
+    [8920, [20]],
+    [8905, [5]],
+    [8900, []],
+    [85, [5]],
+  ])('offers for %i fen the reductions %j', (dueCents, expected) => {
+    expect(listRoundDownReductions(dueCents)).toEqual(expected);
   });
 });
 

@@ -34,6 +34,11 @@ export function parseMoney(text: string): number | null {
   return cents !== null && cents <= MAX_AMOUNT_CENTS ? cents : null;
 }
 
+/** 抹零: the distinct reductions that round `dueCents` down to the jiao and to the yuan, without making it free. */
+export function listRoundDownReductions(dueCents: number): number[] {
+  return [...new Set([dueCents % 10, dueCents % 100])].filter((cents) => cents > 0 && cents < dueCents);
+}
+
 /** Formats the percentage taken off: 5 is `9.5折` in Chinese and `5% off` in English. */
 export function formatDiscount(discountPct: number, language: string): string {
   return language.startsWith('zh')

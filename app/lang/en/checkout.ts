@@ -1,11 +1,11 @@
 export const checkout = {
   title: 'Checkout',
   searchPlaceholder: 'Name or barcode',
-  scanBarcode: 'Scan barcode',
   uncategorized: 'Other',
   pay: 'Pay',
   payAmount: 'Pay {{amount}}',
   addToCart: 'Add to cart',
+  validTo: 'Valid until {{date}}',
   header: {
     member: 'Member',
     amount: 'Amount',
@@ -30,9 +30,6 @@ export const checkout = {
   },
   cart: {
     title: 'Cart',
-    open: 'Open cart',
-    emptyTitle: 'Cart is empty',
-    emptyMessage: 'Tap or scan a product',
     saved: 'Saved {{amount}}',
     hold: 'Hold',
     clearTitle: 'Clear the cart?',
@@ -48,9 +45,7 @@ export const checkout = {
     },
   },
   line: {
-    title: 'Edit item',
     edit: 'Edit {{name}}',
-    reweigh: 'Change the weight of {{name}}',
     quantity: 'Quantity',
     weight: 'Weight',
     unitPrice: 'Unit price',
@@ -58,7 +53,6 @@ export const checkout = {
     note: 'Note',
     notePlaceholder: 'No chili, less salt…',
     addNote: 'Add note',
-    staff: 'Served by',
     pickStaff: 'Choose staff',
     noStaff: 'Not set',
     remove: 'Remove',
@@ -70,7 +64,7 @@ export const checkout = {
     useVisitCard: 'Use visit card',
     visitsUsed_one: '{{card}}: {{count}} visit',
     visitsUsed_other: '{{card}}: {{count}} visits',
-    visitsLeft: '{{card}} ({{count}} left)',
+    visitsLeft: '{{card}} ({{visits}} left)',
     noVisitCard: 'Pay instead',
   },
   amount: {
@@ -105,6 +99,7 @@ export const checkout = {
     remove: 'Remove from this sale',
     attached: 'Member {{name}} added',
     offline: 'Looking up a member needs a connection',
+    offlineNotice: '{{name}}’s cards and points need a connection',
     offlineTitle: 'Continue without the member?',
     offlineMessage:
       'You are offline, so {{name}}’s discounts, cards and points cannot be used. You can take cash at the regular price, or hold the cart.',
@@ -114,11 +109,11 @@ export const checkout = {
     title: 'Coupons',
     none: 'No coupon',
     noneUsable: 'None can be used',
-    usableCount: '{{count}} can be used',
-    moreCount: '{{count}} more can be used',
+    usableCount: '{{total}} can be used',
+    moreCount: '{{total}} more can be used',
     applied: 'Applied',
+    unusable: 'Not usable',
     best: 'Best',
-    validTo: 'Valid until {{date}}',
     minSpend: 'On {{amount}} or more',
     noMinSpend: 'No minimum',
     removed: 'Coupon “{{name}}” removed. {{reason}}.',
@@ -132,16 +127,18 @@ export const checkout = {
   reduction: {
     title: 'Reduce or round down',
     roundTo: 'Round to {{amount}}',
-    due: 'Due after reduction',
+    due: 'Due after reduction {{amount}}',
     tooLarge: 'At most {{amount}}',
     remove: 'No reduction',
   },
-  details: {
+  orderLabel: {
     tableNo: 'Table number',
     table: 'Table {{tableNo}}',
-    tablePlaceholder: 'For example A3',
+    tableNoTitle: 'Which table?',
+    tableNoExample: 'For example A3',
     licencePlate: 'Licence plate',
-    platePlaceholder: 'For example 沪A12345',
+    licencePlateTitle: 'Which vehicle?',
+    licencePlateExample: 'For example 沪A12345',
     notSet: 'Not set',
   },
   kitchen: {
@@ -151,6 +148,7 @@ export const checkout = {
     unsentCount_other: '{{count}} items not sent yet',
     allSent: 'Everything has been sent',
     printed: 'Kitchen ticket printed',
+    failed: 'Kitchen ticket not printed. {{reason}}',
     noPrinter: 'Pair a printer under More › Devices',
   },
   held: {
@@ -164,7 +162,7 @@ export const checkout = {
   scan: {
     title: 'Scan barcodes',
     hint: 'Point at a barcode. Each product is added at once.',
-    added: '{{name}} × {{quantity}}',
+    typeBarcode: 'Type the barcode',
     unknown: 'No product has barcode {{barcode}}. Ask the owner to add it.',
     unknownOffline: 'No product has barcode {{barcode}}. Adding it needs a connection.',
     archived: '{{name}} is no longer on sale',

@@ -82,7 +82,12 @@ export function ScannerView({
         >
           <Row>
             <View style={styles.roundButton}>
-              <IconButton icon="close" color="onPrimary" label={t('common.close')} onPress={onClose ?? navigation.goBack} />
+              <IconButton
+                icon="close"
+                color="onPrimary"
+                label={t('common.close')}
+                onPress={onClose ?? navigation.goBack}
+              />
             </View>
             <Text role="heading" variant="large" color="onPrimary" align="center" style={styles.title}>
               {title}

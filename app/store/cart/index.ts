@@ -6,8 +6,8 @@ export {
   type SaleLine,
 } from './memberBenefits';
 export { selectChargedLines, selectOrderRequest } from './orderRequest';
-export { resolveScannedCode, type ScannedCode } from './scannedCodes';
+export { resolveScannedCode, type ScannedLabel } from './scannedCodes';
 export * from './selectors';
 export * from './slice';
-export { refreshCartPricing } from './thunks';
+export { attachMemberByCode, refreshCartPricing } from './thunks';
 export type * from './types';

@@ -6,9 +6,17 @@ import { selectSession } from '../auth/selectors';
 import { type CatalogProduct, selectProductByBarcode, selectProductByPlu } from '../catalog';
 import type { RootState } from '../types';
 
+export interface ScannedLabel {
+  type: 'label';
+  product: CatalogProduct;
+  qtyThousandths: number;
+  /** The amount printed on the label, if its layout has one. */
+  labelCents: number | null;
+}
+
 export type ScannedCode =
   | { type: 'product' | 'archived'; product: CatalogProduct }
-  | { type: 'label'; product: CatalogProduct; qtyThousandths: number; labelCents: number | null }
+  | ScannedLabel
   | { type: 'unknownPlu'; plu: number }
   | { type: 'invalidLabel' }
   | { type: 'unknown'; barcode: string };

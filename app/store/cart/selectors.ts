@@ -2,15 +2,17 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { getStoreDate, type StoreDate } from '@/utils/dates';
+import { sumIntegers } from '@/utils/fixedPoint';
 import { MAX_AMOUNT_CENTS } from '@/utils/money';
-import { priceCart, type PricingInput } from '@/utils/pricing';
+import { calculateLineCents, priceCart, type PricingInput } from '@/utils/pricing';
+import { decodeQuantity } from '@/utils/quantity';
 
-import { selectDiscountCampaigns, selectProductsById } from '../catalog';
+import { type CatalogProduct, selectDiscountCampaigns, selectProductsById } from '../catalog';
 import type { RootState } from '../types';
-import { findCouponProblem, getMemberDiscountPct, listCouponOptions, splitByVisitCard } from './memberBenefits';
-import type { Cart, CartMember, CartMemberCoupon } from './types';
+import { findCouponProblem, getMemberDiscountPct, getUnitPriceCents, listCouponOptions, splitByVisitCard } from './memberBenefits';
+import type { Cart, CartLine, CartMember, CartMemberCoupon } from './types';
 
-export const MAX_LINE_COUNT = 500;
+const MAX_LINE_COUNT = 500;
 
 export const selectCart = (state: RootState): Cart => state.cart.open;
 export const selectHeldCarts = (state: RootState): Cart[] => state.cart.held;
@@ -19,15 +21,28 @@ export const selectHasCartLines = (state: RootState): boolean => state.cart.open
 const selectPricedAt = (state: RootState): number => state.cart.pricedAt;
 export const selectPricingDate: (state: RootState) => StoreDate = createSelector([selectPricedAt], getStoreDate);
 
-/** The lines with the current version of each product, so that a changed list price reaches an open or held cart. */
+function updateProducts(lines: CartLine[], productsById: Map<string, CatalogProduct>): CartLine[] {
+  return lines.map((line) => {
+    const product = line.product && productsById.get(line.product.id);
+    return product && product !== line.product ? { ...line, product, name: product.name } : line;
+  });
+}
+
+/** The lines with the current version of each product, so that a changed list price reaches the cart. */
 export const selectCartLines = createSelector(
   [(state: RootState) => selectCart(state).lines, selectProductsById],
-  (lines, productsById) =>
-    lines.map((line) => {
-      const product = line.product && productsById.get(line.product.id);
-      return product && product !== line.product ? { ...line, product, name: product.name } : line;
-    })
+  updateProducts
 );
+
+export function selectLastAddedLine(state: RootState): CartLine | undefined {
+  return selectCartLines(state).find(({ id }) => id === state.cart.lastAddedLineId);
+}
+
+/** A held cart's amount at current prices, before visit cards and discounts. */
+export function selectHeldSubtotalCents(state: RootState, cart: Cart): number {
+  const lines = updateProducts(cart.lines, selectProductsById(state));
+  return sumIntegers(lines.map((line) => calculateLineCents({ ...line, unitPriceCents: getUnitPriceCents(line), usesVisitCard: false })));
+}
 
 const selectQuantitiesByProductId = createSelector([selectCartLines], (lines) => {
   const quantities = new Map<string, number>();
@@ -42,6 +57,12 @@ const selectQuantitiesByProductId = createSelector([selectCartLines], (lines) =>
 /** The product's total quantity in the cart, in thousandths. */
 export function selectCartQuantity(state: RootState, productId: string): number {
   return selectQuantitiesByProductId(state).get(productId) ?? 0;
+}
+
+/** The product's stock in thousandths if the cart holds more than that, and otherwise null. */
+export function selectInsufficientStock(state: RootState, { id, stock }: CatalogProduct): number | null {
+  const qtyThousandths = selectCartQuantity(state, id);
+  return stock !== null && qtyThousandths > Math.max(0, decodeQuantity(stock)) ? decodeQuantity(stock) : null;
 }
 
 export const selectSaleLines = createSelector([selectCartLines, selectCartMember, selectPricingDate], splitByVisitCard);
@@ -102,6 +123,12 @@ export const selectCartPricing = createSelector(
     return { ...pricing, discountCents: pricing.subtotalCents - pricing.totalCents };
   }
 );
+
+/** What a cart line costs before discounts, less the units that visit cards pay for. */
+export function selectLineCents(state: RootState, lineId: number): number {
+  const saleLines = selectSaleLines(state);
+  return sumIntegers(selectCartPricing(state).lineCents.filter((_cents, index) => saleLines[index]?.line.id === lineId));
+}
 
 /** The server limit that the cart exceeds. An offline sale is checked here, since the server sees it too late. */
 export function selectExceededLimit(state: RootState): 'amount' | 'lineCount' | null {

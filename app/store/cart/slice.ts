@@ -9,6 +9,8 @@ import type { Cart, CartLine, CartLineEdit, CartMember } from './types';
 export interface CartState {
   open: Cart;
   held: Cart[];
+  /** The line of the open cart that a product was last added to. It is not persisted. */
+  lastAddedLineId: number | null;
   /** The time, in epoch milliseconds, against which campaigns, cards and coupons are checked. */
   pricedAt: number;
 }
@@ -70,7 +72,16 @@ function setMember(cart: Cart, member: CartMember | null): void {
   cart.member = member;
 }
 
-const initialState: CartState = { open: createCart(1), held: [], pricedAt: 0 };
+/** Replaces the open cart, which is held in exchange if it has lines. */
+function openCart(state: CartState, cart: Cart, now: number): void {
+  if (state.open.lines.length > 0) {
+    state.held.push({ ...state.open, heldAt: now });
+  }
+  state.open = { ...cart, heldAt: null };
+  state.lastAddedLineId = null;
+}
+
+const initialState: CartState = { open: createCart(1), held: [], lastAddedLineId: null, pricedAt: 0 };
 
 const cartSlice = createSlice({
   name: 'cart',
@@ -84,8 +95,10 @@ const cartSlice = createSlice({
     pricingTimeChanged(state, { payload }: PayloadAction<number>) {
       state.pricedAt = payload;
     },
-    productAdded({ open }, { payload }: PayloadAction<{ product: CatalogProduct; qtyThousandths: number }>) {
+    productAdded(state, { payload }: PayloadAction<{ product: CatalogProduct; qtyThousandths: number }>) {
+      const { open } = state;
       const line = findMergeableLine(open, payload.product, payload.qtyThousandths);
+      state.lastAddedLineId = line?.id ?? getNextId(open.lines);
       if (line) {
         line.qtyThousandths += payload.qtyThousandths;
       } else {
@@ -132,14 +145,16 @@ const cartSlice = createSlice({
       state.held.push({ ...state.open, heldAt });
       state.open = createCart(getNextId(state.held));
     },
-    /** Opens a held cart. An open cart that has lines is held in exchange. */
     cartResumed(state, { payload: { cartId, now } }: PayloadAction<{ cartId: number; now: number }>) {
       const cart = state.held.find(({ id }) => id === cartId);
       if (cart) {
-        const exchanged = state.open.lines.length > 0 ? [{ ...state.open, heldAt: now }] : [];
-        state.held = [...state.held.filter(({ id }) => id !== cartId), ...exchanged];
-        state.open = { ...cart, heldAt: null };
+        state.held = state.held.filter(({ id }) => id !== cartId);
+        openCart(state, cart, now);
       }
+    },
+    /** Reopens a cart whose sale was refused or cancelled after it had been cleared. */
+    cartReturned(state, { payload: { cart, now } }: PayloadAction<{ cart: Cart; now: number }>) {
+      openCart(state, { ...cart, id: getNextId([state.open, ...state.held]) }, now);
     },
     heldCartDeleted(state, { payload: cartId }: PayloadAction<number>) {
       state.held = state.held.filter(({ id }) => id !== cartId);
@@ -161,6 +176,7 @@ export const {
   cartEdited,
   cartHeld,
   cartResumed,
+  cartReturned,
   cartsClosed,
   cartsRestored,
   heldCartDeleted,
