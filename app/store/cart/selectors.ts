@@ -9,7 +9,13 @@ import { decodeQuantity } from '@/utils/quantity';
 
 import { type CatalogProduct, selectDiscountCampaigns, selectProductsById } from '../catalog';
 import type { RootState } from '../types';
-import { findCouponProblem, getMemberDiscountPct, getUnitPriceCents, listCouponOptions, splitByVisitCard } from './memberBenefits';
+import {
+  findCouponProblem,
+  getMemberDiscountPct,
+  getUnitPriceCents,
+  listCouponOptions,
+  splitByVisitCard,
+} from './memberBenefits';
 import type { Cart, CartLine, CartMember, CartMemberCoupon } from './types';
 
 const MAX_LINE_COUNT = 500;
@@ -41,7 +47,9 @@ export function selectLastAddedLine(state: RootState): CartLine | undefined {
 /** A held cart's amount at current prices, before visit cards and discounts. */
 export function selectHeldSubtotalCents(state: RootState, cart: Cart): number {
   const lines = updateProducts(cart.lines, selectProductsById(state));
-  return sumIntegers(lines.map((line) => calculateLineCents({ ...line, unitPriceCents: getUnitPriceCents(line), usesVisitCard: false })));
+  return sumIntegers(
+    lines.map((line) => calculateLineCents({ ...line, unitPriceCents: getUnitPriceCents(line), usesVisitCard: false }))
+  );
 }
 
 const selectQuantitiesByProductId = createSelector([selectCartLines], (lines) => {
@@ -127,7 +135,9 @@ export const selectCartPricing = createSelector(
 /** What a cart line costs before discounts, less the units that visit cards pay for. */
 export function selectLineCents(state: RootState, lineId: number): number {
   const saleLines = selectSaleLines(state);
-  return sumIntegers(selectCartPricing(state).lineCents.filter((_cents, index) => saleLines[index]?.line.id === lineId));
+  return sumIntegers(
+    selectCartPricing(state).lineCents.filter((_cents, index) => saleLines[index]?.line.id === lineId)
+  );
 }
 
 /** The server limit that the cart exceeds. An offline sale is checked here, since the server sees it too late. */
