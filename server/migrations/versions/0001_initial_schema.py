@@ -311,6 +311,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_members_store_id_reversed_name"), "members", ["store_id", "reversed_name"], unique=False)
     op.create_table(
+        "report_emails",
+        sa.Column("store_id", sa.BINARY(16), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_report_emails_store_id")),
+        sa.PrimaryKeyConstraint("store_id", "business_date"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "staff",
         sa.Column("id", sa.BINARY(16), nullable=False),
         sa.Column("store_id", sa.BINARY(16), nullable=False),
@@ -552,6 +561,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_products_store_id_id"), "products", ["store_id", "id"], unique=False)
     op.create_index(op.f("ix_products_store_id_version_id"), "products", ["store_id", "version", "id"], unique=False)
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.BINARY(16), nullable=False),
+        sa.Column("store_id", sa.BINARY(16), nullable=False),
+        sa.Column("staff_id", sa.BINARY(16), nullable=False),
+        sa.Column("client_ref", sa.BINARY(16), nullable=False),
+        sa.Column("request_hash", sa.BINARY(length=32), nullable=False),
+        sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("ended_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("takings", sa.JSON(), nullable=False),
+        sa.Column("opening_cash_cents", sa.BigInteger(), nullable=False),
+        sa.Column("expected_cash_cents", sa.BigInteger(), nullable=False),
+        sa.Column("counted_cash_cents", sa.BigInteger(), nullable=False),
+        sa.Column("note", sa.String(length=200), nullable=False),
+        sa.ForeignKeyConstraint(["staff_id"], ["staff.id"], name=op.f("fk_shifts_staff_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_shifts_store_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("client_ref", "store_id", name=op.f("uq_shifts_client_ref_store_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_shifts_staff_id_ended_at"), "shifts", ["staff_id", "ended_at"], unique=False)
     op.create_table(
         "sign_ins",
         sa.Column("id", sa.BINARY(16), nullable=False),

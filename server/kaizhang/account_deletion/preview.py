@@ -1,0 +1,31 @@
+from sqlalchemy import func, or_, select
+
+from kaizhang.access.transactions import StaffTransaction
+from kaizhang.account_deletion.schemas import DeletionPreviewOutput
+from kaizhang.members.models import Member, MemberCard
+
+
+def build_deletion_preview(transaction: StaffTransaction) -> DeletionPreviewOutput:
+    if not transaction.staff.is_owner:
+        return DeletionPreviewOutput(deletes_store=False)
+    balance_cents, funded_member_count, debt_cents = transaction.session.execute(
+        select(
+            func.sum(Member.balance_cents),
+            func.count(func.nullif(Member.balance_cents, 0)),
+            func.sum(Member.debt_cents),
+        ).where(Member.store_id == transaction.store.id)
+    ).one()
+    remaining_visit_count = transaction.session.scalar(
+        select(func.sum(MemberCard.remaining_visits)).where(
+            MemberCard.store_id == transaction.store.id,
+            ~MemberCard.cancelled,
+            or_(MemberCard.expires_at.is_(None), MemberCard.expires_at >= transaction.today),
+        )
+    )
+    return DeletionPreviewOutput(
+        deletes_store=True,
+        outstanding_balance_cents=balance_cents or 0,
+        funded_member_count=funded_member_count,
+        outstanding_debt_cents=debt_cents or 0,
+        remaining_visit_count=remaining_visit_count or 0,
+    )
