@@ -122,6 +122,11 @@ class AlipayCredentials:
     private_key: str = field(repr=False)
     public_key: str = field(repr=False)
 
+    @property
+    def merchant_id(self) -> str:
+        """An Alipay application belongs to one merchant, and its requests name no other id."""
+        return self.app_id
+
 
 Credentials = WechatCredentials | AlipayCredentials
 

@@ -47,7 +47,7 @@ class AlipayProvider:
     min_cancel_delay = timedelta(0)
 
     def __init__(self, credentials: AlipayCredentials, timeout_seconds: float) -> None:
-        self.merchant_id = credentials.app_id
+        self.merchant_id = credentials.merchant_id
         self._credentials = credentials
         self._timeout_seconds = timeout_seconds
 
