@@ -9,7 +9,7 @@ from kaizhang.access.idempotency import check_same_request, hash_request
 from kaizhang.access.transactions import StaffTransaction
 from kaizhang.orders.local_payments import pay_locally
 from kaizhang.orders.models import Order, Payment
-from kaizhang.orders.order_payments import create_payment
+from kaizhang.orders.payment_rules import create_payment
 from kaizhang.orders.queries import load_order
 from kaizhang.payments.models import ProviderCharge, get_trade
 from kaizhang.payments.payment_codes import parse_payment_code
@@ -45,7 +45,6 @@ def add_payment(
         payment, unsent_charge = pay_locally(transaction, order, body), None
     payment.client_ref = body.client_ref
     payment.request_hash = request_hash
-    transaction.publish("orders", "payments")
     transaction.session.flush()
     return payment, unsent_charge
 

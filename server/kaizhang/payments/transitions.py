@@ -34,7 +34,6 @@ def record_charge_result(transaction: StoreTransaction, charge: ProviderCharge, 
             payment.provider_txn_id = result.transaction_id
             payment.error_code = None
             record_payment_success(transaction, load_order(transaction, payment.order_id), payment)
-            transaction.publish("orders", "payments")
         case ChargeStatus.FAILED:
             charge.next_check_at = None
             update_status(transaction, payment, PaymentStatus.FAILED, result.error_code)
