@@ -17,7 +17,9 @@ TASK_TIMEOUT_SECONDS = 12
 
 Result = TypeVar("Result")
 
-EXECUTORS = {method: ThreadPoolExecutor(REQUEST_THREADS_PER_PROVIDER, f"provider-{method}") for method in ProviderMethod}
+EXECUTORS = {
+    method: ThreadPoolExecutor(REQUEST_THREADS_PER_PROVIDER, f"provider-{method}") for method in ProviderMethod
+}
 
 
 async def run_provider_task(method: str, task: Callable[[], Result]) -> Result | None:

@@ -311,6 +311,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_members_store_id_reversed_name"), "members", ["store_id", "reversed_name"], unique=False)
     op.create_table(
+        "payment_accounts",
+        sa.Column("store_id", sa.BINARY(16), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("wechat", "alipay", "bestpay", name="providermethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("merchant_id", sa.String(length=64), nullable=False),
+        sa.Column("encrypted_credentials", sa.Text(), nullable=False),
+        sa.Column("verified_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_payment_accounts_store_id")),
+        sa.PrimaryKeyConstraint("store_id", "method"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "report_emails",
         sa.Column("store_id", sa.BINARY(16), nullable=False),
         sa.Column("business_date", sa.Date(), nullable=False),
@@ -767,6 +783,29 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_stock_entries_product_id_id"), "stock_entries", ["product_id", "id"], unique=False)
+    op.create_table(
+        "provider_charges",
+        sa.Column("payment_id", sa.BINARY(16), nullable=False),
+        sa.Column("store_id", sa.BINARY(16), nullable=False),
+        sa.Column("next_check_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("was_debited", sa.Boolean(), nullable=False),
+        sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("closed_by_id", sa.BINARY(16), nullable=True),
+        sa.Column("close_reason", sa.String(length=200), nullable=True),
+        sa.ForeignKeyConstraint(["closed_by_id"], ["staff.id"], name=op.f("fk_provider_charges_closed_by_id")),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_provider_charges_payment_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_provider_charges_store_id")),
+        sa.PrimaryKeyConstraint("payment_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_provider_charges_next_check_at"), "provider_charges", ["next_check_at"], unique=False)
+    op.create_index(
+        op.f("ix_provider_charges_store_id_next_check_at"),
+        "provider_charges",
+        ["store_id", "next_check_at"],
+        unique=False,
+    )
     op.create_table(
         "refund_lines",
         sa.Column("id", sa.BINARY(16), nullable=False),

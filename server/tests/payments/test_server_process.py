@@ -52,7 +52,10 @@ def test_restart_settles_the_charges_of_a_killed_server(owner, clock, run_server
     barriers.append(alipay_merchant.gateway.delay_request("query"))
 
     with run_server() as (process, client), ThreadPoolExecutor() as executor:
-        scans = [executor.submit(Merchant(client, each).scan_code, order) for each, order in zip(gateways, orders, strict=True)]
+        scans = [
+            executor.submit(Merchant(client, each).scan_code, order)
+            for each, order in zip(gateways, orders, strict=True)
+        ]
         barriers[0].wait_until_reached()
         barriers[1].wait_until_reached()
         payments = [owner.get(f"/orders/{order['id']}")["payments"][0] for order in orders]
