@@ -9,7 +9,6 @@ import { useControlBackground } from '../primitives/surface';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
-
 const KEY_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],

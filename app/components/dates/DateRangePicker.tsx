@@ -10,7 +10,6 @@ import { Pill, PillRow } from '../controls/Pill';
 import { BottomSheet, type SheetVisibility } from '../overlays/BottomSheet';
 import { Text } from '../primitives/Text';
 
-
 const MAX_RANGE_DAYS = 366;
 const ALL_PRESETS: readonly DatePreset[] = ['today', 'yesterday', 'last7Days', 'last30Days', 'thisMonth'];
 

@@ -6,7 +6,6 @@ import { MonthCalendar, type DateLimits } from './MonthCalendar';
 import { Button } from '../controls/Button';
 import { BottomSheet, type SheetVisibility } from '../overlays/BottomSheet';
 
-
 interface DateSheetProps extends SheetVisibility, DateLimits {
   title: string;
   value?: StoreDate;

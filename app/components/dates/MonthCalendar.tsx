@@ -13,7 +13,6 @@ import { Row } from '../layout/Row';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
-
 export interface DateLimits {
   minDate?: StoreDate;
   maxDate?: StoreDate;

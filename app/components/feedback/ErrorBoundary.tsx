@@ -5,7 +5,6 @@ import { MessageView } from './states';
 import { Button } from '../controls/Button';
 import { Screen } from '../layout/Screen';
 
-
 function CrashView({ onReload }: { onReload: () => void }) {
   const { t } = useTranslation();
   return (

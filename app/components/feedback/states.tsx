@@ -12,7 +12,6 @@ import type { IconName } from '../primitives/Icon';
 import { IconCircle } from '../primitives/pictures';
 import { Text } from '../primitives/Text';
 
-
 /** Translates a request's error. Provided by the app's root. */
 export const ErrorMessageContext = createContext<(error: unknown) => string>(String);
 

@@ -10,7 +10,6 @@ import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
-
 export interface LabeledInputProps extends FieldFrameProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   prefix?: string;
   /** A unit, or a control such as an IconButton. */

@@ -8,7 +8,6 @@ import { IconButton } from '../controls/Button';
 import { Icon } from '../primitives/Icon';
 import { useControlBackground } from '../primitives/surface';
 
-
 interface SearchBoxProps extends TextInputProps {
   value: string;
   onChangeText: (text: string) => void;

@@ -12,7 +12,6 @@ import type { DateLimits } from '../dates/MonthCalendar';
 import { SwitchRow } from '../lists/ListRow';
 import { OptionSheet, type Option } from '../overlays/OptionSheet';
 
-
 interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;

@@ -8,7 +8,6 @@ import { makeStyles, spacing } from '@/config/theme';
 import { usePullToRefresh } from './usePullToRefresh';
 import { OfflineBanner } from '../feedback/connection';
 
-
 interface ScreenProps {
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */

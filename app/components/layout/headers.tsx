@@ -9,7 +9,6 @@ import { Row } from './Row';
 import { IconButton } from '../controls/Button';
 import { Text } from '../primitives/Text';
 
-
 interface HeaderProps {
   title: string;
   /** Actions at the right end. */

@@ -1,12 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { spacing, type ColorName, type Tone } from '@/config/theme';
+import { spacing, type ColorName, type Tone, useTheme } from '@/config/theme';
 
 import { Card } from './Card';
 import type { IconName } from '../primitives/Icon';
 import { IconCircle } from '../primitives/pictures';
 import { Text } from '../primitives/Text';
-
 
 interface ActionTileProps {
   icon: IconName;
@@ -14,13 +13,19 @@ interface ActionTileProps {
   title: string;
   subtitle?: string;
   isDisabled?: boolean;
+  isLoading?: boolean;
   onPress: () => void;
 }
 
-export function ActionTile({ icon, tone, title, subtitle, isDisabled, onPress }: ActionTileProps) {
+export function ActionTile({ icon, tone, title, subtitle, isDisabled, isLoading, onPress }: ActionTileProps) {
+  const { colors } = useTheme();
   return (
     <Card isDisabled={isDisabled} onPress={onPress} style={styles.action}>
-      <IconCircle icon={icon} tone={tone} />
+      {isLoading ? (
+        <ActivityIndicator color={colors.text} style={styles.spinner} />
+      ) : (
+        <IconCircle icon={icon} tone={tone} />
+      )}
       <View style={styles.actionText}>
         <Text weight="bold">{title}</Text>
         {!!subtitle && (
@@ -61,6 +66,7 @@ export function MetricTile({ label, value, valueColor, caption, onPress }: Metri
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1, minHeight: 68, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  spinner: { width: 40 },
   actionText: { flex: 1, gap: 2 },
   metric: { flexGrow: 1, gap: spacing.xs },
 });

@@ -10,7 +10,6 @@ import { useConfirmDiscard } from './useConfirm';
 import { IconButton } from '../controls/Button';
 import { Text } from '../primitives/Text';
 
-
 const SWIPE_CLOSE_DISTANCE = 40;
 
 export interface SheetVisibility {

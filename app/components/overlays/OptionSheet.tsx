@@ -4,7 +4,6 @@ import { BottomSheet, type SheetVisibility } from './BottomSheet';
 import { ListGroup, ListRow } from '../lists/ListRow';
 import { Icon, type IconName } from '../primitives/Icon';
 
-
 export interface Option<Value> {
   value: Value;
   label: string;

@@ -9,7 +9,6 @@ import { spacing, useTheme } from '@/config/theme';
 import type { OverlayContent } from './overlayContext';
 import { useReducedMotion } from '../primitives/useReducedMotion';
 
-
 export interface Layer {
   id: number;
   content: OverlayContent;

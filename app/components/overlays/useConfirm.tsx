@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 import { DialogPanel } from './DialogPanel';
 import { useOverlayController } from './overlayContext';
 import { Button } from '../controls/Button';
