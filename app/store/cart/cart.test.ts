@@ -1,0 +1,270 @@
+import { topicsChanged } from '@/api';
+
+import {
+  amountAdded,
+  cartCleared,
+  cartEdited,
+  cartHeld,
+  cartResumed,
+  cartReturned,
+  lineEdited,
+  memberAttached,
+  pricingTimeChanged,
+  productAdded,
+  selectCart,
+  selectCartPricing,
+  selectChargedLines,
+  selectChosenCoupon,
+  selectExceededLimit,
+  selectHeldCarts,
+  selectOrderRequest,
+} from '.';
+import { buildSession, startAppStore } from '../../../dev/testing';
+import { buildDiscountCampaign, buildProduct, serveCatalog } from '../../../dev/testing/catalog';
+import { buildMember, buildMemberCoupon } from '../../../dev/testing/members';
+import { sessionEnded, sessionStarted } from '../auth/slice';
+import type { AppStore } from '../createAppStore';
+
+const juice = buildProduct({ name: 'Juice', priceCents: 650 });
+const grapes = buildProduct({ name: 'Grapes', priceCents: 700, unit: 'kg', weighed: true });
+
+const addProduct = (store: AppStore, product = juice, qtyThousandths = 1000) =>
+  store.dispatch(productAdded({ product, qtyThousandths }));
+const getTotalCents = (store: AppStore) => selectCartPricing(store.getState()).totalCents;
+const listLines = (store: AppStore) =>
+  selectOrderRequest(store.getState()).lines.map(({ name, qty }) => `${name} × ${qty}`);
+
+describe('cart lines', () => {
+  it('merges repeated units of a counted product', async () => {
+    const { store } = await startAppStore();
+
+    addProduct(store);
+    addProduct(store);
+
+    expect(listLines(store)).toEqual(['Juice × 2']);
+  });
+
+  it('keeps each weighing as its own line', async () => {
+    const { store } = await startAppStore();
+
+    addProduct(store, grapes, 285);
+    addProduct(store, grapes, 500);
+
+    expect(listLines(store)).toEqual(['Grapes × 0.285', 'Grapes × 0.5']);
+  });
+
+  it.each([{ customPriceCents: 500 }, { note: 'No ice' }, { staffId: 'staff-clerk' }])(
+    'does not merge into a line edited with %j',
+    async (edit) => {
+      const { store } = await startAppStore();
+      addProduct(store);
+      store.dispatch(lineEdited({ lineId: 1, edit }));
+
+      addProduct(store);
+
+      expect(listLines(store)).toEqual(['Juice × 1', 'Juice × 1']);
+    }
+  );
+
+  it('follows a changed list price, except on a line with an edited price', async () => {
+    const { store, server } = await startAppStore({ server: serveCatalog({ products: [juice] }) });
+    addProduct(store);
+    store.dispatch(lineEdited({ lineId: 1, edit: { customPriceCents: 500 } }));
+    addProduct(store);
+
+    serveCatalog({ version: 2, products: [{ ...juice, priceCents: 800 }] }, server);
+    store.dispatch(topicsChanged(['catalog']));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(selectCartPricing(store.getState()).lineCents).toEqual([500, 800]);
+  });
+
+  it.each([
+    [1, 100_000_000, null],
+    [2, 50_000_001, 'amount'],
+    [501, 1, 'lineCount'],
+  ])('reports for %i lines of %i fen the exceeded limit %s', async (lineCount, amountCents, expected) => {
+    const { store } = await startAppStore();
+
+    Array.from({ length: lineCount }).forEach(() => store.dispatch(amountAdded({ name: 'Other', amountCents })));
+
+    expect(selectExceededLimit(store.getState())).toBe(expected);
+  });
+});
+
+describe('order request', () => {
+  it('sends a unit price only for an edited price or a typed amount', async () => {
+    const { store } = await startAppStore();
+    addProduct(store);
+    addProduct(store, grapes, 285);
+    store.dispatch(lineEdited({ lineId: 2, edit: { customPriceCents: 600 } }));
+    store.dispatch(amountAdded({ name: 'Bag', amountCents: 50 }));
+
+    expect(selectOrderRequest(store.getState())).toEqual({
+      kind: 'sale',
+      lines: [
+        { productId: 'juice', name: 'Juice', qty: '1' },
+        { productId: 'grapes', name: 'Grapes', qty: '0.285', unitPriceCents: 600 },
+        { name: 'Bag', qty: '1', unitPriceCents: 50 },
+      ],
+      applyMemberDiscount: true,
+      manualReductionCents: 0,
+      totalCents: 871,
+    });
+  });
+
+  it('gives each charged line its share of the discounts', async () => {
+    const { store } = await startAppStore();
+    store.dispatch(amountAdded({ name: 'A', amountCents: 4000 }));
+    store.dispatch(amountAdded({ name: 'B', amountCents: 2000 }));
+
+    store.dispatch(cartEdited({ manualReductionCents: 1000 }));
+
+    expect(selectChargedLines(store.getState()).map(({ netCents }) => netCents)).toEqual([3333, 1667]);
+  });
+
+  it.each([
+    ['industry', '沪A12345'],
+    ['standard', undefined],
+  ] as const)(
+    'in the %s edition of an auto shop, sends the member’s licence plate as %s',
+    async (edition, expected) => {
+      const { store } = await startAppStore({ session: buildSession({ store: { industry: 'auto', edition } }) });
+
+      store.dispatch(memberAttached(buildMember({ licencePlate: '沪A12345' })));
+
+      expect(selectOrderRequest(store.getState()).licencePlate).toBe(expected);
+    }
+  );
+});
+
+describe('campaigns and coupons', () => {
+  it.each([
+    ['2026-03-10T17:59:59+08:00', 650],
+    ['2026-03-10T18:00:00+08:00', 585],
+    ['2026-03-10T20:00:00+08:00', 650],
+  ])('at %s, prices a cached 18:00–20:00 campaign offline at %i fen', async (time, expected) => {
+    const campaigns = [buildDiscountCampaign({ startsAt: '2026-03-10T10:00:00Z', endsAt: '2026-03-10T12:00:00Z' })];
+    const { services } = await startAppStore({ server: serveCatalog({ products: [juice], campaigns }) });
+    services.network.isConnected.set(false);
+    const { store } = await startAppStore({ services, now: new Date(time) });
+
+    addProduct(store);
+
+    expect(getTotalCents(store)).toBe(expected);
+  });
+
+  it('ignores a campaign that is switched off', async () => {
+    const campaigns = [buildDiscountCampaign({ active: false })];
+    const { store } = await startAppStore({ server: serveCatalog({ campaigns }) });
+
+    addProduct(store);
+
+    expect(getTotalCents(store)).toBe(650);
+  });
+
+  it.each([
+    ['2027-01-31T23:59:00+08:00', null, 5000],
+    ['2027-02-01T00:01:00+08:00', 'expired', 6000],
+  ])('at %s, gives a coupon valid to 31 January the problem %s', async (time, problem, totalCents) => {
+    const { store } = await startAppStore();
+    store.dispatch(amountAdded({ name: 'Other', amountCents: 6000 }));
+    store.dispatch(memberAttached(buildMember({ coupons: [buildMemberCoupon({ validTo: '2027-01-31' })] })));
+    store.dispatch(cartEdited({ memberCouponId: 'member-coupon-1' }));
+
+    store.dispatch(pricingTimeChanged(Date.parse(time)));
+
+    expect([selectChosenCoupon(store.getState())?.problem, getTotalCents(store)]).toEqual([problem, totalCents]);
+  });
+
+  it('resets the coupon and the discount switch for another member', async () => {
+    const { store } = await startAppStore();
+    store.dispatch(memberAttached(buildMember()));
+    store.dispatch(cartEdited({ memberCouponId: 'member-coupon-1', applyMemberDiscount: false }));
+
+    store.dispatch(memberAttached(buildMember({ id: 'member-2' })));
+
+    expect(selectCart(store.getState())).toMatchObject({ memberCouponId: null, applyMemberDiscount: true });
+  });
+});
+
+describe('held and stored carts', () => {
+  it('holds the open cart in exchange for a resumed one', async () => {
+    const { store } = await startAppStore();
+    addProduct(store);
+    store.dispatch(cartHeld(100));
+    addProduct(store, grapes, 500);
+
+    store.dispatch(cartResumed({ cartId: 1, now: 200 }));
+
+    expect(listLines(store)).toEqual(['Juice × 1']);
+    expect(selectHeldCarts(store.getState())).toMatchObject([{ heldAt: 200, lines: [{ name: 'Grapes' }] }]);
+  });
+
+  it('keeps the next customer’s cart when a refused sale returns', async () => {
+    const { store } = await startAppStore();
+    addProduct(store);
+    const cart = selectCart(store.getState());
+    store.dispatch(cartCleared());
+    addProduct(store, grapes, 500);
+
+    store.dispatch(cartReturned({ cart, now: 200 }));
+
+    expect(listLines(store)).toEqual(['Juice × 1']);
+    expect(selectHeldCarts(store.getState())).toMatchObject([{ lines: [{ name: 'Grapes' }] }]);
+  });
+
+  it('restores the open cart and the held carts after a restart', async () => {
+    const { store, services } = await startAppStore();
+    addProduct(store);
+    store.dispatch(cartHeld(100));
+    addProduct(store, grapes, 500);
+
+    const restarted = await startAppStore({ services });
+
+    expect(listLines(restarted.store)).toEqual(['Grapes × 0.5']);
+    expect(selectHeldCarts(restarted.store.getState())).toMatchObject([{ heldAt: 100, lines: [{ name: 'Juice' }] }]);
+  });
+
+  it('does not restore a cart that was sold', async () => {
+    const { store, services } = await startAppStore();
+    addProduct(store);
+    await jest.advanceTimersByTimeAsync(0);
+    store.dispatch(cartCleared());
+
+    const restarted = await startAppStore({ services });
+
+    expect(listLines(restarted.store)).toEqual([]);
+  });
+
+  it.each([
+    ['store-1', ['Juice × 1']],
+    ['store-2', []],
+  ])('after a sign-out from store-1, gives %s the lines %j', async (storeId, expected) => {
+    const { store, server } = await startAppStore();
+    const session = buildSession({ store: { id: storeId } });
+    addProduct(store);
+    await jest.advanceTimersByTimeAsync(0);
+    store.dispatch(sessionEnded('requested'));
+    await jest.advanceTimersByTimeAsync(0);
+
+    server.on('GET /auth/session', session);
+    store.dispatch(sessionStarted(session));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listLines(store)).toEqual(expected);
+  });
+
+  it('stores the cart with the next change after a failed write', async () => {
+    const { store, services } = await startAppStore();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+    addProduct(store);
+    await jest.advanceTimersByTimeAsync(0);
+    addProduct(store);
+
+    const restarted = await startAppStore({ services });
+
+    expect(listLines(restarted.store)).toEqual(['Juice × 2']);
+  });
+});
