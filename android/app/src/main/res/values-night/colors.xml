@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#0A0A0B</color>
+</resources>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#FFFFFF</color>
+    <color name="primary">#DB1640</color>
+</resources>
