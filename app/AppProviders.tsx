@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { useErrorMessage } from '@/api';
 import { ConnectionContext, ErrorMessageContext, OverlayHost, UiProvider } from '@/components';
 import { type Services, ServicesContext, useServices } from '@/context';
+import { HardwareProvider } from '@/hardware';
 import { resolveLanguage } from '@/lang';
 import { ThemedNavigationContainer } from '@/navigation/ThemedNavigationContainer';
 import { selectAuthStatus, selectSettings, useAppSelector, useIsOnline } from '@/store';
@@ -67,7 +68,9 @@ export function AppProviders({
         <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED_METRICS}>
           <PreferencesProvider>
             <RequestStatusProvider>
-              <SessionScope>{children}</SessionScope>
+              <HardwareProvider>
+                <SessionScope>{children}</SessionScope>
+              </HardwareProvider>
             </RequestStatusProvider>
           </PreferencesProvider>
         </SafeAreaProvider>

@@ -35,7 +35,7 @@ export interface BluetoothLink {
 
 export interface ConnectOptions {
   timeoutMs: number;
-  /** Called at most once, when an established link closes for any reason. */
+  /** Called at most once, when the link closes for any reason. */
   onDisconnect: () => void;
 }
 

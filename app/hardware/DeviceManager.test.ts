@@ -1,7 +1,6 @@
+import { DeviceManager } from './DeviceManager';
 import { FakeBluetooth } from '../../dev/bluetooth';
 import { parseHex } from '../../dev/bluetooth/bytes';
-
-import { DeviceManager } from './DeviceManager';
 
 let bluetooth: FakeBluetooth;
 let manager: DeviceManager;

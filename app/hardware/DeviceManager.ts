@@ -33,6 +33,12 @@ export class DeviceManager {
     this.unsubscribeFromState ??= this.transport.onStateChange((state) => this.setBluetoothState(state));
   }
 
+  /** Starts after the answer, so that the denied state does not show behind Android's prompt. */
+  async requestAccess(): Promise<void> {
+    await this.transport.requestPermission();
+    this.start();
+  }
+
   stop(): void {
     this.unsubscribeFromState?.();
     this.unsubscribeFromState = null;
@@ -53,6 +59,13 @@ export class DeviceManager {
       }
       return { status: 'failed', reason: getDeviceFailure(error, 'unreachable') };
     }
+  }
+
+  /** Connects at once if `deviceId` is paired. iOS cannot connect to a device it has forgotten until a scan sees it. */
+  reconnectDevice(deviceId: string): void {
+    Object.values(this.connections)
+      .find((connection) => connection.getDeviceId() === deviceId)
+      ?.reconnect();
   }
 
   private setBluetoothState(state: BluetoothState): void {

@@ -11,6 +11,7 @@ import type { FakePeripheral } from './FakePeripheral';
 import { FakePrinter } from './FakePrinter';
 import { FakeScale } from './FakeScale';
 
+const ADVERTISING_INTERVAL_MS = 1000;
 const DEFAULT_MTU = 23;
 const ATT_HEADER_BYTES = 3;
 
@@ -32,6 +33,11 @@ export class FakeBluetooth implements BluetoothTransport {
     this.stateListeners.forEach((listener) => listener(state));
   }
 
+  setScanFailure(scanFailure: ScanFailure | null): void {
+    this.scanFailure = scanFailure;
+    this.setState(this.state);
+  }
+
   requestPermission(): Promise<void> {
     return Promise.resolve();
   }
@@ -47,16 +53,13 @@ export class FakeBluetooth implements BluetoothTransport {
       onFailure(this.scanFailure);
       return () => undefined;
     }
-    const unsubscribes = this.peripherals.map((peripheral) => {
-      const advertise = () => {
-        if (this.state === 'poweredOn' && peripheral.isPoweredOn && !peripheral.isConnected) {
-          onAdvertisement(peripheral.advertisement);
-        }
-      };
-      advertise();
-      return peripheral.onChange(advertise);
-    });
-    return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+    const advertise = () =>
+      this.peripherals
+        .filter((peripheral) => this.state === 'poweredOn' && peripheral.isPoweredOn && !peripheral.isConnected)
+        .forEach((peripheral) => onAdvertisement(peripheral.advertisement));
+    advertise();
+    const timer = setInterval(advertise, ADVERTISING_INTERVAL_MS);
+    return () => clearInterval(timer);
   }
 
   async connect(deviceId: string, { onDisconnect }: ConnectOptions): Promise<BluetoothLink> {

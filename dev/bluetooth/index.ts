@@ -1,1 +1,2 @@
 export { FakeBluetooth } from './FakeBluetooth';
+export { pairFakeDevices } from './pairFakeDevices';

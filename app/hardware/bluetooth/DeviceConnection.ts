@@ -41,14 +41,14 @@ export class DeviceConnection<Session extends DeviceSession> {
   setDeviceId(deviceId: string | null): void {
     if (deviceId !== this.deviceId) {
       this.deviceId = deviceId;
-      this.restart();
+      this.resetAndConnect();
     }
   }
 
   setBluetoothOn(isBluetoothOn: boolean): void {
     if (isBluetoothOn !== this.isBluetoothOn) {
       this.isBluetoothOn = isBluetoothOn;
-      this.restart();
+      this.resetAndConnect();
     }
   }
 
@@ -67,9 +67,12 @@ export class DeviceConnection<Session extends DeviceSession> {
     return this.attempt;
   }
 
-  /** Connects without waiting for the backoff. A failure shows in `status` and schedules the next attempt. */
+  /** Connects without waiting for the backoff. Unlike the automatic attempts, this one shows as `connecting`. */
   reconnect(): void {
-    this.getSession().catch(() => undefined);
+    if (this.deviceId !== null && this.isBluetoothOn && !this.current) {
+      this.status.setValue('connecting');
+      this.startAttempt();
+    }
   }
 
   /** Closes the link and schedules the next attempt. */
@@ -77,16 +80,18 @@ export class DeviceConnection<Session extends DeviceSession> {
     this.reset();
     const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** this.retryCount, MAX_RETRY_DELAY_MS);
     this.retryCount += 1;
-    this.retryTimer = setTimeout(() => this.reconnect(), delayMs);
+    this.retryTimer = setTimeout(() => this.startAttempt(), delayMs);
   }
 
-  private restart(): void {
+  private startAttempt(): void {
+    // A failure shows in `status` and schedules the next attempt.
+    this.getSession().catch(() => undefined);
+  }
+
+  private resetAndConnect(): void {
     this.reset();
     this.retryCount = 0;
-    if (this.deviceId !== null && this.isBluetoothOn) {
-      this.status.setValue('connecting');
-      this.reconnect();
-    }
+    this.reconnect();
   }
 
   private reset(): void {

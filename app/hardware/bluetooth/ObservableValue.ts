@@ -1,3 +1,5 @@
+import { useSyncExternalStore } from 'react';
+
 /** A value in the shape that `useSyncExternalStore` reads. */
 export class ObservableValue<Value> {
   private readonly listeners = new Set<() => void>();
@@ -17,4 +19,8 @@ export class ObservableValue<Value> {
       this.listeners.forEach((listener) => listener());
     }
   }
+}
+
+export function useObservableValue<Value>(observable: ObservableValue<Value>): Value {
+  return useSyncExternalStore(observable.subscribe, observable.getValue);
 }

@@ -2,7 +2,8 @@ import type { Advertisement, GattCharacteristic } from '@/context';
 
 import { expandUuid } from './uuid';
 
-export type DeviceKind = 'printer' | 'scale';
+export const DEVICE_KINDS = ['printer', 'scale'] as const;
+export type DeviceKind = (typeof DEVICE_KINDS)[number];
 
 export interface PrinterChannels {
   output: GattCharacteristic;

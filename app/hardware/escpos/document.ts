@@ -16,4 +16,6 @@ export type PrintBlock =
   | ({ type: 'row'; label: string; value: string } & TextStyle)
   /** A sale line: the name at the left, then the detail and the amount at the right. */
   | { type: 'item'; name: string; detail: string; amount: string }
+  /** Centered and large, or only tall if a large title would not fit on one line. */
+  | { type: 'title'; text: string }
   | { type: 'rule' };

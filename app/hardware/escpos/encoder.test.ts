@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 
-import { formatHex } from '../../../dev/bluetooth/bytes';
-import { parseEscPos } from '../../../dev/bluetooth/parseEscPos';
-
 import { COLUMN_COUNTS, PAPER_WIDTHS_MM, type PaperWidthMm, type PrintBlock } from './document';
 import { encodeDocument } from './encoder';
+import { formatHex } from '../../../dev/bluetooth/bytes';
+import { parseEscPos } from '../../../dev/bluetooth/parseEscPos';
 
 const PROPERTY_OPTIONS = { seed: 58, numRuns: 200 };
 const JOB_START = '1B 40 1C 26';

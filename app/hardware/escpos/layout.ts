@@ -31,6 +31,10 @@ function layOutBlock(block: PrintBlock, paperColumnCount: number): PrintLine[] {
   if (block.type === 'rule') {
     return [{ text: '-'.repeat(paperColumnCount) }];
   }
+  if (block.type === 'title') {
+    const size = countColumns(sanitizeText(block.text)) <= paperColumnCount / 2 ? 'large' : 'tall';
+    return layOutBlock({ type: 'text', text: block.text, isCentered: true, isBold: true, size }, paperColumnCount);
+  }
   if (block.type === 'item') {
     const figures = `${sanitizeText(block.detail)} ${padLeft(sanitizeText(block.amount), ITEM_AMOUNT_COLUMNS - 1)}`;
     return layOutRow(sanitizeText(block.name), figures, paperColumnCount).map((text) => ({ text }));

@@ -1,7 +1,6 @@
+import type { PrinterSession } from './PrinterSession';
 import type { DeviceConnection } from '../bluetooth/DeviceConnection';
 import { type DeviceFailure, getDeviceFailure } from '../bluetooth/errors';
-
-import type { PrinterSession } from './PrinterSession';
 
 export interface PrintJob {
   bytes: Uint8Array;

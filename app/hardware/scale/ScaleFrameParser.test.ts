@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 
-import { encodeAscii, parseHex } from '../../../dev/bluetooth/bytes';
-import { SCALE_VECTORS } from '../../../dev/bluetooth/scaleVectors';
-
 import { getSellableGrams, type ScaleReading } from './reading';
 import { ScaleFrameParser } from './ScaleFrameParser';
+import { encodeAscii, parseHex } from '../../../dev/bluetooth/bytes';
+import { SCALE_VECTORS } from '../../../dev/bluetooth/scaleVectors';
 
 const PROPERTY_OPTIONS = { seed: 456 };
 const STABLE_456_GRAMS = { status: 'stable', weightGrams: 456 };

@@ -1,11 +1,10 @@
 import type { BluetoothLink } from '@/context';
 
+import type { ScaleReading } from './reading';
+import { DATA_BITS_MASK, ScaleFrameParser } from './ScaleFrameParser';
 import { DeviceError } from '../bluetooth/errors';
 import type { ObservableValue } from '../bluetooth/ObservableValue';
 import { findScaleChannels, type ScaleChannels } from '../bluetooth/profiles';
-
-import type { ScaleReading } from './reading';
-import { DATA_BITS_MASK, ScaleFrameParser } from './ScaleFrameParser';
 
 const MAX_READING_AGE_MS = 2000;
 const POLL_INTERVAL_MS = 500;

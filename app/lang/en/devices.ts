@@ -1,1 +1,98 @@
-export const devices = {};
+export const devices = {
+  title: 'Devices',
+  paired: 'Paired',
+  nearby: 'Nearby devices',
+  kinds: { printer: 'Receipt printer', scale: 'Scale' },
+  statuses: {
+    unpaired: 'Not connected',
+    connecting: 'Connecting',
+    connected: 'Connected',
+    disconnected: 'Not connected',
+  },
+  connectionLost: 'Connection lost. Check that it is on and nearby; we keep trying.',
+  reconnect: 'Reconnect',
+  options: 'Options for {{name}}',
+  forget: {
+    action: 'Forget this device',
+    title: 'Forget {{name}}?',
+    printer: 'Receipts will not print until you pair a printer again.',
+    scale: 'You will type weights until you pair a scale again.',
+    confirm: 'Forget',
+  },
+  printer: {
+    test: 'Test print',
+    testSent: 'Test page sent',
+    compatibilityMode: 'Slow printing',
+    compatibilityHint: 'Turn on if receipts are garbled or stop halfway',
+  },
+  scale: {
+    test: 'Test weigh',
+    statuses: { stable: 'Stable', unstable: 'Settling', outOfRange: 'Out of range' },
+    testResults: {
+      passed: 'The scale reads {{weight}}. It is ready to use.',
+      noReading: 'The scale sends no weight. Set it to continuous output.',
+      unstable: 'The weight is still changing. Wait and try again.',
+      outOfRange: 'Take everything off the scale and zero it.',
+      notPositive: 'Put something on the scale and try again.',
+    },
+  },
+  scan: {
+    inProgress: 'Searching',
+    again: 'Search again',
+    signals: { strong: 'Strong signal', fair: 'Fair signal', weak: 'Weak signal' },
+    nothingFound: 'No devices found',
+    nothingElseFound: 'No other devices nearby',
+    nothingFoundHint:
+      'Turn on the printer or scale, keep it close, and disconnect it from other phones. It must support Bluetooth LE (4.0 or later).',
+    locationOff: 'This phone finds Bluetooth devices only while Location is on. Turn it on and search again.',
+    scanFailed: 'The search failed. Wait half a minute and search again.',
+  },
+  pairing: {
+    action: 'Pair',
+    label: 'Pair {{name}}',
+    chooseKind: 'What is {{name}}?',
+    replaceTitle: 'Replace {{name}}?',
+    replaceMessage: 'This phone will use {{name}} instead.',
+    replace: 'Replace',
+    succeeded: '{{name}} is paired',
+    unreachable: 'Could not connect to {{name}}. Check that it is on and nearby, then try again.',
+    unsupported: {
+      printer: '{{name}} is not a supported printer. Use a Bluetooth receipt printer with ESC/POS.',
+      scale: '{{name}} is not a supported scale. You can still type weights.',
+    },
+  },
+  bluetooth: {
+    poweredOff: {
+      title: 'Bluetooth is off',
+      message: 'Swipe down from the top of the screen and turn on Bluetooth. Paired devices reconnect by themselves.',
+    },
+    unauthorized: {
+      title: 'Allow Bluetooth access',
+      ios: 'Open Settings and turn on Bluetooth for Kaizhang, so that it can reach your printer and scale.',
+      android:
+        'Open Settings, tap Permissions and allow Nearby devices (Location on Android 11 and older), so that Kaizhang can reach your printer and scale.',
+    },
+    unsupported: {
+      title: 'This phone has no Bluetooth LE',
+      message: 'You can still sell without receipts, and type weights by hand.',
+    },
+  },
+  printFailures: {
+    bluetoothUnavailable: 'Bluetooth is off or not allowed. Turn it on, then reprint.',
+    unreachable: 'The printer is not connected. Check that it is on and nearby.',
+    unsupportedDevice: 'This printer is not supported. Pair it again in Devices.',
+    connectionLost: 'The printer disconnected, so the receipt may be incomplete.',
+    paperOut: 'The printer is out of paper.',
+    coverOpen: 'The printer cover is open.',
+    printerError: 'The printer has an error. Turn it off and on again.',
+  },
+  photo: {
+    title: 'Take a photo',
+    shutter: 'Take photo',
+    failed: 'The photo was not taken. Try again.',
+    deniedTitle: 'Allow camera access',
+    deniedMessage: 'Turn on Camera for Kaizhang in Settings, or go back and choose from your photos.',
+    unavailableTitle: 'The camera is unavailable',
+    unavailableMessage: 'Go back and choose from your photos.',
+  },
+};

@@ -1,9 +1,11 @@
 import type { KeyValueStorage } from '@/context';
 
+import { devicesReducer } from '../devices';
+import { persistSlice } from '../persistence';
 import type { AppStartListening } from '../types';
 
-export function createDevicesReducers(_storage: KeyValueStorage) {
-  return {};
+export function createDevicesReducers(storage: KeyValueStorage) {
+  return { devices: persistSlice(devicesReducer, { key: 'devices', storage, version: 1 }) };
 }
 
 export function addDevicesListeners(_startListening: AppStartListening): void {}

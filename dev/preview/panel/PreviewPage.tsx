@@ -1,5 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 
+import { HardwarePanel } from '../../bluetooth/panel/HardwarePanel';
 import type { PreviewPhone } from '../createPreviewPhone';
 import { API_URL } from '../devServer';
 import { CameraSection } from './CameraSection';
@@ -53,6 +54,7 @@ export function PreviewPage(): ReactElement {
           <>
             <NetworkSection network={phone.network} />
             <CameraSection phone={phone} />
+            <HardwarePanel bluetooth={phone.bluetooth} />
             <SharedItemsSection sharing={phone.sharing} />
           </>
         )}

@@ -1,0 +1,10 @@
+export type { ConnectionStatus } from './bluetooth/DeviceConnection';
+export { useObservableValue } from './bluetooth/ObservableValue';
+export { DEVICE_KINDS, type DeviceKind, inferDeviceKind } from './bluetooth/profiles';
+export { PAPER_WIDTHS_MM, type PaperWidthMm } from './escpos/document';
+export { HardwareProvider, useDeviceManager } from './HardwareProvider';
+export type { KitchenTicket, PrintableSummary } from './receipts/types';
+export type { ScaleReading } from './scale/reading';
+export { useDeviceStatus } from './useDeviceStatus';
+export { type PrintResult, usePrinter } from './usePrinter';
+export { useScale } from './useScale';

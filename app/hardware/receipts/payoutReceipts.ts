@@ -1,0 +1,96 @@
+import type { BalanceReturnOutput, OrderOutput } from '@/api';
+import { formatDateTime } from '@/utils/dates';
+import { formatYuan } from '@/utils/money';
+import { decodeQuantity, formatQuantity } from '@/utils/quantity';
+
+import {
+  buildAmountRow,
+  buildHeader,
+  buildMemberName,
+  buildMemberSection,
+  buildNonZeroAmountRow,
+  buildRow,
+  buildTotalRow,
+  joinSections,
+} from './blocks';
+import type { PrintableRefund, ReceiptContext, ReceiptOptions } from './types';
+import type { PrintBlock } from '../escpos/document';
+
+function buildSignatureLine({ t }: ReceiptContext): PrintBlock[] {
+  // The empty line leaves room to write.
+  return [{ type: 'text', text: '' }, ...buildRow(t('receipt.signature'), '_'.repeat(18))];
+}
+
+function buildRefundPart({ t }: ReceiptContext, part: PrintableRefund['parts'][number]): PrintBlock[] {
+  const method = t(`common.methods.${part.method}`);
+  if (part.status !== 'succeeded') {
+    return buildAmountRow(t(`receipt.refund.${part.status}`, { method }), part.amountCents);
+  }
+  // An on-account part is paid in cash where it exceeds the member's debt.
+  return [
+    ...buildNonZeroAmountRow(method, part.amountCents - part.cashCents),
+    ...buildNonZeroAmountRow(t('common.methods.cash'), part.cashCents),
+  ];
+}
+
+export function buildRefundReceipt(
+  context: ReceiptContext,
+  refund: PrintableRefund,
+  order: Pick<OrderOutput, 'number' | 'planName'>,
+  options: ReceiptOptions = {}
+): PrintBlock[] {
+  const { t } = context;
+  const items = refund.lines.map(
+    ({ name, qty, amountCents }): PrintBlock => ({
+      type: 'item',
+      name: name || t('receipt.typedAmount'),
+      detail: `x ${formatQuantity(decodeQuantity(qty))}`,
+      amount: formatYuan(amountCents),
+    })
+  );
+  return joinSections(
+    buildHeader(context, t('receipt.titles.refund'), options),
+    [
+      ...buildRow(t('receipt.refund.orderNumber'), order.number),
+      ...buildRow(t('receipt.time'), formatDateTime(refund.createdAt)),
+      ...buildRow(t('receipt.handledBy'), refund.staffName),
+    ],
+    [...buildRow(t('receipt.refund.plan'), order.planName), ...items],
+    [
+      buildTotalRow(t('receipt.refund.total'), refund.amountCents),
+      ...refund.parts.flatMap((part) => buildRefundPart(context, part)),
+    ],
+    buildMemberSection(context, refund.member, { pointsDelta: refund.pointsDelta }),
+    buildSignatureLine(context)
+  );
+}
+
+export function buildBalanceReturnReceipt(
+  context: ReceiptContext,
+  balanceReturn: BalanceReturnOutput,
+  options: ReceiptOptions = {}
+): PrintBlock[] {
+  const { t } = context;
+  const { balanceCents, bonusCents, refundableCents, payoutCents } = balanceReturn;
+  return joinSections(
+    buildHeader(context, t('receipt.titles.balanceReturn'), options),
+    [
+      ...buildRow(t('receipt.number'), balanceReturn.number),
+      ...buildRow(t('receipt.time'), formatDateTime(balanceReturn.createdAt)),
+      ...buildRow(t('receipt.handledBy'), balanceReturn.staffName),
+      ...buildMemberName(context, balanceReturn.memberName, balanceReturn.maskedPhone),
+    ],
+    [
+      ...buildAmountRow(t('receipt.balanceReturn.balanceBefore'), balanceCents),
+      ...buildAmountRow(t('receipt.balanceReturn.bonus'), -bonusCents),
+      ...buildAmountRow(t('receipt.balanceReturn.refundable'), refundableCents),
+      ...buildNonZeroAmountRow(t('receipt.balanceReturn.deduction'), payoutCents - refundableCents),
+    ],
+    [
+      buildTotalRow(t('receipt.balanceReturn.payout'), payoutCents),
+      ...buildRow(t('receipt.balanceReturn.method'), t(`common.methods.${balanceReturn.method}`)),
+      ...buildAmountRow(t('receipt.balanceReturn.balanceAfter'), 0),
+    ],
+    buildSignatureLine(context)
+  );
+}
