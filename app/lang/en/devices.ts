@@ -89,10 +89,8 @@ export const devices = {
   photo: {
     title: 'Take a photo',
     shutter: 'Take photo',
-    failed: 'The photo was not taken. Try again.',
-    deniedTitle: 'Allow camera access',
-    deniedMessage: 'Turn on Camera for Kaizhang in Settings, or go back and choose from your photos.',
-    unavailableTitle: 'The camera is unavailable',
-    unavailableMessage: 'Go back and choose from your photos.',
+    captureFailed: 'The photo was not taken. Try again.',
+    deniedMessage: 'Turn on Camera for Kaizhang in Settings, or choose from your photos.',
+    failedMessage: 'Try again, or choose from your photos.',
   },
 };

@@ -90,10 +90,8 @@ export const devices: ChineseTranslation<typeof source> = {
   photo: {
     title: '拍商品照片',
     shutter: '拍照',
-    failed: '没拍成功，请再试一次。',
-    deniedTitle: '需要相机权限',
-    deniedMessage: '请到设置里为开张收银打开“相机”，或返回从相册选择。',
-    unavailableTitle: '相机用不了',
-    unavailableMessage: '请返回，从相册选择照片。',
+    captureFailed: '没拍成功，请再试一次。',
+    deniedMessage: '请到设置里为开张收银打开“相机”，或从相册选择。',
+    failedMessage: '请重试，或从相册选择照片。',
   },
 };
