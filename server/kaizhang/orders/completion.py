@@ -10,6 +10,7 @@ from kaizhang.members.cards import create_card
 from kaizhang.members.ledger import append_entry
 from kaizhang.members.models import LedgerEntryType, Member
 from kaizhang.orders.models import Order, OrderKind, OrderStatus, Payment, PaymentStatus
+from kaizhang.orders.order_summary import record_paid_order
 from kaizhang.orders.points import calculate_points, earns_points
 from kaizhang.orders.schemas import CardTerms
 
@@ -37,7 +38,7 @@ def complete_order_if_paid(transaction: StoreTransaction, order: Order) -> None:
     transaction.session.flush()
     stock_changes = [StockChange(line.product, -line.qty_thousandths) for line in order.lines if line.product]
     change_stock(transaction, stock_changes, StockEntryType.SALE, order_id=order.id)
-    transaction.publish("orders", "reports")
+    record_paid_order(transaction, order)
 
 
 def _update_member(transaction: StoreTransaction, order: Order, member: Member) -> None:

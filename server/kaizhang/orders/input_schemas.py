@@ -1,23 +1,18 @@
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StringConstraints, model_validator
+from pydantic import Field, StringConstraints, model_validator
 
-from kaizhang.core.paging import PageQuery
 from kaizhang.core.quantities import THOUSANDTHS_PER_UNIT
-from kaizhang.core.schemas import MAX_NAME_LENGTH, CalendarDate, Cents, InputModel, PositiveCents, Quantity, Timestamp
-from kaizhang.core.text import normalize_code
+from kaizhang.core.schemas import MAX_NAME_LENGTH, Cents, InputModel, PositiveCents, Quantity, Timestamp
 from kaizhang.members.models import MAX_LICENCE_PLATE_LENGTH
-from kaizhang.orders.models import ORDER_NUMBER_LENGTH, OrderKind, OrderStatus, PaymentMethod
+from kaizhang.orders.models import OrderKind, PaymentMethod
 
 MAX_LINE_COUNT = 500
 MAX_PAYMENT_COUNT = 2
 
 ShortText = Annotated[str, StringConstraints(max_length=MAX_NAME_LENGTH)]
 LicencePlate = Annotated[str, StringConstraints(max_length=MAX_LICENCE_PLATE_LENGTH)]
-OrderNumberPrefix = Annotated[
-    str, StringConstraints(max_length=4 * ORDER_NUMBER_LENGTH), AfterValidator(normalize_code)
-]
 
 
 class OrderLineInput(InputModel):
@@ -100,17 +95,3 @@ class OrderInput(InputModel):
             if payment.method.needs_provider:
                 raise ValueError(f"method {payment.method} requires POST /orders/{{id}}/payments")
         return self
-
-
-class OrderListQuery(PageQuery):
-    from_date: CalendarDate | None = Field(None, alias="from")
-    to_date: CalendarDate | None = Field(None, alias="to")
-    method: PaymentMethod | None = None
-    status: OrderStatus | None = None
-    kind: OrderKind | None = None
-    number: OrderNumberPrefix | None = Field(None, description="The order number or its first characters.")
-    member_id: UUID | None = None
-    clerk_id: UUID | None = None
-    product_id: UUID | None = None
-    has_coupon: bool | None = None
-    needs_review: bool | None = None

@@ -49,6 +49,7 @@ def build_line(line_input: OrderLineInput, product: Product | None, staff: Staff
         list_price_cents=list_price_cents,
         unit_price_cents=list_price_cents if line_input.unit_price_cents is None else line_input.unit_price_cents,
         unit_cost_cents=product.cost_cents if product else None,
+        visit_value_cents=0,
     )
 
 

@@ -4,8 +4,6 @@ from collections.abc import Sequence
 from dataclasses import replace
 from datetime import datetime
 
-from sqlalchemy import and_, true, update
-
 from kaizhang.access.transactions import StaffTransaction
 from kaizhang.core.clock import get_business_date
 from kaizhang.orders.completion import complete_order_if_paid
@@ -39,12 +37,6 @@ def record_queued_sale(transaction: StaffTransaction, order: Order, body: OrderI
     for payment_input in _read_cash_payments(body, order.total_cents):
         pay_locally(clerk_transaction, order, payment_input)
     complete_order_if_paid(clerk_transaction, order)
-
-
-def clear_review_flags(transaction: StaffTransaction) -> None:
-    is_flagged = and_(Order.needs_review == true(), Order.store_id == transaction.store.id)
-    transaction.session.execute(update(Order).where(is_flagged).values(needs_review=False))
-    transaction.publish("orders")
 
 
 def _read_charged_pricing(lines: Sequence[OrderLine], body: OrderInput) -> CartPricing:

@@ -1,15 +1,14 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from kaizhang.access.dependencies import ReadAccess, WriteAccess
 from kaizhang.access.transactions import OWNER
-from kaizhang.orders import creation, listing
-from kaizhang.orders.input_schemas import OrderInput, OrderListQuery
+from kaizhang.orders import creation
+from kaizhang.orders.attention import clear_review_flags, count_orders_needing_attention
+from kaizhang.orders.input_schemas import OrderInput
 from kaizhang.orders.queries import load_order
-from kaizhang.orders.queued_sales import clear_review_flags
-from kaizhang.orders.schemas import OrderAttentionOutput, OrderOutput, OrderPage, build_order_output
+from kaizhang.orders.schemas import OrderAttentionOutput, OrderOutput, build_order_output
 
 router = APIRouter(tags=["orders"])
 
@@ -20,17 +19,11 @@ def create_order(body: OrderInput, access: WriteAccess) -> OrderOutput:
         return build_order_output(creation.create_order(transaction, body))
 
 
-@router.get("/orders")
-def list_orders(query: Annotated[OrderListQuery, Query()], access: ReadAccess) -> OrderPage:
-    with access.read() as transaction:
-        return listing.list_orders(transaction, query)
-
-
 @router.get("/orders/attention")
 def get_order_attention(access: ReadAccess) -> OrderAttentionOutput:
     """Count the pending orders and, for the owner, the queued sales that need review."""
     with access.read() as transaction:
-        return listing.count_orders_needing_attention(transaction)
+        return count_orders_needing_attention(transaction)
 
 
 @router.post("/orders/review")
@@ -38,7 +31,7 @@ def review_all_orders(access: WriteAccess) -> OrderAttentionOutput:
     """Clear `needsReview` on every order of the store."""
     with access.write(OWNER) as transaction:
         clear_review_flags(transaction)
-        return listing.count_orders_needing_attention(transaction)
+        return count_orders_needing_attention(transaction)
 
 
 @router.get("/orders/{order_id}")

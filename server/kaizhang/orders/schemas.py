@@ -3,7 +3,6 @@ from uuid import UUID
 
 from pydantic import Field
 
-from kaizhang.core.paging import Page
 from kaizhang.core.schemas import OutputModel, QuantityOutput
 from kaizhang.marketing.models import CardPlanType
 from kaizhang.orders.models import Order, OrderKind, OrderStatus, PaymentMethod, PaymentStatus, ReviewReason
@@ -64,8 +63,6 @@ class CardTerms(OutputModel):
 
 
 class OrderMemberOutput(OutputModel):
-    """The figures are those at the time of payment, or the current ones for an unpaid order."""
-
     id: UUID
     name: str
     masked_phone: str | None
@@ -83,7 +80,7 @@ class OrderOutput(OutputModel):
     clerk_id: UUID
     clerk_name: str
     member_id: UUID | None
-    member: OrderMemberOutput | None
+    member: OrderMemberOutput | None = Field(description="Once the order is paid, with the figures of that time.")
     table_no: str | None
     licence_plate: str | None
 
@@ -129,20 +126,6 @@ def build_order_output(order: Order) -> OrderOutput:
         output.member.debt_cents = order.member_debt_cents
         output.member.points = order.member_points
     return output
-
-
-class OrderDayOutput(OutputModel):
-    """The orders of one day that match the list's filters, on this page or any other."""
-
-    business_date: date = Field(alias="date")
-    order_count: int
-    total_cents: int = Field(
-        description="The paid totals less their refunds. Without a `kind` filter, of sales and cards only."
-    )
-
-
-class OrderPage(Page[OrderOutput]):
-    days: list[OrderDayOutput] = Field(description="One entry for each day that has an order in `items`.")
 
 
 class OrderAttentionOutput(OutputModel):

@@ -14,6 +14,7 @@ from kaizhang.orders.models import Order, OrderKind, OrderStatus, Payment, Payme
 from kaizhang.orders.points import calculate_points, earns_points
 from kaizhang.orders.queries import find_pending_settlement
 from kaizhang.refunds.models import Refund, RefundStatus
+from kaizhang.refunds.refund_summary import record_succeeded_refund
 
 
 def calculate_effects(transaction: StoreTransaction, order: Order, refund: Refund) -> None:
@@ -48,7 +49,7 @@ def apply_effects(transaction: StoreTransaction, order: Order, refund: Refund) -
         _update_member(transaction, order, order.member, refund)
     if refund.restock:
         _restock_lines(transaction, refund)
-    transaction.publish("reports", "shifts")
+    record_succeeded_refund(transaction, order, refund)
 
 
 def count_refunded_lines(refund: Refund, *, sign: int) -> None:

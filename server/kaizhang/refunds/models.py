@@ -7,7 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kaizhang.core.models import Base, PrimaryKey, StoreId
 from kaizhang.core.quantities import THOUSANDTHS_PER_UNIT
-from kaizhang.orders.models import OrderLine, Payment, PaymentMethod
+from kaizhang.members.models import Member
+from kaizhang.orders.models import Order, OrderLine, Payment, PaymentMethod
 from kaizhang.staff.models import Staff
 
 
@@ -42,9 +43,14 @@ class Refund(Base):
     succeeded_at: Mapped[datetime | None]
     business_date: Mapped[date | None]
 
+    order: Mapped[Order] = relationship(lazy="raise")
     staff: Mapped[Staff] = relationship(lazy="raise")
     lines: Mapped[list["RefundLine"]] = relationship(lazy="raise", order_by="RefundLine.id")
     parts: Mapped[list["RefundPart"]] = relationship(lazy="raise", order_by="RefundPart.id")
+
+    @property
+    def member(self) -> Member | None:
+        return self.order.member
 
     @property
     def staff_name(self) -> str:

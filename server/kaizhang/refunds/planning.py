@@ -129,6 +129,7 @@ def _build_refund(
     return Refund(
         id=generate_id(),
         store_id=order.store_id,
+        order=order,
         order_id=order.id,
         staff=transaction.staff,
         staff_id=transaction.staff.id,

@@ -11,6 +11,7 @@ from kaizhang.orders.models import Order, OrderLine
 from kaizhang.refunds.models import Refund, RefundLine, RefundPart
 
 SELECT_REFUNDS = select(Refund).options(
+    joinedload(Refund.order).joinedload(Order.member),
     joinedload(Refund.staff),
     selectinload(Refund.lines).joinedload(RefundLine.order_line).joinedload(OrderLine.product),
     selectinload(Refund.parts).joinedload(RefundPart.payment),

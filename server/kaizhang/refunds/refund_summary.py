@@ -18,14 +18,14 @@ def summarize_refund(order: Order, refund: Refund, succeeded_at: datetime) -> Su
     changes = SummaryChanges()
     if refund.is_cancellation:
         return changes
-    for part in refund.succeeded_parts:
+    for part in refund.active_parts:
         if part.method is PaymentMethod.ON_ACCOUNT:
             changes.add_received(-part.cash_cents, PaymentMethod.CASH, part.staff_id)
         elif part.method is not PaymentMethod.STORED_VALUE:
             changes.add_received(-part.amount_cents, part.method, part.staff_id)
     if order.kind is OrderKind.TOPUP:
         changes.add_total(Metric.TOPUP, -refund.amount_cents)
-        changes.add_total(Metric.TOPUP_BONUS, -order.topup_bonus_cents)
+        changes.add_total(Metric.TOPUP_BONUS, -order.topup_bonus_cents if refund.balance_removed_cents else 0)
     elif order.kind is OrderKind.DEBT_SETTLEMENT:
         changes.add_total(Metric.SETTLEMENT, -refund.amount_cents)
     else:
@@ -35,7 +35,7 @@ def summarize_refund(order: Order, refund: Refund, succeeded_at: datetime) -> Su
 
 def subtract_sale(changes: SummaryChanges, order: Order, refund: Refund, succeeded_at: datetime) -> None:
     changes.add_total(Metric.REFUND, refund.amount_cents)
-    for part in refund.succeeded_parts:
+    for part in refund.active_parts:
         changes.add_revenue(-part.amount_cents, part.method, order.clerk_id, succeeded_at)
         changes.add_total(Metric.BONUS_SPEND, -part.bonus_cents)
     for line in refund.lines:

@@ -8,6 +8,7 @@ from kaizhang.core.paging import Page
 from kaizhang.core.schemas import InputModel, OutputModel, PositiveCents, Quantity, QuantityOutput
 from kaizhang.orders.input_schemas import MAX_LINE_COUNT
 from kaizhang.orders.models import PaymentMethod
+from kaizhang.orders.schemas import OrderMemberOutput
 from kaizhang.refunds.models import RefundStatus
 
 
@@ -86,6 +87,7 @@ class RefundOutput(RefundEffectsOutput):
     is_cancellation: bool
     staff_id: UUID
     staff_name: str
+    member: OrderMemberOutput | None = Field(description="With the current figures.")
     created_at: datetime
     succeeded_at: datetime | None
 

@@ -141,7 +141,9 @@ def test_arithmetic_that_does_not_add_up_is_refused(owner, product, line_fields,
     assert get_error(response) == (422, "inconsistent_amounts")
 
 
-@pytest.mark.parametrize("fields", [{"memberId": generate_client_ref()}, {"paid": {"external": 1000}}], ids=["member", "external"])
+@pytest.mark.parametrize(
+    "fields", [{"memberId": generate_client_ref()}, {"paid": {"external": 1000}}], ids=["member", "external"]
+)
 def test_queued_sale_is_only_cash_without_a_member(owner, product, fields):
     assert get_error(post_order(owner, build_line(product), soldAt=SOLD_AT, **fields)) == (422, "invalid_input")
 

@@ -1,40 +1,34 @@
-"""The filtered order list, newest first."""
+"""The filtered order list, newest first. It has its own package because one filter reads refunds."""
 
 from collections.abc import Sequence
 from datetime import date, timedelta
 
-from sqlalchemy import ColumnElement, and_, case, func, or_, select, true
+from sqlalchemy import ColumnElement, and_, case, func, or_, select
 
 from kaizhang.access.transactions import StaffTransaction
 from kaizhang.core.clock import get_day_start
 from kaizhang.core.paging import fetch_page
-from kaizhang.orders.input_schemas import OrderListQuery
+from kaizhang.order_search.schemas import OrderDayOutput, OrderListQuery, OrderPage
 from kaizhang.orders.models import Order, OrderKind, OrderLine, OrderStatus, Payment, PaymentStatus
 from kaizhang.orders.queries import SELECT_ORDERS_FOR_OUTPUT
-from kaizhang.orders.schemas import OrderAttentionOutput, OrderDayOutput, OrderPage, build_order_output
+from kaizhang.orders.schemas import build_order_output
+from kaizhang.refunds.models import Refund, RefundStatus
 
 Conditions = list[ColumnElement[bool]]
 
 
 def list_orders(transaction: StaffTransaction, query: OrderListQuery) -> OrderPage:
     conditions = [Order.store_id == transaction.store.id, *_build_conditions(query)]
-    statement = SELECT_ORDERS_FOR_OUTPUT.where(*conditions, *_build_date_conditions(query.from_date, query.to_date))
+    if query.has_refund:
+        conditions.append(_build_refund_condition(transaction, query.from_date, query.to_date))
+    else:
+        conditions += _build_date_conditions(query.from_date, query.to_date)
+    statement = SELECT_ORDERS_FOR_OUTPUT.where(*conditions)
     orders, next_cursor = fetch_page(transaction.session, statement, query, [Order.sold_at, Order.id])
     return OrderPage(
         items=[build_order_output(order) for order in orders],
         next_cursor=next_cursor,
         days=_summarize_days(transaction, orders, conditions, query.kind) if orders else [],
-    )
-
-
-def count_orders_needing_attention(transaction: StaffTransaction) -> OrderAttentionOutput:
-    def count_orders(condition: ColumnElement[bool]) -> int:
-        statement = select(func.count()).where(Order.store_id == transaction.store.id, condition)
-        return transaction.session.scalars(statement).one()
-
-    return OrderAttentionOutput(
-        needs_review_count=count_orders(Order.needs_review == true()) if transaction.staff.is_owner else 0,
-        pending_count=count_orders(Order.status == OrderStatus.PENDING),
     )
 
 
@@ -49,9 +43,14 @@ def _build_conditions(query: OrderListQuery) -> Conditions:
     conditions: Conditions = [column == value for column, value in column_filters if value is not None]
     if query.number:
         conditions.append(Order.number.startswith(query.number, autoescape=True))
-    if query.has_coupon is not None:
-        has_coupon = Order.member_coupon_id.is_not(None)
-        conditions.append(has_coupon if query.has_coupon else ~has_coupon)
+    flag_filters = (
+        (Order.member_coupon_id.is_not(None), query.has_coupon),
+        (Order.total_cents < Order.subtotal_cents, query.has_discount),
+        (Order.status.in_([OrderStatus.PARTIALLY_REFUNDED, OrderStatus.REFUNDED]), query.has_refund),
+    )
+    conditions += [condition if flag else ~condition for condition, flag in flag_filters if flag is not None]
+    if query.service_staff_id:
+        conditions.append(Order.lines.any(OrderLine.staff_id == query.service_staff_id))
     if query.product_id:
         conditions.append(Order.lines.any(OrderLine.product_id == query.product_id))
     if query.method:
@@ -59,6 +58,17 @@ def _build_conditions(query: OrderListQuery) -> Conditions:
         is_relevant = or_(Payment.status != PaymentStatus.FAILED, Order.status == OrderStatus.FAILED)
         conditions.append(Order.payments.any(and_(Payment.method == query.method, is_relevant)))
     return conditions
+
+
+def _build_refund_condition(
+    transaction: StaffTransaction, from_date: date | None, to_date: date | None
+) -> ColumnElement[bool]:
+    refunded_order_ids = select(Refund.order_id).where(
+        Refund.store_id == transaction.store.id,
+        Refund.status == RefundStatus.SUCCEEDED,
+        Refund.business_date.between(from_date or date.min, to_date or date.max),
+    )
+    return Order.id.in_(refunded_order_ids)
 
 
 def _build_date_conditions(from_date: date | None, to_date: date | None) -> Conditions:
