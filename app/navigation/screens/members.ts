@@ -1,15 +1,24 @@
+import type { MemberFilter } from '@/api';
+import { MemberEditScreen } from '@/screens/MemberEdit';
+import { MemberListScreen, MembersScreen } from '@/screens/Members';
+
 import type { StackScreenTable, TabScreenTable } from '../types';
 
 export type MembersStackParams = {
   MemberDetail: { memberId: string };
-  MemberEdit: { memberId?: string } | undefined;
-  MemberList: { filter?: string; joinedFrom?: string; joinedTo?: string } | undefined;
+  /** `search` is the text that found nobody, from which a new member's form starts. */
+  MemberEdit: { memberId?: string; search?: string } | undefined;
+  MemberLedger: { memberId: string };
+  MemberList: { filter?: MemberFilter; joinedFrom?: string; joinedTo?: string } | undefined;
 };
 
 export type MembersTabParams = {
-  Members: { filter?: string } | undefined;
+  Members: { filter?: MemberFilter } | undefined;
 };
 
-export const membersScreens: StackScreenTable<MembersStackParams> = {};
+export const membersScreens: StackScreenTable<MembersStackParams> = {
+  MemberEdit: { component: MemberEditScreen },
+  MemberList: { component: MemberListScreen },
+};
 
-export const membersTabs: TabScreenTable<MembersTabParams> = {};
+export const membersTabs: TabScreenTable<MembersTabParams> = { Members: MembersScreen };

@@ -1,0 +1,1 @@
+export { MemberEditScreen } from './MemberEditScreen';

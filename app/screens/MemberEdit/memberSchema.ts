@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import type { MemberOutput } from '@/api';
+import { getStoreDate, isValidDate, type StoreDate } from '@/utils/dates';
+import { allowBlank, buildParsedSchema, nameSchema } from '@/utils/formSchemas';
+import { isMobilePhone, normalizeDigits, normalizeLicencePlate, normalizePhone } from '@/utils/text';
+
+const EARLIEST_BIRTHDAY = '1900-01-01';
+const MAX_CARD_NUMBER_LENGTH = 32;
+const MAX_LICENCE_PLATE_LENGTH = 16;
+
+/** Parses `19900102`, `1990-1-2`, `1990.1.2` or `1990年1月2日`. */
+export function parseBirthday(text: string, today: StoreDate): StoreDate | null {
+  const digits = normalizeDigits(text);
+  const match = /^(\d{4})(\d{2})(\d{2})$/.exec(digits) ?? /^(\d{4})\D(\d{1,2})\D(\d{1,2})日?$/.exec(digits);
+  const date = (match ?? [])
+    .slice(1)
+    .map((part) => part.padStart(2, '0'))
+    .join('-');
+  return isValidDate(date) && date >= EARLIEST_BIRTHDAY && date <= today ? date : null;
+}
+
+/** An imported member may have no phone, and can be edited without adding one. */
+export function buildMemberSchema(member?: MemberOutput) {
+  return z.object({
+    name: nameSchema,
+    phone: z
+      .string()
+      .transform(normalizePhone)
+      .refine((phone) => isMobilePhone(phone) || (phone === '' && member?.phone === null), 'common.validation.phone'),
+    birthday: allowBlank(
+      buildParsedSchema((text) => parseBirthday(text, getStoreDate(Date.now())), 'members.form.invalidBirthday')
+    ),
+    licencePlate: z
+      .string()
+      .transform(normalizeLicencePlate)
+      .pipe(allowBlank(z.string().max(MAX_LICENCE_PLATE_LENGTH, 'common.validation.tooLong'))),
+    cardNumber: allowBlank(z.string().max(MAX_CARD_NUMBER_LENGTH, 'common.validation.tooLong')),
+  });
+}
+
+export type MemberFormValues = z.input<ReturnType<typeof buildMemberSchema>>;
+
+/** A new member starts from the `search` that found nobody, if that was a name or the start of a phone number. */
+export function getDefaultValues(member: MemberOutput | undefined, search = ''): MemberFormValues {
+  const digits = normalizePhone(search);
+  return {
+    name: member?.name ?? (/\d/.test(digits) ? '' : search.trim()),
+    phone: member?.phone ?? (/^1[3-9]\d{3,9}$/.test(digits) ? digits : ''),
+    birthday: member?.birthday ?? '',
+    licencePlate: member?.licencePlate ?? '',
+    cardNumber: member?.cardNumber ?? '',
+  };
+}

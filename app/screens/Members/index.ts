@@ -1,0 +1,2 @@
+export { MemberListScreen } from './MemberListScreen';
+export { MembersScreen } from './MembersScreen';
