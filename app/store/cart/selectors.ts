@@ -5,7 +5,6 @@ import { getStoreDate, type StoreDate } from '@/utils/dates';
 import { sumIntegers } from '@/utils/fixedPoint';
 import { MAX_AMOUNT_CENTS } from '@/utils/money';
 import { calculateLineCents, priceCart, type PricingInput } from '@/utils/pricing';
-import { decodeQuantity } from '@/utils/quantity';
 
 import { type CatalogProduct, selectDiscountCampaigns, selectProductsById } from '../catalog';
 import type { RootState } from '../types';
@@ -50,27 +49,6 @@ export function selectHeldSubtotalCents(state: RootState, cart: Cart): number {
   return sumIntegers(
     lines.map((line) => calculateLineCents({ ...line, unitPriceCents: getUnitPriceCents(line), usesVisitCard: false }))
   );
-}
-
-const selectQuantitiesByProductId = createSelector([selectCartLines], (lines) => {
-  const quantities = new Map<string, number>();
-  for (const { product, qtyThousandths } of lines) {
-    if (product) {
-      quantities.set(product.id, (quantities.get(product.id) ?? 0) + qtyThousandths);
-    }
-  }
-  return quantities;
-});
-
-/** The product's total quantity in the cart, in thousandths. */
-export function selectCartQuantity(state: RootState, productId: string): number {
-  return selectQuantitiesByProductId(state).get(productId) ?? 0;
-}
-
-/** The product's stock in thousandths if the cart holds more than that, and otherwise null. */
-export function selectInsufficientStock(state: RootState, { id, stock }: CatalogProduct): number | null {
-  const qtyThousandths = selectCartQuantity(state, id);
-  return stock !== null && qtyThousandths > Math.max(0, decodeQuantity(stock)) ? decodeQuantity(stock) : null;
 }
 
 export const selectSaleLines = createSelector([selectCartLines, selectCartMember, selectPricingDate], splitByVisitCard);
