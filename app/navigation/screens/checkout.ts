@@ -1,3 +1,5 @@
+import { CheckoutScreen } from '@/screens/Checkout';
+import { CheckoutScannerScreen } from '@/screens/CheckoutScanner';
 import { ScannerScreen } from '@/screens/Scanner';
 
 import type { StackScreenTable, TabScreenTable } from '../types';
@@ -5,6 +7,7 @@ import type { StackScreenTable, TabScreenTable } from '../types';
 export type CheckoutStackParams = {
   /** Open it with `useScanCode`. */
   Scanner: { title: string; hint: string; requestId: number };
+  CheckoutScanner: undefined;
 };
 
 export type CheckoutTabParams = {
@@ -13,6 +16,7 @@ export type CheckoutTabParams = {
 
 export const checkoutScreens: StackScreenTable<CheckoutStackParams> = {
   Scanner: { component: ScannerScreen, options: { animation: 'fade' } },
+  CheckoutScanner: { component: CheckoutScannerScreen, options: { animation: 'fade' } },
 };
 
-export const checkoutTabs: TabScreenTable<CheckoutTabParams> = {};
+export const checkoutTabs: TabScreenTable<CheckoutTabParams> = { Checkout: CheckoutScreen };

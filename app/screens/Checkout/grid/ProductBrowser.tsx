@@ -1,0 +1,69 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { NoResultsView, PillSelect } from '@/components';
+import { useAppSelector } from '@/store';
+import { type CatalogProduct, searchProducts, selectCategories, selectSellableProducts } from '@/store/catalog';
+
+import { CatalogPlaceholder } from './CatalogPlaceholder';
+import { ProductGrid } from './ProductGrid';
+
+const ALL_CATEGORIES = 'all';
+
+interface ProductBrowserProps {
+  searchText: string;
+  onProductPress: (product: CatalogProduct) => void;
+  onAmountPress: () => void;
+}
+
+/** The category pills and the grid. A search covers all categories. */
+export function ProductBrowser({ searchText, onProductPress, onAmountPress }: ProductBrowserProps) {
+  const { t } = useTranslation();
+  const products = useAppSelector(selectSellableProducts);
+  const categories = useAppSelector(selectCategories);
+  const [chosenCategoryId, setChosenCategoryId] = useState<string | null>(ALL_CATEGORIES);
+  const query = useDeferredValue(searchText.trim());
+
+  const categoryOptions = useMemo(() => {
+    const usedCategoryIds = new Set(products.map(({ categoryId }) => categoryId));
+    return [...categories, { id: null, name: t('checkout.uncategorized') }]
+      .filter(({ id }) => usedCategoryIds.has(id))
+      .map(({ id, name }) => ({ value: id, label: name }));
+  }, [categories, products, t]);
+  // The chosen category may have been deleted or emptied on another phone.
+  const categoryId = categoryOptions.some(({ value }) => value === chosenCategoryId)
+    ? chosenCategoryId
+    : ALL_CATEGORIES;
+
+  const visibleProducts = useMemo(
+    () =>
+      query !== '' || categoryId === ALL_CATEGORIES
+        ? searchProducts(products, query)
+        : products.filter((product) => product.categoryId === categoryId),
+    [categoryId, products, query]
+  );
+
+  if (products.length === 0) {
+    return <CatalogPlaceholder onAmountPress={onAmountPress} />;
+  }
+  if (visibleProducts.length === 0) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <NoResultsView />
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      {query === '' && categoryOptions.length > 1 && (
+        <PillSelect
+          options={[{ value: ALL_CATEGORIES, label: t('common.all') }, ...categoryOptions]}
+          value={categoryId}
+          onChange={setChosenCategoryId}
+        />
+      )}
+      <ProductGrid products={visibleProducts} filterKey={`${categoryId}/${query}`} onProductPress={onProductPress} />
+    </>
+  );
+}

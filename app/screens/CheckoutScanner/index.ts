@@ -1,0 +1,1 @@
+export { CheckoutScannerScreen } from './CheckoutScannerScreen';
