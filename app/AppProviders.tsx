@@ -11,6 +11,7 @@ import { resolveLanguage } from '@/lang';
 import { ThemedNavigationContainer } from '@/navigation/ThemedNavigationContainer';
 import { selectAuthStatus, selectSettings, useAppSelector, useIsOnline } from '@/store';
 import type { AppStore } from '@/store/createAppStore';
+import { selectUploadCount } from '@/store/orderQueue';
 
 /** Lets the first frame render on a platform that measures its insets only after layout. */
 const UNMEASURED_METRICS: Metrics = {
@@ -38,7 +39,7 @@ function PreferencesProvider({ children }: ProviderProps): ReactElement {
 
 function RequestStatusProvider({ children }: ProviderProps): ReactElement {
   const isOnline = useIsOnline();
-  const uploadCount = 0;
+  const uploadCount = useAppSelector(selectUploadCount);
   const connection = useMemo(() => ({ isOnline, uploadCount }), [isOnline, uploadCount]);
   return (
     <ConnectionContext value={connection}>

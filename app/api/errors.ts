@@ -11,7 +11,13 @@ export interface ApiError {
   details: Record<string, unknown>;
 }
 
-const GATEWAY_STATUSES = [502, 504];
+/** The meaning of a reverse proxy's own answers, which lack the API's error body. */
+const PROXY_ERROR_CODES: Record<number, string> = {
+  413: 'too_large',
+  502: 'network_error',
+  503: 'network_error',
+  504: 'timeout',
+};
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
 function isRecord(value: unknown): value is Record<string, unknown> {
@@ -49,6 +55,5 @@ export function toApiError(error: unknown): ApiError {
       details: isRecord(data.details) ? data.details : {},
     };
   }
-  // A reverse proxy sends these statuses when the API server behind it does not answer.
-  return { status, code: GATEWAY_STATUSES.includes(status) ? 'network_error' : 'unknown', message, details: {} };
+  return { status, code: PROXY_ERROR_CODES[status] ?? 'unknown', message, details: {} };
 }

@@ -1,7 +1,7 @@
 // createAppStore is left out because it imports every slice, and slices import this file.
 export { type Capability, hasPermission, selectAuthStatus, selectHasPermission, selectSession } from './auth/selectors';
-export { sessionEnded, sessionStarted, sessionUpdated } from './auth/slice';
-export { beginStoreSetup, refreshSession, signIn, signOut } from './auth/thunks';
+export { sessionEnded, sessionStarted } from './auth/slice';
+export { beginStoreSetup, deleteAccount, leaveStore, signIn, signOut } from './auth/thunks';
 export { useAppDispatch, useAppSelector, useAppStore, useIsOnline, usePermission, useSession } from './hooks';
 export { appResumed, appStarted, connectionRestored } from './lifecycle';
 export { selectIsOnline } from './network/slice';

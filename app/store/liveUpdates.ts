@@ -4,7 +4,6 @@ import { api, isTopic, TOPICS, topicsChanged } from '@/api';
 
 import { selectSession } from './auth/selectors';
 import { sessionEnded, sessionStarted } from './auth/slice';
-import { refreshSession } from './auth/thunks';
 import { appResumed, connectionRestored } from './lifecycle';
 import type { AppStartListening, AppThunk } from './types';
 
@@ -17,7 +16,7 @@ function handleNotifierTopic(topic: string): AppThunk {
       dispatch(topicsChanged(TOPICS));
     } else if (topic === 'disconnected') {
       // A request reveals whether the server is down or the staff member was deactivated.
-      void dispatch(refreshSession());
+      dispatch(api.util.prefetch('getSession', undefined, { force: true }));
     }
   };
 }

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import type { Industry } from '@/api';
-
-const MAX_NAME_LENGTH = 100;
+import { nameSchema } from '@/utils/formSchemas';
 
 export const INDUSTRIES = [
   'retail',
@@ -12,12 +11,6 @@ export const INDUSTRIES = [
   'produce',
   'auto',
 ] as const satisfies Industry[];
-
-export const nameSchema = z
-  .string()
-  .trim()
-  .min(1, 'common.validation.required')
-  .max(MAX_NAME_LENGTH, 'common.validation.tooLong');
 
 export const storeSetupSchema = z.object({
   name: nameSchema,

@@ -1,9 +1,9 @@
-import { api, topicsChanged } from '@/api';
+import { api } from '@/api';
 
 import { appStarted } from '../lifecycle';
 import type { AppStartListening } from '../types';
 import { sessionEnded, sessionStarted } from './slice';
-import { refreshSession, restoreSession } from './thunks';
+import { renewTokenIfDue, restoreSession } from './thunks';
 
 export function addAuthListeners(startListening: AppStartListening): void {
   startListening({
@@ -11,18 +11,23 @@ export function addAuthListeners(startListening: AppStartListening): void {
     effect: (_action, { dispatch }) => dispatch(restoreSession()),
   });
 
+  // The subscription lasts until the cache is reset, and refetches the session after each staff or store change.
   startListening({
-    predicate: (action) =>
-      sessionStarted.match(action) ||
-      (topicsChanged.match(action) && action.payload.some((topic) => topic === 'store' || topic === 'staff')),
-    effect: (_action, { dispatch }) => dispatch(refreshSession()),
+    actionCreator: sessionStarted,
+    effect: (_action, { dispatch }) => {
+      void dispatch(api.endpoints.getSession.initiate());
+    },
+  });
+
+  startListening({
+    matcher: api.endpoints.getSession.matchFulfilled,
+    effect: (_action, { dispatch }) => dispatch(renewTokenIfDue()),
   });
 
   startListening({
     actionCreator: sessionEnded,
-    effect: async (_action, { dispatch, extra }) => {
-      await extra.tokenStorage.clearToken();
-      dispatch(api.util.resetApiState());
-    },
+    // The reset comes last, because screens that are still mounted would answer it by refetching.
+    effect: (_action, { dispatch, extra }) =>
+      extra.tokenStorage.clearToken().finally(() => dispatch(api.util.resetApiState())),
   });
 }

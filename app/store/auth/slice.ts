@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Session } from '@/api';
+import { api, type Session } from '@/api';
 
 /** `settingUp`: a new phone number is verified and has no store yet. */
 export type AuthStatus = 'restoring' | 'signedOut' | 'settingUp' | 'signedIn';
@@ -17,6 +17,11 @@ export interface AuthState {
 
 const initialState: AuthState = { status: 'restoring', session: null, tokenIssuedAtMs: 0, signOutReason: null };
 
+/** Most refetches change nothing, and replacing the session would render every screen again. */
+function isSameSession(first: Session, second: Session): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 const authSlice = createSlice({
   name: 'auth',
   initialState,
@@ -31,11 +36,6 @@ const authSlice = createSlice({
       state.session = payload;
       state.signOutReason = null;
     },
-    sessionUpdated(state, { payload }: PayloadAction<Partial<Session>>) {
-      if (state.session) {
-        Object.assign(state.session, payload);
-      }
-    },
     tokenIssued(state, { payload }: PayloadAction<number>) {
       state.tokenIssuedAtMs = payload;
     },
@@ -43,7 +43,20 @@ const authSlice = createSlice({
       return { ...initialState, status: 'signedOut', signOutReason: payload };
     },
   },
+  // The id checks drop an answer that arrives after someone else has signed in.
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(api.endpoints.getSession.matchFulfilled, (state, { payload }) => {
+        if (state.session?.staff.id === payload.staff.id && !isSameSession(state.session, payload)) {
+          state.session = payload;
+        }
+      })
+      .addMatcher(api.endpoints.updateStore.matchFulfilled, (state, { payload }) => {
+        if (state.session?.store.id === payload.id) {
+          state.session.store = payload;
+        }
+      }),
 });
 
 export const authReducer = authSlice.reducer;
-export const { sessionEnded, sessionStarted, sessionUpdated, storeSetupStarted, tokenIssued } = authSlice.actions;
+export const { sessionEnded, sessionStarted, storeSetupStarted, tokenIssued } = authSlice.actions;

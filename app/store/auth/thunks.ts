@@ -1,8 +1,8 @@
-import { api, type Session } from '@/api';
+import { api, REQUEST_TIMEOUT_MS, type Session, toApiError } from '@/api';
 
 import type { AppThunk } from '../types';
 import { selectSession } from './selectors';
-import { sessionEnded, sessionStarted, sessionUpdated, storeSetupStarted, tokenIssued } from './slice';
+import { sessionEnded, sessionStarted, storeSetupStarted, tokenIssued } from './slice';
 
 const TOKEN_RENEWAL_AGE_MS = 24 * 60 * 60 * 1000;
 const SIGN_OUT_TIMEOUT_MS = 3_000;
@@ -39,34 +39,54 @@ export function signIn(token: string, session: Session): AppThunk<Promise<void>>
   };
 }
 
+/** After a failure the token stays in use, and the next refresh of the session tries again. */
+export function renewTokenIfDue(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { tokenStorage }) => {
+    const token = tokenStorage.getToken();
+    if (!token || Date.now() - getState().auth.tokenIssuedAtMs < TOKEN_RENEWAL_AGE_MS) {
+      return;
+    }
+    const { data } = await dispatch(api.endpoints.renewToken.initiate(undefined, { track: false }));
+    if (data && tokenStorage.getToken() === token) {
+      await dispatch(saveToken(data.token));
+    }
+  };
+}
+
+/**
+ * Sends a request that revokes the token. It bypasses RTK Query, which would abort it when a concurrent request's
+ * 401 resets the cache, and so lose its result.
+ */
+function sendRevokingRequest(url: string, body?: object, timeout = REQUEST_TIMEOUT_MS): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { httpClient }) => {
+    await httpClient.post(url, body, { timeout }).catch((error: unknown) => Promise.reject(toApiError(error)));
+  };
+}
+
 /** Revokes the token if the server answers promptly. The phone forgets it in any case. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { httpClient }) => {
-    await Promise.allSettled([httpClient.post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS })]);
+  return async (dispatch) => {
+    await Promise.allSettled([dispatch(sendRevokingRequest('/auth/sign-out', undefined, SIGN_OUT_TIMEOUT_MS))]);
     dispatch(sessionEnded(null));
   };
 }
 
-/** Reloads the staff member and the store, and renews a token that is over a day old. A failure keeps the stored ones. */
-export function refreshSession(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { tokenStorage }) => {
-    const token = tokenStorage.getToken();
-    const isSameSession = (): boolean => selectSession(getState()) !== null && tokenStorage.getToken() === token;
-    if (!isSameSession()) {
-      return;
-    }
-    const { data: session, isSuccess } = await dispatch(
-      api.endpoints.getSession.initiate(undefined, { subscribe: false, forceRefetch: true })
-    );
-    if (!isSuccess || !isSameSession()) {
-      return;
-    }
-    dispatch(sessionUpdated(session));
-    if (Date.now() - getState().auth.tokenIssuedAtMs > TOKEN_RENEWAL_AGE_MS) {
-      const { data: renewal } = await dispatch(api.endpoints.renewToken.initiate(undefined, { track: false }));
-      if (renewal && isSameSession()) {
-        await dispatch(saveToken(renewal.token));
-      }
+export function leaveStore(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(sendRevokingRequest('/staff/leave'));
+    dispatch(sessionEnded('leftStore'));
+  };
+}
+
+/** An owner's deletion also removes what this phone holds for the store. A clerk's keeps the store's queued sales. */
+export function deleteAccount(code: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services: { storage } }) => {
+    const session = selectSession(getState());
+    await dispatch(sendRevokingRequest('/account/deletion', { code }));
+    dispatch(sessionEnded('accountDeleted'));
+    if (session?.staff.role === 'owner') {
+      const storeKeys = (await storage.getAllKeys()).filter((key) => key.includes(session.store.id));
+      await Promise.all(storeKeys.map((key) => storage.removeItem(key)));
     }
   };
 }

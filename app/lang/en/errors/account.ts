@@ -17,4 +17,6 @@ export const accountErrors = {
   phone_active_elsewhere: 'This number already works in a store. It has to leave that store first.',
   duplicate_staff_phone: 'This number is already on your staff list.',
   owner_immutable: 'The owner always stays active, with every permission.',
+  mail_not_configured: 'This server cannot send email yet. Ask whoever runs it.',
+  provider_money_unresolved: 'A scan-to-pay payment or refund is still unresolved. Settle it under Orders first.',
 };

@@ -20,4 +20,6 @@ export const accountErrors: ChineseTranslation<typeof source> = {
   phone_active_elsewhere: '这个手机号已经在一家店里了，要先退出那家店',
   duplicate_staff_phone: '员工里已经有这个手机号了',
   owner_immutable: '店主不能停用，也不能取消权限',
+  mail_not_configured: '服务器还没开通邮件，请联系服务商',
+  provider_money_unresolved: '还有扫码付款或退款没有结果，请先到订单里处理完',
 };

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetOpenShiftQuery, useListPaymentAccountsQuery, useListStaffNamesQuery } from '@/api';
+import { useDeviceStatus } from '@/hardware';
+import { useSession } from '@/store';
+import { formatMonthDay, formatTime, getStoreDate } from '@/utils/dates';
+
+import { type MenuBadge, MenuRow } from './MenuRow';
+import { useMenuQueryOptions } from './useMenuQueryOptions';
+
+const MAX_PAGE_SIZE = 200;
+
+function formatShiftStart(startedAt: string, language: string): string {
+  const date = getStoreDate(startedAt);
+  const time = formatTime(startedAt);
+  return date === getStoreDate(Date.now()) ? time : `${formatMonthDay(date, language)} ${time}`;
+}
+
+export function ShiftRow(): ReactElement {
+  const { t, i18n } = useTranslation(undefined, { keyPrefix: 'account.more' });
+  const { name } = useSession().staff;
+  const { data } = useGetOpenShiftQuery(undefined, useMenuQueryOptions());
+  const subtitle = data
+    ? t('shiftStart', { time: formatShiftStart(data.startedAt, i18n.language), name })
+    : t('shiftHint');
+  return <MenuRow route="Shift" icon="swap-horizontal" title={t('shift')} subtitle={subtitle} />;
+}
+
+export function StaffRow(): ReactElement {
+  const { t } = useTranslation(undefined, { keyPrefix: 'account' });
+  const { data } = useListStaffNamesQuery({ limit: MAX_PAGE_SIZE }, useMenuQueryOptions());
+  const subtitle = data ? t('more.staffCount', { count: data.items.length }) : t('more.staffHint');
+  return <MenuRow route="Staff" icon="account-tie" title={t('staff.title')} subtitle={subtitle} />;
+}
+
+export function DevicesRow(): ReactElement {
+  const { t } = useTranslation(undefined, { keyPrefix: 'account.more' });
+  const pairedDevices = [useDeviceStatus('printer'), useDeviceStatus('scale')].filter(({ isPaired }) => isPaired);
+  const badge: MenuBadge = pairedDevices.every(({ status }) => status === 'connected')
+    ? { label: t('connected'), tone: 'success' }
+    : { label: t('disconnected'), tone: 'warning' };
+  return (
+    <MenuRow
+      route="Devices"
+      icon="printer"
+      title={t('devices')}
+      subtitle={t('devicesHint')}
+      badge={pairedDevices.length > 0 ? badge : undefined}
+    />
+  );
+}
+
+export function PaymentAccountsRow(): ReactElement {
+  const { t } = useTranslation();
+  const { data } = useListPaymentAccountsQuery(undefined, useMenuQueryOptions());
+  const methods = (data?.items ?? [])
+    .filter(({ status }) => status === 'ready')
+    .map(({ method }) => t(`common.methods.${method}`))
+    .join(t('account.listSeparator'));
+  const subtitle = methods ? t('account.more.activeMethods', { methods }) : t('account.more.paymentAccountsHint');
+  return <MenuRow route="PaymentAccounts" icon="bank" title={t('account.more.paymentAccounts')} subtitle={subtitle} />;
+}
