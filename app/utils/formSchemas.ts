@@ -42,3 +42,8 @@ export const nameSchema = z
 export const amountSchema = buildParsedSchema(parseMoney, 'common.validation.amount');
 
 export const positiveAmountSchema = buildParsedSchema((text) => parseMoney(text) || null, 'common.validation.amount');
+
+/** For a hidden field: converts any text to `value`. */
+export function ignoreField<Value>(value: Value) {
+  return z.string().transform(() => value);
+}

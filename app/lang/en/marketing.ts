@@ -38,6 +38,7 @@ export const marketing = {
     days: 'days',
     invalidDays: 'Enter 1 to 3,650 days, or leave it empty',
     preview: 'What the customer gets',
+    incompletePreview: 'Fill in the terms below',
     terms: {
       storedValue: 'Pay {{price}}, get {{credit}}',
       discount: '{{discount}} every purchase',
@@ -82,6 +83,7 @@ export const marketing = {
   },
   issue: {
     title: 'Issue to members',
+    toAll: 'All members',
     toEveryone: 'Everyone in “{{filter}}”',
     toEveryoneHint: 'Skips members who already hold this coupon',
     submit_one: 'Issue to {{count}} member',
@@ -95,7 +97,7 @@ export const marketing = {
     disabled: 'No points',
     rate: 'Points per ¥1',
     rateHint: 'Enter 0 to stop giving points',
-    invalidRate: 'Enter 0 to {{max}}, with at most 3 decimals',
+    invalidRate: 'Enter 0 to 100, with at most 3 decimals',
     example: 'A purchase of ¥100 earns',
     rules:
       'Sales and cards earn points, rounded down. Top-ups and stored-value payments do not. A refund takes its points back.',

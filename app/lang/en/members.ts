@@ -163,7 +163,6 @@ export const members = {
     warning: 'The whole balance is cleared. This cannot be undone.',
     submit: 'Return {{amount}}',
     paidOut: 'Paid out',
-    printFailed: 'The receipt did not print',
     reprint: 'Reprint',
   },
   erase: {

@@ -155,7 +155,6 @@ export const members: ChineseTranslation<typeof source> = {
     warning: '退款后余额全部清零，不能撤销。',
     submit: '退款 {{amount}}',
     paidOut: '实退',
-    printFailed: '小票没打出来',
     reprint: '重新打印',
   },
   erase: {

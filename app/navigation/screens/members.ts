@@ -1,5 +1,7 @@
 import type { MemberFilter } from '@/api';
+import { MemberDetailScreen } from '@/screens/MemberDetail';
 import { MemberEditScreen } from '@/screens/MemberEdit';
+import { MemberLedgerScreen } from '@/screens/MemberLedger';
 import { MemberListScreen, MembersScreen } from '@/screens/Members';
 
 import type { StackScreenTable, TabScreenTable } from '../types';
@@ -17,7 +19,9 @@ export type MembersTabParams = {
 };
 
 export const membersScreens: StackScreenTable<MembersStackParams> = {
+  MemberDetail: { component: MemberDetailScreen },
   MemberEdit: { component: MemberEditScreen },
+  MemberLedger: { component: MemberLedgerScreen },
   MemberList: { component: MemberListScreen },
 };
 

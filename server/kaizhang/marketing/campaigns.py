@@ -60,7 +60,9 @@ def list_campaigns(transaction: StoreTransaction, query: PromotionQuery) -> tupl
 
 
 def create_campaign(transaction: StoreTransaction, body: CampaignInput) -> Campaign:
-    campaign = Campaign(id=generate_id(), store_id=transaction.store.id, **body.model_dump(exclude={"params"}))
+    campaign = Campaign(
+        id=generate_id(), store_id=transaction.store.id, params={}, **body.model_dump(exclude={"params"})
+    )
     set_params(transaction, campaign, body.params)
     check_period(campaign)
     transaction.session.add(campaign)
@@ -85,7 +87,9 @@ def set_params(transaction: StoreTransaction, campaign: Campaign, params: Discou
     if params_kind is not campaign.kind:
         raise InvalidInputError(f"params are those of kind '{params_kind}', but kind is '{campaign.kind}'")
     if isinstance(params, DiscountParams):
-        check_catalog_ids(transaction, Category, params.category_ids)
+        # A category that the campaign already has may have been deleted since, which must not block an edit.
+        stored_ids = {UUID(each) for each in campaign.params.get("category_ids", [])}
+        check_catalog_ids(transaction, Category, set(params.category_ids) - stored_ids)
     campaign.params = params.model_dump(mode="json")
 
 

@@ -10,10 +10,12 @@ from kaizhang.members.lookup import get_member
 from kaizhang.members.models import BalanceReturn, LedgerEntryType, Member
 from kaizhang.members.schemas import BalanceReturnInput, BalanceReturnOutput
 from kaizhang.staff.models import Staff
+from kaizhang.summaries.balance_returns import record_balance_return
 
 
 def return_balance(transaction: StaffTransaction, member_id: UUID, body: BalanceReturnInput) -> BalanceReturn:
-    member = get_member(transaction, member_id)
+    # A refund can give an erased member a balance again.
+    member = get_member(transaction, member_id, include_erased=True)
     balance_cents, bonus_cents = member.balance_cents, member.bonus_cents
     if body.balance_cents != balance_cents:
         raise BalanceChangedError(balance_cents, body.balance_cents)
@@ -40,6 +42,7 @@ def return_balance(transaction: StaffTransaction, member_id: UUID, body: Balance
         created_at=transaction.now,
     )
     transaction.session.add(balance_return)
+    record_balance_return(transaction, body.payout_cents, body.method)
     transaction.publish("reports", "shifts")
     return balance_return
 

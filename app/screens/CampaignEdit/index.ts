@@ -1,0 +1,1 @@
+export { CampaignEditScreen } from './CampaignEditScreen';

@@ -1,0 +1,1 @@
+export { CardPlanEditScreen } from './CardPlanEditScreen';

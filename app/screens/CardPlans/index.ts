@@ -1,0 +1,1 @@
+export { CardPlansScreen } from './CardPlansScreen';

@@ -1,0 +1,1 @@
+export { CouponCreateScreen } from './CouponCreateScreen';

@@ -1,0 +1,1 @@
+export { CouponIssueScreen } from './CouponIssueScreen';

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { MemberOutput } from '@/api';
+import { AmountDisplay, FeatureCard, IconButton, Row, Text } from '@/components';
+import { spacing } from '@/config/theme';
+import { formatMemberCode, formatMemberName } from '@/screens/Members/memberText';
+import { groupThousands } from '@/utils/fixedPoint';
+import { formatMoney } from '@/utils/money';
+
+export function BalanceCard({ member, onCodePress }: { member: MemberOutput; onCodePress?: () => void }) {
+  const { t } = useTranslation();
+  const totals = [
+    t('members.detail.bonusPart', { amount: formatMoney(member.bonusCents) }),
+    t('members.detail.points', { points: groupThousands(member.points) }),
+    t('members.detail.debt', { amount: formatMoney(member.debtCents) }),
+  ];
+  return (
+    <FeatureCard>
+      <Row style={styles.header}>
+        <View style={styles.identity}>
+          <Text variant="large">{formatMemberName(member.name, t)}</Text>
+          <Text variant="small">
+            {[member.maskedPhone, `No. ${formatMemberCode(member.code)}`].filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+        {onCodePress && <IconButton icon="qrcode" label={t('members.detail.code')} onPress={onCodePress} />}
+      </Row>
+      <Text variant="small">{t('members.detail.balance')}</Text>
+      <AmountDisplay cents={member.balanceCents} size={38} />
+      <Row style={styles.totals}>
+        {totals.map((total) => (
+          <Text key={total} variant="small">
+            {total}
+          </Text>
+        ))}
+      </Row>
+    </FeatureCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'flex-start', marginBottom: spacing.page, marginRight: -spacing.gap },
+  identity: { flex: 1, gap: 2 },
+  totals: { flexWrap: 'wrap', columnGap: spacing.page, rowGap: 2, marginTop: spacing.gap },
+});

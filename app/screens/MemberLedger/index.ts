@@ -1,0 +1,1 @@
+export { MemberLedgerScreen } from './MemberLedgerScreen';

@@ -1,0 +1,1 @@
+export { PointsRulesScreen } from './PointsRulesScreen';

@@ -1,0 +1,36 @@
+"""Removes a member's identity and keeps their amounts. Orders hold part of that identity, so this is above `orders`."""
+
+from uuid import UUID
+
+from sqlalchemy import or_, select, update
+
+from kaizhang.access.transactions import StoreTransaction
+from kaizhang.erasure.errors import MemberHasOpenOrderError, MemberNotSettledError
+from kaizhang.members.lookup import get_member
+from kaizhang.members.models import Member
+from kaizhang.orders.models import Order, OrderStatus, Payment
+
+
+def erase_member(transaction: StoreTransaction, member_id: UUID) -> None:
+    member = get_member(transaction, member_id, include_erased=True)
+    if member.erased_at is not None:
+        return
+    check_settled(transaction, member)
+    member.name = member.pinyin_initials = ""
+    member.phone = member.card_number = member.licence_plate = None
+    member.birthday = None
+    member.erased_at = transaction.now
+    transaction.session.execute(update(Order).where(Order.member_id == member.id).values(licence_plate=None))
+    transaction.publish("members", "orders")
+
+
+def check_settled(transaction: StoreTransaction, member: Member) -> None:
+    """A pending order or refund may still change the balance or the debt."""
+    if member.balance_cents or member.debt_cents:
+        raise MemberNotSettledError(member)
+    is_open = or_(Order.status == OrderStatus.PENDING, Order.payments.any(Payment.pending_refund_cents > 0))
+    order_number = transaction.session.scalar(
+        select(Order.number).where(Order.member_id == member.id, is_open).limit(1)
+    )
+    if order_number is not None:
+        raise MemberHasOpenOrderError(member, order_number)
