@@ -1,0 +1,1 @@
+export { CashPaymentView } from './CashPaymentView';

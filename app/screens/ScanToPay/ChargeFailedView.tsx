@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { type PaymentOutput, useErrorMessage } from '@/api';
+import { Button, IconCircle, Screen, StackHeader } from '@/components';
+import { useIsOnline } from '@/store';
+
+import { ReturnedChargeNotice } from './ReturnedChargeNotice';
+import { StatusStage } from '../Payment/Stage';
+
+interface ChargeFailedViewProps {
+  charge: PaymentOutput;
+  onScanAgain: () => void;
+  onChooseMethod: () => void;
+}
+
+export function ChargeFailedView({ charge, onScanAgain, onChooseMethod }: ChargeFailedViewProps) {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
+  const reason = getErrorMessage({ status: null, code: charge.errorCode ?? 'declined', message: '', details: {} });
+  const hasFailed = charge.status === 'failed' && charge.errorCode !== 'cancelled';
+  return (
+    <Screen
+      header={<StackHeader title={t(`common.methods.${charge.method}`)} onBack={onChooseMethod} />}
+      footer={
+        <>
+          <Button label={t('payment.charge.scanAgain')} isDisabled={!isOnline} onPress={onScanAgain} />
+          <Button variant="secondary" label={t('payment.charge.otherMethod')} onPress={onChooseMethod} />
+        </>
+      }
+    >
+      <StatusStage
+        mark={<IconCircle icon="close-thick" tone={hasFailed ? 'danger' : 'warning'} size={88} />}
+        title={hasFailed ? t('payment.charge.failed') : t('payment.charge.cancelled')}
+        message={charge.errorCode === 'cancelled' ? t('payment.charge.stillDue') : reason}
+        amountCents={charge.amountCents}
+      />
+      <ReturnedChargeNotice charge={charge} />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { api, type ApiError, type OrderOutput, type PaymentOutput } from '@/api';
+
+import { isClientError, isRefusal } from '../refusals';
+import type { AppThunk } from '../types';
+import type { PaymentRequest, PaymentSession } from './session';
+import { paymentSessionRecords, paymentSessionSaved } from './slice';
+
+const UNTRACKED = { track: false };
+
+const CHARGE_NOT_SENT: ApiError = {
+  status: null,
+  code: 'charge_not_sent',
+  message: 'The order has no payment with the clientRef of the unanswered charge',
+  details: {},
+};
+
+/**
+ * Bypasses RTK Query, which could answer with a request that started before the last write. Its errors are therefore
+ * not ApiErrors, and a failed read is never mistaken for the refusal of the payment before it.
+ */
+export function fetchOrder(orderId: string): AppThunk<Promise<OrderOutput>> {
+  return async (_dispatch, _getState, { httpClient }) => {
+    const { data } = await httpClient.get<OrderOutput | null>(`/orders/${orderId}`);
+    // A captive portal also answers 200.
+    if (data?.id !== orderId) {
+      throw new Error(`The reply to GET /orders/${orderId} is not that order`);
+    }
+    return data;
+  };
+}
+
+/** Unlike reading the order, this makes the server query the provider and enforce the 60 s timeout. */
+export function pollPayment(paymentId: string): AppThunk<Promise<PaymentOutput>> {
+  return async (_dispatch, _getState, { httpClient }) =>
+    (await httpClient.get<PaymentOutput>(`/payments/${paymentId}`)).data;
+}
+
+export function saveSession(session: PaymentSession): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { services }) => {
+    dispatch(paymentSessionSaved(session));
+    return paymentSessionRecords.update(services.storage, session, 'write');
+  };
+}
+
+type Outcome = Pick<PaymentSession, 'order' | 'refusal'>;
+
+/** Only the first attempt of a request has the customer's `code`. */
+export type Attempt = { isFirst: true; code?: string } | { isFirst: false };
+
+function sendRequest(request: PaymentRequest, attempt: Attempt): AppThunk<Promise<Outcome>> {
+  return async (dispatch) => {
+    if (request.type === 'createOrder') {
+      const order = await dispatch(
+        api.endpoints.createOrder.initiate({ orderInput: request.body }, UNTRACKED)
+      ).unwrap();
+      if (order.clientRef !== request.body.clientRef) {
+        throw new Error(`The reply to POST /orders is not the order with clientRef ${request.body.clientRef}`);
+      }
+      return { order, refusal: null };
+    }
+    const { orderId, body } = request;
+    // A charge is sent once. Sent again later, it could debit a customer who has paid another way or left.
+    if (attempt.isFirst || request.type === 'localPayment') {
+      const paymentInput = attempt.isFirst ? { ...body, code: attempt.code } : body;
+      await dispatch(api.endpoints.createPayment.initiate({ orderId, paymentInput }, UNTRACKED)).unwrap();
+    }
+    const order = await dispatch(fetchOrder(orderId));
+    const wasApplied = order.payments.some((payment) => payment.clientRef === body.clientRef);
+    return { order, refusal: wasApplied ? null : CHARGE_NOT_SENT };
+  };
+}
+
+/** A 401 or a 429 settles a first attempt. After a retry, an earlier attempt may still have been applied. */
+function isFinalError(error: unknown, attempt: Attempt): error is ApiError {
+  return attempt.isFirst ? isClientError(error) : isRefusal(error);
+}
+
+/** Sends the session's request and stores the result. The request stays in the session while its result is unknown. */
+export function resolveRequest(session: PaymentSession, attempt: Attempt): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { request, order } = session;
+    if (!request) {
+      return;
+    }
+    let outcome: Outcome;
+    try {
+      outcome = await dispatch(sendRequest(request, attempt));
+    } catch (error) {
+      if (!isFinalError(error, attempt)) {
+        return;
+      }
+      // A refusal often means that the order has changed, for example because another phone has paid it.
+      outcome = { refusal: error, order: order && (await dispatch(fetchOrder(order.id)).catch(() => order)) };
+    }
+    await dispatch(saveSession({ ...session, ...outcome, request: null }));
+  };
+}
