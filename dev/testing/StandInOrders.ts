@@ -32,10 +32,22 @@ export class StandInOrders {
       .on('GET /orders/:id', ({ pathParams }) => this.findOrder(pathParams.id))
       .on('GET /payments/:id', () => this.payments.at(-1))
       .on('GET /payment-accounts', { items: SCAN_METHODS.map((method) => ({ method, status: 'ready' })) })
-      .on('POST /orders', write(({ body }) => this.createOrder(body as OrderInput)))
-      .on('POST /orders/:id/payments', write(({ pathParams, body }) => this.addPayment(this.findOrder(pathParams.id), body as PaymentInput)))
-      .on('POST /payments/:id/cancel', write(() => this.cancelCharge()))
-      .on('POST /orders/:id/cancel', write(({ pathParams }) => this.cancelOrder(this.findOrder(pathParams.id))));
+      .on(
+        'POST /orders',
+        write(({ body }) => this.createOrder(body as OrderInput))
+      )
+      .on(
+        'POST /orders/:id/payments',
+        write(({ pathParams, body }) => this.addPayment(this.findOrder(pathParams.id), body as PaymentInput))
+      )
+      .on(
+        'POST /payments/:id/cancel',
+        write(() => this.cancelCharge())
+      )
+      .on(
+        'POST /orders/:id/cancel',
+        write(({ pathParams }) => this.cancelOrder(this.findOrder(pathParams.id)))
+      );
   }
 
   get payments(): PaymentOutput[] {
@@ -76,7 +88,10 @@ export class StandInOrders {
     return order;
   }
 
-  private addPayment(order: OrderOutput, { clientRef = null, method, amountCents, receivedCents }: PaymentInput): unknown {
+  private addPayment(
+    order: OrderOutput,
+    { clientRef = null, method, amountCents, receivedCents }: PaymentInput
+  ): unknown {
     const repeated = clientRef && order.payments.find((payment) => payment.clientRef === clientRef);
     if (repeated || order.status !== 'pending') {
       return repeated || replyWithError(409, 'order_not_pending');
@@ -102,13 +117,17 @@ export class StandInOrders {
   }
 
   private cancelOrder(order: OrderOutput): unknown {
-    return order.status === 'paid' ? replyWithError(409, 'order_not_pending') : Object.assign(order, { status: 'failed' });
+    return order.status === 'paid'
+      ? replyWithError(409, 'order_not_pending')
+      : Object.assign(order, { status: 'failed' });
   }
 }
 
 function updateTotals(order: OrderOutput): void {
   const paidPayments = order.payments.filter(({ status }) => status === 'succeeded');
-  order.payments.forEach((payment) => (payment.succeededAt = payment.status === 'succeeded' ? payment.createdAt : null));
+  order.payments.forEach(
+    (payment) => (payment.succeededAt = payment.status === 'succeeded' ? payment.createdAt : null)
+  );
   order.paidCents = sumIntegers(paidPayments.map((payment) => payment.amountCents));
   order.changeCents = sumIntegers(paidPayments.map((payment) => payment.changeCents));
   order.dueCents = order.totalCents - order.paidCents;

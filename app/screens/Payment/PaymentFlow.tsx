@@ -76,7 +76,8 @@ export function PaymentFlow({ source, clientRef }: { source: PaymentSource; clie
     return (
       <PaymentSuccessView
         order={paidOrder}
-        cart={flow.queuedSale?.cart ?? session?.cart} isQueued={flow.queuedSale !== undefined}
+        cart={flow.queuedSale?.cart ?? session?.cart}
+        isQueued={flow.queuedSale !== undefined}
         canAutoReturn={isNewOrder}
         onDone={leave}
       />

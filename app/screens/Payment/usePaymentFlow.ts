@@ -49,10 +49,10 @@ export function usePaymentFlow(source: PaymentSource, clientRef: string) {
     source.type === 'cart' && bill.draft !== null && bill.memberId === null && bill.totalCents === cartTotalCents;
 
   useEffect(() => {
-return () => {
-void dispatch(closeSession(clientRef));
-};
-}, [dispatch, clientRef]);
+    return () => {
+      void dispatch(closeSession(clientRef));
+    };
+  }, [dispatch, clientRef]);
 
   async function createOrder(draft: NonNullable<Bill['draft']>, tenders: Tender[]): Promise<void> {
     const cart = source.type === 'cart' ? selectCart(store.getState()) : null;
@@ -81,7 +81,7 @@ void dispatch(closeSession(clientRef));
     try {
       if (canQueue && tenders.every(({ method }) => method === 'cash')) {
         const cart = selectCart(store.getState());
-setQueuedSale({ cart, order: await dispatch(queueCashSale({ clientRef, payments: tenders })) });
+        setQueuedSale({ cart, order: await dispatch(queueCashSale({ clientRef, payments: tenders })) });
       } else if (bill.draft) {
         await createOrder(bill.draft, tenders);
       } else {

@@ -40,9 +40,9 @@ export function useReceipt(order: OrderOutput, cart?: Cart | null) {
     if (isPaired && store.autoPrint) {
       void print();
     }
-if (cart) {
-void printUnsentLines(cart, order.number);
-}
+    if (cart) {
+      void printUnsentLines(cart, order.number);
+    }
   });
 
   useEffect(() => {

@@ -23,7 +23,9 @@ export function addPaymentListeners(startListening: AppStartListening): void {
     matcher: isAnyOf(cartsRestored, queueLoaded, paymentSessionsLoaded),
     effect: (_action, { dispatch, getState }) => {
       const queuedCarts = selectQueuedOrders(getState()).map((queued) => queued.cartFingerprint);
-      const submittedCarts = selectPaymentSessions(getState()).flatMap(({ cart }) => (cart ? [getCartFingerprint(cart)] : []));
+      const submittedCarts = selectPaymentSessions(getState()).flatMap(({ cart }) =>
+        cart ? [getCartFingerprint(cart)] : []
+      );
       dispatch(clearCartIfSold([...queuedCarts, ...submittedCarts]));
     },
   });

@@ -2,14 +2,13 @@ import fc from 'fast-check';
 
 import type { OrderInput } from '@/api';
 
+import { queueCashSale, retryQueuedOrder, selectQueuedOrders, selectRejectedCount, selectUploadCount } from '.';
 import { buildClerkSession, buildSession, replyWithError, StandInServer, startAppStore } from '../../../dev/testing';
 import { buildDiscountCampaign, serveCatalog } from '../../../dev/testing/catalog';
 import { fillCart } from '../../../dev/testing/sales';
 import { type NetworkFault, StandInOrders } from '../../../dev/testing/StandInOrders';
 import { signIn, signOut } from '../auth/thunks';
 import { selectCart } from '../cart';
-
-import { queueCashSale, retryQueuedOrder, selectQueuedOrders, selectRejectedCount, selectUploadCount } from '.';
 
 type Till = Awaited<ReturnType<typeof startTill>>;
 
@@ -36,7 +35,8 @@ async function reconnect({ services }: Till): Promise<void> {
 }
 
 const listUploadedRefs = ({ backend }: Till) => backend.orders.map((order) => order.clientRef);
-const listQueueKeys = async ({ services }: Till) => (await services.storage.getAllKeys()).filter((key) => key.startsWith('orderQueue/'));
+const listQueueKeys = async ({ services }: Till) =>
+  (await services.storage.getAllKeys()).filter((key) => key.startsWith('orderQueue/'));
 
 describe('queueing a cash sale', () => {
   it('stores one key for the store and the order, and empties the cart', async () => {
@@ -52,7 +52,8 @@ describe('queueing a cash sale', () => {
     const till = await startTill();
     const { storage } = till.services;
     const setItem = storage.setItem.bind(storage);
-    storage.setItem = (key, value) => (key.startsWith('orderQueue/') ? Promise.reject(new Error('disk full')) : setItem(key, value));
+    storage.setItem = (key, value) =>
+      key.startsWith('orderQueue/') ? Promise.reject(new Error('disk full')) : setItem(key, value);
 
     await expect(sellForCash(till, 'sale-1')).rejects.toThrow('disk full');
 
@@ -64,7 +65,9 @@ describe('queueing a cash sale', () => {
     const { store } = await startTill();
     fillCart(store, 1250);
 
-    const sale = store.dispatch(queueCashSale({ clientRef: 'sale-1', payments: [{ method: 'cash', amountCents: 1200 }] }));
+    const sale = store.dispatch(
+      queueCashSale({ clientRef: 'sale-1', payments: [{ method: 'cash', amountCents: 1200 }] })
+    );
 
     await expect(sale).rejects.toThrow("payments sum to 1200, but the cart's totalCents is 1250");
   });
@@ -73,7 +76,9 @@ describe('queueing a cash sale', () => {
     const till = await startTill({ server: serveCatalog({ campaigns: [buildDiscountCampaign()] }) });
     fillCart(till.store, 1250);
 
-    await till.store.dispatch(queueCashSale({ clientRef: 'sale-1', payments: [{ method: 'cash', amountCents: 1125 }] }));
+    await till.store.dispatch(
+      queueCashSale({ clientRef: 'sale-1', payments: [{ method: 'cash', amountCents: 1125 }] })
+    );
     await jest.advanceTimersByTimeAsync(0);
 
     expect(till.server.getRequests('POST /orders')[0]?.body).toMatchObject({
@@ -89,7 +94,9 @@ describe('queueing a cash sale', () => {
     fillCart(till.store, 1250);
     await jest.advanceTimersByTimeAsync(0);
     const unsoldEntries = [...till.services.storage.values].filter(([key]) => key.startsWith('cart/'));
-    await till.store.dispatch(queueCashSale({ clientRef: 'sale-1', payments: [{ method: 'cash', amountCents: 1250 }] }));
+    await till.store.dispatch(
+      queueCashSale({ clientRef: 'sale-1', payments: [{ method: 'cash', amountCents: 1250 }] })
+    );
     await jest.advanceTimersByTimeAsync(0);
     const { values } = till.services.storage;
     [...values.keys()].filter((key) => key.startsWith('cart/')).forEach((key) => values.delete(key));
@@ -147,7 +154,9 @@ describe('uploading', () => {
     const { store } = await restart(till);
 
     expect(listUploadedRefs(till)).toEqual(['sale-1', 'sale-3']);
-    expect(selectQueuedOrders(store.getState())).toMatchObject([{ clientRef: 'sale-2', error: { code: 'inconsistent_amounts' } }]);
+    expect(selectQueuedOrders(store.getState())).toMatchObject([
+      { clientRef: 'sale-2', error: { code: 'inconsistent_amounts' } },
+    ]);
     expect(till.server.getRequests('POST /orders')).toHaveLength(3);
   });
 
@@ -210,7 +219,10 @@ describe('uploading', () => {
     await till.store.dispatch(signIn('clerk-token', buildClerkSession()));
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(till.server.getRequests('POST /orders')[1]).toMatchObject({ token: 'clerk-token', body: { clerkId: 'staff-owner' } });
+    expect(till.server.getRequests('POST /orders')[1]).toMatchObject({
+      token: 'clerk-token',
+      body: { clerkId: 'staff-owner' },
+    });
     expect(selectRejectedCount(till.store.getState())).toBe(0);
   });
 
@@ -260,7 +272,9 @@ describe('uploading', () => {
   });
 
   it('records each sale exactly once under any sequence of faults and restarts', async () => {
-    const events = fc.array(fc.constantFrom('sell', 'sell', 'restart', 'disconnect', 'reconnect', 'wait'), { maxLength: 15 });
+    const events = fc.array(fc.constantFrom('sell', 'sell', 'restart', 'disconnect', 'reconnect', 'wait'), {
+      maxLength: 15,
+    });
     const faults = fc.array(fc.constantFrom<NetworkFault>('lostRequest', 'lostReply', 'none'), { maxLength: 8 });
 
     const property = fc.asyncProperty(events, faults, async (eventList, faultList) => {

@@ -1,12 +1,5 @@
 import fc from 'fast-check';
 
-import { buildSession, replyWithError, StandInServer, startAppStore } from '../../../dev/testing';
-import { buildMember } from '../../../dev/testing/members';
-import { fillCart } from '../../../dev/testing/sales';
-import { type NetworkFault, StandInOrders } from '../../../dev/testing/StandInOrders';
-import { signIn } from '../auth/thunks';
-import { selectCart, selectHeldCarts, selectOrderRequest } from '../cart';
-
 import {
   cancelCharge,
   cancelOrder,
@@ -18,6 +11,12 @@ import {
   submitTenders,
   type Tender,
 } from '.';
+import { buildSession, replyWithError, StandInServer, startAppStore } from '../../../dev/testing';
+import { buildMember } from '../../../dev/testing/members';
+import { fillCart } from '../../../dev/testing/sales';
+import { type NetworkFault, StandInOrders } from '../../../dev/testing/StandInOrders';
+import { signIn } from '../auth/thunks';
+import { selectCart, selectHeldCarts, selectOrderRequest } from '../cart';
 
 const CLIENT_REF = 'order-ref';
 const STORED_VALUE: Tender = { method: 'stored_value', amountCents: 4500 };
@@ -87,7 +86,10 @@ describe('submitting an order', () => {
 
     await till.store.dispatch(closeSession(CLIENT_REF));
 
-    expect(selectCart(till.store.getState())).toMatchObject({ lines: [{ name: 'Strawberries' }], member: { name: 'Wang Fang' } });
+    expect(selectCart(till.store.getState())).toMatchObject({
+      lines: [{ name: 'Strawberries' }],
+      member: { name: 'Wang Fang' },
+    });
   });
 
   it('does not repeat a request that a 401 answered', async () => {
@@ -123,17 +125,20 @@ describe('a request without an answer', () => {
     expect(getCartLines(till)).toEqual([]);
   });
 
-  it.each<NetworkFault>(['lostRequest', 'lostReply'])('is repeated unchanged after a %s and a restart', async (fault) => {
-    const firstRun = await startTill([fault]);
-    await submitCart(firstRun, STORED_VALUE);
+  it.each<NetworkFault>(['lostRequest', 'lostReply'])(
+    'is repeated unchanged after a %s and a restart',
+    async (fault) => {
+      const firstRun = await startTill([fault]);
+      await submitCart(firstRun, STORED_VALUE);
 
-    const till = await restart(firstRun);
+      const till = await restart(firstRun);
 
-    const [firstRequest, secondRequest] = till.server.getRequests('POST /orders');
-    expect(secondRequest?.body).toEqual(firstRequest?.body);
-    expect(till.backend.payments).toHaveLength(1);
-    expect(getCurrentPhase(till)).toBe('paid');
-  });
+      const [firstRequest, secondRequest] = till.server.getRequests('POST /orders');
+      expect(secondRequest?.body).toEqual(firstRequest?.body);
+      expect(till.backend.payments).toHaveLength(1);
+      expect(getCurrentPhase(till)).toBe('paid');
+    }
+  );
 
   it('stays unconfirmed when its retry gets a 500', async () => {
     const till = await startTill(['lostRequest']);
@@ -307,18 +312,24 @@ describe('a pending order', () => {
     const faults = fc.array(fc.constantFrom<NetworkFault>('lostRequest', 'lostReply', 'none'), { maxLength: 6 });
     const tenders = fc.constantFrom(STORED_VALUE, CASH, WECHAT);
 
-    const property = fc.asyncProperty(faults, tenders, tenders, fc.boolean(), async (faultList, first, next, restarts) => {
-      let till = await startTill([...faultList]);
-      await submitCart(till, first);
-      for (let attempt = 0; attempt < 8; attempt++) {
-        till = restarts ? await restart(till) : till;
-        await till.store.dispatch(submitTenders(CLIENT_REF, [next]));
-        await jest.advanceTimersByTimeAsync(3_000);
-      }
+    const property = fc.asyncProperty(
+      faults,
+      tenders,
+      tenders,
+      fc.boolean(),
+      async (faultList, first, next, restarts) => {
+        let till = await startTill([...faultList]);
+        await submitCart(till, first);
+        for (let attempt = 0; attempt < 8; attempt++) {
+          till = restarts ? await restart(till) : till;
+          await till.store.dispatch(submitTenders(CLIENT_REF, [next]));
+          await jest.advanceTimersByTimeAsync(3_000);
+        }
 
-      expect(getCurrentPhase(till)).toBe('paid');
-      expect(till.backend.payments.map((payment) => payment.amountCents)).toEqual([4500]);
-    });
+        expect(getCurrentPhase(till)).toBe('paid');
+        expect(till.backend.payments.map((payment) => payment.amountCents)).toEqual([4500]);
+      }
+    );
 
     await fc.assert(property, { seed: 11, numRuns: 25 });
   });

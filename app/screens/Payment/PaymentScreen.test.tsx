@@ -1,0 +1,282 @@
+import { act, screen, within } from '@testing-library/react-native';
+
+import { selectCart } from '@/store/cart';
+import { selectUploadCount } from '@/store/orderQueue';
+
+import { advanceTime, buildClerkSession, buildSession, renderApp, replyWithError } from '../../../dev/testing';
+import { buildMember } from '../../../dev/testing/members';
+import { buildOrder, buildPayment } from '../../../dev/testing/orders';
+import { renderPayment } from '../../../dev/testing/renderPayment';
+import type { StandInOrders } from '../../../dev/testing/StandInOrders';
+
+const CASH = /^Cash/;
+const EXACT_CASH = /^Exact cash/;
+const STORED_VALUE = /^Stored value/;
+
+const listPayments = ({ payments }: StandInOrders) => payments.map(({ method, amountCents }) => [method, amountCents]);
+
+describe('cash', () => {
+  it('shows 7.50 change for 20.00 received on a 12.50 total', async () => {
+    const { press } = await renderPayment({ totalCents: 1250 });
+
+    await press(CASH, '2', '0');
+
+    expect(screen.getByRole('status')).toHaveTextContent('Change¥7.50');
+  });
+
+  it('cannot be confirmed below the total', async () => {
+    const { press } = await renderPayment({ totalCents: 1250 });
+
+    await press(CASH, '9');
+
+    expect(screen.getByRole('status')).toHaveTextContent('Short by¥3.50');
+    expect(screen.getByRole('button', { name: 'Confirm payment' })).toBeDisabled();
+  });
+
+  it('succeeds without waiting for the server', async () => {
+    const { press } = await renderPayment({
+      prepare: ({ server }) => server.on('POST /orders', () => new Promise(() => {})),
+    });
+
+    await press(EXACT_CASH);
+
+    expect(screen.getByText('Payment received')).toBeOnTheScreen();
+  });
+
+  it('goes back from the keypad to the methods', async () => {
+    const { press } = await renderPayment();
+
+    await press(CASH, 'Back');
+
+    expect(screen.getByText('Total due')).toBeOnTheScreen();
+  });
+
+  it('says so when the phone cannot store the sale', async () => {
+    const { press, services } = await renderPayment();
+    services.storage.setItem = () => Promise.reject(new Error('disk full'));
+
+    await press(EXACT_CASH);
+
+    expect(screen.getByText(/could not save the payment/)).toBeOnTheScreen();
+  });
+
+  it('completes a zero total without a payment', async () => {
+    const { press, backend } = await renderPayment({ totalCents: 0, member: buildMember() });
+
+    await press('Complete order');
+
+    expect(backend.orders).toMatchObject([{ status: 'paid', payments: [] }]);
+  });
+});
+
+describe('member methods', () => {
+  it('are disabled without a member', async () => {
+    await renderPayment();
+
+    expect(screen.getByRole('button', { name: STORED_VALUE })).toBeDisabled();
+    expect(screen.getByRole('button', { name: /^On account/ })).toBeDisabled();
+  });
+
+  it('are absent for a top-up', async () => {
+    await renderPayment({
+      member: buildMember(),
+      source: { type: 'topup', memberId: 'member-1', amountCents: 10_000 },
+    });
+
+    expect(screen.queryByRole('button', { name: STORED_VALUE })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^On account/ })).toBeNull();
+  });
+
+  it('send a cash top-up to the server, not to the queue', async () => {
+    const source = { type: 'topup', memberId: 'member-1', planId: 'plan-1', amountCents: 10_000 } as const;
+    const { press, server } = await renderPayment({ member: buildMember(), source });
+
+    await press(EXACT_CASH);
+
+    expect(server.getRequests('POST /orders')[0]?.body).toEqual({
+      clientRef: expect.any(String),
+      kind: 'topup',
+      memberId: 'member-1',
+      planId: 'plan-1',
+      totalCents: 10_000,
+      payments: [{ method: 'cash', amountCents: 10_000, receivedCents: 10_000 }],
+    });
+  });
+
+  it('submit a short balance and the cash remainder in one request', async () => {
+    const { press, server, backend } = await renderPayment({ member: buildMember({ balanceCents: 3000 }) });
+
+    await press(STORED_VALUE, CASH, 'Confirm payment');
+
+    expect(server.getRequests('POST /orders')).toHaveLength(1);
+    expect(listPayments(backend)).toEqual([
+      ['stored_value', 3000],
+      ['cash', 1500],
+    ]);
+  });
+
+  it('show the current balance when another till has just spent it', async () => {
+    const member = buildMember({ balanceCents: 5000 });
+    const { press, backend } = await renderPayment({ member });
+    backend.server.on('GET /members/:id', { ...member, balanceCents: 1000 });
+    backend.refuseOrder = () => replyWithError(409, 'insufficient_balance', { balanceCents: 1000 });
+
+    await press(STORED_VALUE);
+
+    expect(within(await screen.findByLabelText('Not enough stored value')).getByText('¥10.00')).toBeOnTheScreen();
+  });
+
+  it('name the resulting debt before charging to account', async () => {
+    const { press, backend } = await renderPayment({ member: buildMember({ debtCents: 1000 }) });
+
+    await press(/^On account/);
+    expect(screen.getByText('Wang Fang will owe ¥55.00 in total.')).toBeOnTheScreen();
+    await press('Charge to account');
+
+    expect(listPayments(backend)).toEqual([['on_account', 4500]]);
+  });
+
+  it('take the server’s total after the clerk has seen that prices changed', async () => {
+    const { press, backend } = await renderPayment({ member: buildMember({ balanceCents: 9000 }) });
+    backend.refuseOrder = ({ totalCents }) =>
+      totalCents !== 4800 && replyWithError(409, 'price_changed', { totalCents: 4800 });
+
+    await press(STORED_VALUE);
+    expect(screen.getByText(/the total is now ¥48.00/)).toBeOnTheScreen();
+    await press(STORED_VALUE);
+
+    expect(listPayments(backend)).toEqual([['stored_value', 4800]]);
+  });
+});
+
+describe('other methods and splits', () => {
+  const session = buildSession({ store: { externalPaymentsEnabled: true } });
+
+  it('has no external method until the owner enables it', async () => {
+    await renderPayment();
+
+    expect(screen.queryByRole('button', { name: /^Other method/ })).toBeNull();
+  });
+
+  it('splits between cash and an external payment', async () => {
+    const { press, backend } = await renderPayment({ session });
+
+    await press('Split', '2', '0', 'Choose its method', EXACT_CASH, /^Other method/, 'It has arrived');
+
+    expect(listPayments(backend)).toEqual([
+      ['cash', 2000],
+      ['external', 2500],
+    ]);
+  });
+
+  it('refuses a first part that is the whole total', async () => {
+    const { press } = await renderPayment();
+
+    await press('Split', '4', '5');
+
+    expect(screen.getByRole('button', { name: 'Choose its method' })).toBeDisabled();
+  });
+});
+
+describe('offline', () => {
+  it('disables scan-to-pay and says why', async () => {
+    const { services } = await renderPayment();
+
+    act(() => services.network.isConnected.set(false));
+
+    expect(screen.getByRole('button', { name: /^Scan to pay.*Needs a connection/ })).toBeDisabled();
+    expect(screen.getByText('Offline – cash only')).toBeOnTheScreen();
+  });
+
+  it('queues a member’s cart as a cash sale without the member', async () => {
+    const { press, services, store } = await renderPayment({ member: buildMember() });
+    act(() => services.network.isConnected.set(false));
+    expect(screen.getByRole('button', { name: EXACT_CASH })).toBeDisabled();
+
+    await press('Continue without member', EXACT_CASH);
+
+    expect(selectUploadCount(store.getState())).toBe(1);
+  });
+});
+
+describe('a request without an answer', () => {
+  async function loseReply() {
+    const app = await renderPayment({ member: buildMember({ balanceCents: 9000 }) });
+    app.backend.faults = ['lostReply'];
+    await app.press(STORED_VALUE);
+    return app;
+  }
+
+  it('offers no method until the retry shows success', async () => {
+    await loseReply();
+    expect(screen.getByText('Not confirmed yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: CASH })).toBeNull();
+
+    await advanceTime(3_000);
+
+    expect(screen.getByText('Payment received')).toBeOnTheScreen();
+  });
+
+  it('can be set aside, and Checkout then reports its result', async () => {
+    const { press, store } = await loseReply();
+
+    await press('Set aside and continue');
+    await advanceTime(3_000);
+
+    expect(selectCart(store.getState()).lines).toEqual([]);
+    expect(screen.getByText(/¥45.00 is paid/)).toBeOnTheScreen();
+  });
+
+  it('is reopened after a restart', async () => {
+    const { services, server } = await loseReply();
+    server.isAnswering = false;
+    screen.unmount();
+
+    await renderApp({ services, server });
+
+    expect(await screen.findByText('Not confirmed yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a pending order', () => {
+  const source = { type: 'order', orderId: 'order-1' } as const;
+  const prepare = ({ orders }: StandInOrders) =>
+    orders.push(
+      buildOrder({
+        status: 'pending',
+        totalCents: 4500,
+        paidCents: 2000,
+        dueCents: 2500,
+        payments: [buildPayment({ amountCents: 2000 })],
+      })
+    );
+
+  it('is resumed with its remainder', async () => {
+    const { press, backend } = await renderPayment({ source, prepare });
+
+    await press(EXACT_CASH);
+
+    expect(listPayments(backend)).toEqual([
+      ['cash', 2000],
+      ['cash', 2500],
+    ]);
+  });
+
+  it('can be cancelled when leaving', async () => {
+    const { press, backend, getRouteName } = await renderPayment({ source, prepare });
+
+    await press('Back', 'Cancel order');
+
+    expect(backend.orders[0]?.status).toBe('failed');
+    expect(getRouteName()).toBe('Checkout');
+  });
+
+  it('cannot be cancelled after a cash payment by a clerk who may not refund', async () => {
+    const { press } = await renderPayment({ source, prepare, session: buildClerkSession() });
+
+    await press('Back');
+
+    expect(screen.getByRole('button', { name: 'Keep for later' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cancel order' })).toBeNull();
+  });
+});
