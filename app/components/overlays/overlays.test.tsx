@@ -8,7 +8,7 @@ import { advanceTime, renderComponent } from '../../../dev/testing';
 function TwoSheets() {
   const [openSheets, setOpenSheets] = useState<string[]>([]);
   const [name, setName] = useState('');
-  const close = (sheet: string) => () => setOpenSheets(openSheets.filter((openSheet) => openSheet !== sheet));
+  const close = (sheet: string) => () => setOpenSheets(openSheets.filter((other) => other !== sheet));
   return (
     <>
       <Button label="Open" onPress={() => setOpenSheets(['first'])} />
