@@ -1,0 +1,1 @@
+export { ProductEditScreen } from './ProductEditScreen';

@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+
+import {
+  hasErrorCode,
+  type ProductOutput,
+  useCreateProductMutation,
+  useErrorMessage,
+  useUpdateProductMutation,
+} from '@/api';
+import { useDiscardGuard, useToast } from '@/components';
+import { useAppNavigation } from '@/navigation';
+
+import {
+  buildFormValues,
+  buildProductInput,
+  EMPTY_PRODUCT_FORM,
+  type ParsedProductForm,
+  productFormSchema,
+  type ProductFormValues,
+} from './schemas';
+import { useUnit } from './useUnit';
+
+interface ProductForm {
+  form: UseFormReturn<ProductFormValues, unknown, ParsedProductForm>;
+  unit: string;
+  error: unknown;
+  save: () => Promise<void>;
+  saveAndAddAnother: () => Promise<void>;
+}
+
+export function useProductForm(product: ProductOutput | undefined, initialValues: ProductFormValues): ProductForm {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [createProduct] = useCreateProductMutation();
+  const [updateProduct] = useUpdateProductMutation();
+  const [clientRef, setClientRef] = useState(() => generateUuid());
+  const [error, setError] = useState<unknown>();
+  const form = useForm({
+    resolver: zodResolver(productFormSchema),
+    // Untouched fields follow the server, so that saving cannot undo the cost that a stock receipt has just set.
+    values: product ? buildFormValues(product) : initialValues,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const unit = useUnit(form.control);
+  // Reading dirtyFields subscribes to it, which keepDirtyValues requires.
+  const { allowLeaving } = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
+
+  function showFailure(failure: unknown): void {
+    if (hasErrorCode(failure, 'duplicate_barcode', 'duplicate_plu')) {
+      const field = failure.code === 'duplicate_barcode' ? 'barcode' : 'plu';
+      form.setError(field, { message: getErrorMessage(failure) }, { shouldFocus: true });
+    } else {
+      setError(failure);
+    }
+  }
+
+  function buildSubmit(onSaved: () => void): () => Promise<void> {
+    return form.handleSubmit(async (values) => {
+      setError(undefined);
+      const input = buildProductInput(values, unit, product !== undefined && product.stock !== null);
+      const result = await (product
+        ? updateProduct({ productId: product.id, productPatch: input })
+        : createProduct({ productInput: { ...input, clientRef } }));
+      if (result.error) {
+        showFailure(result.error);
+      } else {
+        showToast(t('catalog.edit.saved', { name: values.name }), 'success');
+        onSaved();
+      }
+    });
+  }
+
+  function closeScreen(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function startNextProduct(): void {
+    const { categoryId, saleType, weightUnit, tracksStock } = form.getValues();
+    form.reset({ ...EMPTY_PRODUCT_FORM, categoryId, saleType, weightUnit, tracksStock }, { keepDirtyValues: false });
+    setClientRef(generateUuid());
+  }
+
+  return { form, unit, error, save: buildSubmit(closeScreen), saveAndAddAnother: buildSubmit(startNextProduct) };
+}

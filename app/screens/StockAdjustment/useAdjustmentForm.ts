@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useFieldArray, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateUuid } from 'uuid';
+
+import { useAdjustStockMutation } from '@/api';
+import { useDiscardGuard, useToast } from '@/components';
+import { useAppNavigation } from '@/navigation';
+import type { CatalogProduct } from '@/store/catalog';
+import { formatQuantity, parseQuantity, THOUSANDTHS_PER_UNIT } from '@/utils/quantity';
+
+import type { AdjustmentType } from './adjustmentTypes';
+import { ADJUSTMENT_SCHEMAS, type AdjustmentControl, type AdjustmentValues, MAX_LINE_COUNT } from './schemas';
+
+interface AdjustmentForm {
+  control: AdjustmentControl;
+  lines: { id: string; productId: string }[];
+  isSubmitting: boolean;
+  error: unknown;
+  /** Adds a line for `product` unless it has one. A scan also counts one unit of a counted product. */
+  addProduct: (product: CatalogProduct, options?: { isScanned: boolean }) => void;
+  removeLine: (index: number) => void;
+  submit: () => Promise<void>;
+}
+
+function buildLine(productId: string, qty = ''): AdjustmentValues['lines'][number] {
+  return { productId, qty, unitCostCents: '' };
+}
+
+export function canAdjustStock(type: AdjustmentType, product: CatalogProduct): boolean {
+  return product.stock !== null || (type !== 'waste' && !product.isService);
+}
+
+export function useAdjustmentForm(type: AdjustmentType, productId: string | undefined): AdjustmentForm {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const [clientRef] = useState(() => generateUuid());
+  const [adjustStock, { error }] = useAdjustStockMutation();
+  const { control, formState, getValues, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(ADJUSTMENT_SCHEMAS[type]),
+    defaultValues: { reason: '', lines: productId ? [buildLine(productId)] : [] },
+  });
+  const { fields, prepend, remove } = useFieldArray({ control, name: 'lines' });
+  const { allowLeaving } = useDiscardGuard(formState.isDirty && fields.length > 0);
+
+  function addProduct(product: CatalogProduct, { isScanned } = { isScanned: false }): void {
+    const lines = getValues('lines');
+    const index = lines.findIndex((line) => line.productId === product.id);
+    const countsOneUnit = isScanned && !product.weighed;
+    const increasedQty = formatQuantity((parseQuantity(lines[index]?.qty ?? '') ?? 0) + THOUSANDTHS_PER_UNIT);
+    if (!canAdjustStock(type, product)) {
+      showToast(t('errors.stock_not_tracked', { name: product.name }), 'danger');
+    } else if (index === -1 && lines.length >= MAX_LINE_COUNT) {
+      showToast(t('catalog.stock.lineLimit', { limit: MAX_LINE_COUNT }), 'danger');
+    } else if (index === -1) {
+      prepend(buildLine(product.id, countsOneUnit ? increasedQty : ''), { shouldFocus: !countsOneUnit });
+    } else if (countsOneUnit) {
+      setValue(`lines.${index}.qty`, increasedQty, { shouldDirty: true, shouldValidate: true });
+    } else {
+      showToast(t('catalog.stock.alreadyListed', { name: product.name }), 'info');
+    }
+  }
+
+  const submit = handleSubmit(async (values) => {
+    const { data } = await adjustStock({ stockAdjustmentInput: { clientRef, type, ...values } });
+    if (data) {
+      showToast(t(`catalog.stock.${type}.saved`), 'success');
+      allowLeaving();
+      navigation.goBack();
+    }
+  });
+
+  return {
+    control,
+    lines: fields,
+    isSubmitting: formState.isSubmitting,
+    error,
+    addProduct,
+    removeLine: remove,
+    submit,
+  };
+}

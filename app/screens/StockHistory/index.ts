@@ -1,0 +1,1 @@
+export { StockHistoryScreen } from './StockHistoryScreen';
