@@ -1,0 +1,87 @@
+from tests.support.api_client import get_error
+from tests.support.members import add_member, list_member_names, post_member_write, record_opening
+from tests.support.orders import create_sale, get_ledger, get_member, get_order, pick_fields, refund_order, top_up
+
+TODAY = {"from": "2027-01-10", "to": "2027-01-10"}
+
+
+def erase_member(client, member):
+    return client.request("DELETE", f"/members/{member['id']}")
+
+
+def test_erasure_removes_the_identity(owner):
+    member = add_member(owner, birthday="1990-01-02", cardNumber="0012", licencePlate="沪A12345")
+
+    erase_member(owner, member)
+
+    identity = pick_fields(get_member(owner, member), "name", "phone", "birthday", "cardNumber", "licencePlate")
+    assert identity == ("", None, None, None, None)
+
+
+def test_erased_member_is_not_listed_or_found(owner, member):
+    erase_member(owner, member)
+
+    assert list_member_names(owner) == list_member_names(owner, search=member["code"]) == []
+
+
+def test_erasure_removes_the_licence_plate_from_orders(owner, member):
+    order = create_sale(owner, 3000, member=member, licencePlate="沪A12345", paid={"cash": 3000})
+
+    erase_member(owner, member)
+
+    assert (order["licencePlate"], get_order(owner, order)["licencePlate"]) == ("沪A12345", None)
+
+
+def test_erasure_leaves_the_ledger_and_the_report_unchanged(owner, member):
+    top_up(owner, member, 3000)
+    create_sale(owner, 3000, member=member, paid={"stored_value": 3000})
+    ledger, report = get_ledger(owner, member), owner.get("/reports/summary", **TODAY)
+
+    assert erase_member(owner, member).status_code == 204
+
+    assert (get_ledger(owner, member), owner.get("/reports/summary", **TODAY)) == (ledger, report)
+
+
+def test_phone_of_an_erased_member_can_join_again(owner, member):
+    erase_member(owner, member)
+
+    assert add_member(owner, phone=member["phone"])["id"] != member["id"]
+
+
+def test_repeated_erasure_succeeds(owner, member):
+    assert [erase_member(owner, member).status_code for _ in range(2)] == [204, 204]
+
+
+def test_member_with_a_balance_is_not_erased(owner, member):
+    record_opening(owner, member, balanceCents=1)
+
+    assert get_error(erase_member(owner, member)) == (409, "member_not_settled")
+
+
+def test_member_with_a_debt_is_not_erased(owner, member):
+    create_sale(owner, 100, member=member, paid={"on_account": 100})
+
+    assert get_error(erase_member(owner, member)) == (409, "member_not_settled")
+
+
+def test_member_with_a_pending_order_is_not_erased(owner, member):
+    create_sale(owner, 100, member=member)
+
+    assert get_error(erase_member(owner, member)) == (409, "member_has_open_order")
+
+
+def test_erased_member_cannot_be_edited(owner, member):
+    erase_member(owner, member)
+
+    assert get_error(owner.request("PATCH", f"/members/{member['id']}", {"name": "王芳"})) == (409, "member_erased")
+
+
+def test_balance_that_a_later_refund_restores_can_be_returned(owner, member):
+    top_up(owner, member, 3000)
+    order = create_sale(owner, 3000, member=member, paid={"stored_value": 3000})
+    erase_member(owner, member)
+    refund_order(owner, order)
+
+    response = post_member_write(owner, member, "balance-returns", balanceCents=3000, payoutCents=3000, method="cash")
+
+    assert response.status_code == 201
