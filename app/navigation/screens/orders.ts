@@ -1,22 +1,24 @@
+import type { ListOrdersApiArg } from '@/api';
+import { OrderDetailScreen } from '@/screens/OrderDetail';
+import { OrdersScreen } from '@/screens/Orders';
+import { PaymentAccountEditScreen } from '@/screens/PaymentAccountEdit';
+import { PaymentAccountsScreen } from '@/screens/PaymentAccounts';
+
 import type { StackScreenTable } from '../types';
 
-export interface OrderFilters {
-  from?: string;
-  to?: string;
-  method?: string;
-  status?: string;
-  kind?: string;
-  memberId?: string;
-  clerkId?: string;
-  productId?: string;
-  hasCoupon?: boolean;
-  needsReview?: boolean;
-}
+export type OrderFilters = Omit<ListOrdersApiArg, 'cursor' | 'limit' | 'number'>;
 
 export type OrdersStackParams = {
+  /** Without params the list shows today; with params but no dates, every date. */
   Orders: OrderFilters | undefined;
   OrderDetail: { orderId: string } | { queuedClientRef: string };
   PaymentAccounts: undefined;
+  PaymentAccountEdit: { method: 'wechat' | 'alipay' };
 };
 
-export const ordersScreens: StackScreenTable<OrdersStackParams> = {};
+export const ordersScreens: StackScreenTable<OrdersStackParams> = {
+  Orders: { component: OrdersScreen },
+  OrderDetail: { component: OrderDetailScreen },
+  PaymentAccounts: { component: PaymentAccountsScreen, requires: 'manageStore' },
+  PaymentAccountEdit: { component: PaymentAccountEditScreen, requires: 'manageStore' },
+};

@@ -6,7 +6,7 @@ from contextlib import contextmanager
 from copy import copy
 from datetime import timedelta
 
-import httpx
+import httpx2
 import pytest
 
 from tests.payments.merchant import Merchant
@@ -65,7 +65,7 @@ def test_restart_settles_the_charges_of_a_killed_server(owner, clock, run_server
         process.wait()
         for barrier in barriers:
             barrier.release_call()
-        assert all(isinstance(scan.exception(), httpx.TransportError) for scan in scans)
+        assert all(isinstance(scan.exception(), httpx2.TransportError) for scan in scans)
     assert [gateway.retained_cents for gateway in gateways] == [1250, 1250]
 
     clock.advance(timedelta(minutes=5))

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { OrderOutput, PagedListResult, RefundOutput, RefundPage, RefundStatus } from '@/api';
+import { Badge, ErrorNotice, IconButton, ListGroup, ListRow, SectionHeader, TextButton } from '@/components';
+import { spacing, type Tone } from '@/config/theme';
+import { usePrinter } from '@/hardware';
+import { getLineName, joinCaption } from '@/screens/Orders/orderLabels';
+import { formatDateTime } from '@/utils/dates';
+import { formatMoney } from '@/utils/money';
+import { decodeQuantity, formatQuantity } from '@/utils/quantity';
+
+import { usePrintAction } from '../usePrintAction';
+import { RefundOutcome } from './RefundOutcome';
+
+const STATUS_TONES: Record<RefundStatus, Tone> = { succeeded: 'success', pending: 'warning', failed: 'danger' };
+
+function RefundCard({ order, refund }: { order: OrderOutput; refund: RefundOutput }) {
+  const { t } = useTranslation();
+  const { printRefund } = usePrinter();
+  const runPrintJob = usePrintAction();
+  const lineCaption = joinCaption(
+    refund.lines.map((line) => `${getLineName(t, line)} × ${formatQuantity(decodeQuantity(line.qty))}`)
+  );
+  const caption = joinCaption([
+    refund.isCancellation && t('orders.refund.cancellation'),
+    formatDateTime(refund.createdAt),
+    refund.staffName,
+  ]);
+  return (
+    <ListGroup>
+      <ListRow
+        title={formatMoney(-refund.amountCents)}
+        badge={<Badge label={t(`orders.refund.statuses.${refund.status}`)} tone={STATUS_TONES[refund.status]} />}
+        subtitle={[caption, lineCaption].filter(Boolean).join('\n')}
+        trailing={
+          refund.status === 'succeeded' && (
+            <IconButton
+              icon="printer-outline"
+              label={t('orders.refund.print')}
+              onPress={() => runPrintJob(() => printRefund(refund, order, { isCopy: true }))}
+            />
+          )
+        }
+      />
+      <View style={styles.outcome}>
+        <RefundOutcome refund={refund} />
+      </View>
+    </ListGroup>
+  );
+}
+
+export function RefundHistory({ order, list }: { order: OrderOutput; list: PagedListResult<RefundPage> }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {list.items.length > 0 && <SectionHeader title={t('orders.detail.refunds')} />}
+      {list.items.map((refund) => (
+        <RefundCard key={refund.id} order={order} refund={refund} />
+      ))}
+      {list.hasMore && <TextButton label={t('orders.showMore')} onPress={list.loadMore} />}
+      <ErrorNotice error={list.error} onRetry={list.refetch} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  outcome: { padding: spacing.gap, gap: spacing.xs },
+});

@@ -1,0 +1,1 @@
+export { PaymentAccountEditScreen } from './PaymentAccountEditScreen';

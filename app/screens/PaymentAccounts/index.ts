@@ -1,0 +1,1 @@
+export { PaymentAccountsScreen } from './PaymentAccountsScreen';
