@@ -1,0 +1,112 @@
+from io import BytesIO
+
+from PIL import Image
+from sqlalchemy import func, select
+
+from kaizhang.features import METADATA
+from tests.support.api_client import ApiClient, get_error
+from tests.support.orders import (
+    build_line,
+    create_member,
+    create_order,
+    create_product,
+    create_sale,
+    get_order,
+    issue_coupon,
+    pay_order,
+    pick_fields,
+    refund_order,
+    sell_visit_card,
+    top_up,
+)
+from tests.support.reports import get_report
+
+
+def request_deletion(client, sms_gateway):
+    phone = client.staff["phone"]
+    client.post("/auth/sms/request", {"phone": phone})
+    return client.request("POST", "/account/deletion", {"code": sms_gateway.last_code_by_phone[phone]})
+
+
+def fill_store(owner):
+    member, product = create_member(owner), create_product(owner, 1000, stock="5")
+    top_up(owner, member, 10000, bonus_cents=2000)
+    sell_visit_card(owner, member, create_product(owner, 3800, isService=True), visits=10)
+    issue_coupon(owner, member, 100)
+    refund_order(owner, create_order(owner, build_line(product), member=member, paid={"stored_value": 1000}))
+
+
+def count_store_rows(runtime, store_id):
+    tables = [table for table in METADATA.sorted_tables if "store_id" in table.columns]
+    with runtime.engine.connect() as connection:
+        return sum(connection.scalar(select(func.count()).where(table.c.store_id == store_id)) for table in tables)
+
+
+def test_preview_shows_what_the_store_owes(owner):
+    fill_store(owner)
+
+    preview = owner.get("/account/deletion")
+
+    assert pick_fields(preview, "outstandingBalanceCents", "fundedMemberCount", "remainingVisitCount") == (12000, 1, 10)
+
+
+def test_owners_deletion_removes_every_row_of_the_store(owner, clerk, runtime, sms_gateway):
+    fill_store(owner)
+
+    response = request_deletion(owner, sms_gateway)
+
+    assert (response.status_code, count_store_rows(runtime, owner.store_id)) == (204, 0)
+
+
+def test_owners_deletion_removes_the_photos(owner, http, sms_gateway):
+    photo = BytesIO()
+    Image.new("RGB", (8, 8)).save(photo, "PNG")
+    url = owner.post("/uploads", files={"file": ("photo.png", photo.getvalue())})["url"]
+
+    request_deletion(owner, sms_gateway)
+
+    assert http.get(url).status_code == 404
+
+
+def test_owners_deletion_signs_the_clerks_out(owner, clerk, sms_gateway):
+    request_deletion(owner, sms_gateway)
+
+    assert get_error(clerk.request("GET", "/auth/session")) == (401, "not_signed_in")
+
+
+def test_deletion_leaves_other_stores_whole(owner, other_owner, runtime, sms_gateway):
+    fill_store(other_owner)
+    row_count = count_store_rows(runtime, other_owner.store_id)
+
+    request_deletion(owner, sms_gateway)
+
+    assert count_store_rows(runtime, other_owner.store_id) == row_count
+
+
+def test_deleted_phone_registers_as_new(owner, http, runtime, sms_gateway):
+    request_deletion(owner, sms_gateway)
+
+    assert ApiClient.sign_in(http, runtime, owner.staff["phone"]).staff is None
+
+
+def test_wrong_code_deletes_nothing(owner):
+    owner.post("/auth/sms/request", {"phone": owner.staff["phone"]})
+
+    response = owner.request("POST", "/account/deletion", {"code": "wrong"})
+
+    assert (get_error(response), owner.get("/stores/current")) == ((422, "wrong_sms_code"), owner.store)
+
+
+def test_deletion_waits_for_an_unresolved_payment(owner, sms_gateway):
+    pay_order(owner, create_sale(owner, 1000), "wechat", 1000, last_digit="3")
+
+    assert get_error(request_deletion(owner, sms_gateway)) == (409, "provider_money_unresolved")
+
+
+def test_clerks_deletion_removes_their_identity_and_keeps_their_sales(owner, clerk, sms_gateway):
+    order = create_order(clerk, build_line(create_product(owner, 1000)), paid={"cash": 1000})
+
+    request_deletion(clerk, sms_gateway)
+
+    assert (get_order(owner, order)["clerkName"], get_report(owner)["revenueCents"]) == ("已注销", 1000)
+    assert [staff["name"] for staff in owner.get("/staff")["items"]] == ["店主"]
