@@ -15,6 +15,7 @@ from sqlalchemy.exc import OperationalError
 
 from dev.app import create_dev_app
 from dev.databases import SERVER_DIRECTORY, create_temporary_database, get_dev_database_url, prepare_database
+from dev.demo.loader import load_demo_data
 from dev.settings import create_dev_settings
 from kaizhang.core.logs import configure_logging
 from kaizhang.settings import Settings
@@ -46,6 +47,8 @@ def run_dev_server() -> None:
         except OperationalError as error:
             url = make_url(get_dev_database_url())
             sys.exit(f"Cannot use MySQL at {url}: {error.orig}. Start it, or set DATABASE_URL.")
+        if not arguments.no_demo_data:
+            load_demo_data(settings)
         host, port = os.environ.get("HOST", "127.0.0.1"), int(os.environ.get("PORT", "8000"))
         uvicorn.run(create_dev_app(settings), host=host, port=port, access_log=False, timeout_graceful_shutdown=2)
 

@@ -27,7 +27,6 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Kaizhang API",
         version="0.1.0",
-        openapi_url=None,
         lifespan=run_background_work,
         generate_unique_id_function=get_operation_id,
         responses={"4XX": {"model": ErrorOutput, "description": "The request was refused"}},
