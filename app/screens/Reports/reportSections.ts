@@ -1,9 +1,10 @@
 // The report as rows of text, from which the screen, the printout and the shared text are all made.
 import type { TFunction } from 'i18next';
 
-import type { MethodAmountOutput, ReportOutput } from '@/api';
-import type { OrderFilters } from '@/navigation/screens/orders';
+import type { ListOrdersApiArg, MethodAmountOutput, ReportOutput } from '@/api';
 import { formatMoney } from '@/utils/money';
+
+type OrderFilters = { [Name in keyof ListOrdersApiArg]?: NonNullable<ListOrdersApiArg[Name]> };
 
 /** The list behind a figure. Orders and new members are limited to the report's dates. */
 export type ReportLink = { orders: OrderFilters } | { members: 'new' | 'has_debt' | 'has_balance' };
