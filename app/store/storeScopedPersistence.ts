@@ -31,7 +31,12 @@ export function persistByStore<Value>(startListening: AppStartListening, slice: 
         return;
       }
       const { storage } = extra.services;
-      let saved: Value | null = await pause(slice.read(storage, storeId));
+      let saved: Value | null = await pause(
+        slice.read(storage, storeId).catch((error: unknown) => {
+          console.warn(`Could not read the stored state of store ${storeId}`, error);
+          return null;
+        })
+      );
       dispatch(slice.createRestoreAction(saved));
 
       let latest = slice.select(getState());

@@ -32,6 +32,7 @@ export const checkout = {
     title: 'Cart',
     saved: 'Saved {{amount}}',
     hold: 'Hold',
+    clear: 'Clear',
     clearTitle: 'Clear the cart?',
     clearMessage: 'All items and the member are removed.',
     subtotal: 'Subtotal',

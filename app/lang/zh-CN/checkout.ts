@@ -35,6 +35,7 @@ export const checkout: ChineseTranslation<typeof source> = {
     title: '购物车',
     saved: '已优惠 {{amount}}',
     hold: '挂单',
+    clear: '清空',
     clearTitle: '清空购物车？',
     clearMessage: '已选的商品和会员都会清掉。',
     subtotal: '小计',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components';
+import { OpenPaymentNotices } from '@/screens/Payment/OpenPaymentNotices';
 import { useAppDispatch, useAppSelector, useIsOnline } from '@/store';
 import { memberDetached, selectCartMember } from '@/store/cart';
 
@@ -17,6 +18,7 @@ export function CheckoutNotices() {
 
   return (
     <>
+      <OpenPaymentNotices />
       {!isOnline && !!memberName && (
         <Notice
           tone="info"

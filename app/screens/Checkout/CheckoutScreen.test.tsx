@@ -81,6 +81,30 @@ describe('product grid', () => {
   });
 });
 
+describe('offline', () => {
+  async function sellJuiceOffline() {
+    const checkout = await renderCheckout({ products: [{ ...juice, stock: '1' }] });
+    await checkout.setOffline();
+    await checkout.pressTile('Juice');
+    await checkout.pressButton('Pay');
+    await checkout.pressButton(/Exact cash/);
+    await advanceTime(3000);
+  }
+
+  it('shows the number of queued sales in the banner', async () => {
+    await sellJuiceOffline();
+
+    expect(screen.getByText('Offline – cash only')).toBeOnTheScreen();
+    expect(screen.getByText('1 to upload')).toBeOnTheScreen();
+  });
+
+  it('deducts queued sales from the stock', async () => {
+    await sellJuiceOffline();
+
+    expect(getTile('Juice')).toHaveAccessibleName('Juice, ¥6.50/box, No stock');
+  });
+});
+
 describe('states without products', () => {
   it('offers the owner to add a product or charge an amount', async () => {
     await renderCheckout({});

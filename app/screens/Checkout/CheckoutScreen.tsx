@@ -24,7 +24,7 @@ import { ProductBrowser } from './grid/ProductBrowser';
 import { ScanCard } from './grid/ScanCard';
 import { usePay } from './usePay';
 
-const BARCODE_PATTERN = /^\d{8,}$/;
+const TRAILING_BARCODE = /\d{8,}$/;
 
 /** A tap on a tile or a line can move the focus away, so the input takes it back after each change of the lines. */
 function CartWedgeInput(props: { isEnabled: boolean; onCode: (code: string) => void }) {
@@ -50,11 +50,14 @@ export function CheckoutScreen({ navigation }: TabScreenProps<'Checkout'>) {
 
   /** Enter adds a scanned code, or the only product that matches. */
   function submitSearch(text: string) {
-    const matches = searchProducts(selectSellableProducts(store.getState()), text);
-    const isKnownCode = resolveScannedCode(store.getState(), text).type !== 'unknown';
-    if (isKnownCode || (matches.length === 0 && BARCODE_PATTERN.test(normalizeDigits(text)))) {
+    const state = store.getState();
+    const matches = searchProducts(selectSellableProducts(state), text);
+    // A barcode gun appends its digits to whatever was searched for before.
+    const trailingBarcode = matches.length === 0 ? TRAILING_BARCODE.exec(normalizeDigits(text))?.[0] : undefined;
+    const code = resolveScannedCode(state, text).type === 'unknown' ? trailingBarcode : text;
+    if (code) {
       setSearchText('');
-      void entry.enterCode(text);
+      void entry.enterCode(code);
     } else if (matches.length === 1 && matches[0] && text.trim() !== '') {
       setSearchText('');
       entry.enterProduct(matches[0]);

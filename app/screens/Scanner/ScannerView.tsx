@@ -122,7 +122,7 @@ const { colors } = themes.dark;
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flex: 1, gap: spacing.gap, paddingHorizontal: spacing.page },
-  roundButton: { borderRadius: radius.round, backgroundColor: colors.cartBar },
+  roundButton: { borderRadius: radius.round, backgroundColor: `${colors.muted}55` },
   litButton: { backgroundColor: colors.primary },
   title: { flex: 1, textShadowColor: colors.backdrop, textShadowRadius: 6 },
   center: { flex: 1, overflow: 'hidden', alignItems: 'center', justifyContent: 'center', gap: spacing.page },

@@ -41,7 +41,7 @@ export function CartSheet({ onClose, onPay }: { onClose: () => void; onPay: () =
     const isConfirmed = await confirm({
       title: t('checkout.cart.clearTitle'),
       message: t('checkout.cart.clearMessage'),
-      confirmLabel: t('common.clear'),
+      confirmLabel: t('checkout.cart.clear'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -58,7 +58,7 @@ export function CartSheet({ onClose, onPay }: { onClose: () => void; onPay: () =
         headerActions={
           <>
             <Pill label={t('checkout.cart.hold')} onPress={holdCart} />
-            <Pill label={t('common.clear')} onPress={clearCart} />
+            <Pill label={t('checkout.cart.clear')} onPress={clearCart} />
             <Pill icon="chevron-down" label={t('common.close')} isIconOnly onPress={onClose} />
           </>
         }

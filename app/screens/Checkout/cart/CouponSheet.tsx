@@ -32,7 +32,7 @@ export function CouponSheet({ onClose }: { onClose: () => void }) {
     const minSpend = t(minSpendCents > 0 ? 'checkout.coupon.minSpend' : 'checkout.coupon.noMinSpend', {
       amount: formatShortMoney(minSpendCents),
     });
-    return `${minSpend} · ${t('checkout.validTo', { date: formatMonthDay(validTo, language) })}`;
+    return `${minSpend}\n${t('checkout.validTo', { date: formatMonthDay(validTo, language) })}`;
   }
 
   return (

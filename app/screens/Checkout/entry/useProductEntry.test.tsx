@@ -20,10 +20,10 @@ describe('scanned codes', () => {
     expect(getCartBar()).toHaveAccessibleName('Cart, ¥6.00, 1 item');
   });
 
-  it('adds a code that a barcode gun types into the search box', async () => {
+  it('adds a code that a barcode gun appends to an earlier search', async () => {
     const { user } = await renderCheckout({ products });
 
-    await user.type(screen.getByLabelText('Name or barcode'), '012345678905', { submitEditing: true });
+    await user.type(screen.getByLabelText('Name or barcode'), 'grap012345678905', { submitEditing: true });
 
     expect(getCartBar()).toHaveAccessibleName('Cart, ¥3.00, 1 item');
     expect(screen.getByLabelText('Name or barcode')).toHaveDisplayValue('');

@@ -63,7 +63,12 @@ export function ProductBrowser({ searchText, onProductPress, onAmountPress }: Pr
           onChange={setChosenCategoryId}
         />
       )}
-      <ProductGrid products={visibleProducts} filterKey={`${categoryId}/${query}`} onProductPress={onProductPress} />
+      <ProductGrid
+        products={visibleProducts}
+        filterKey={`${categoryId}/${query}`}
+        isSearching={query !== ''}
+        onProductPress={onProductPress}
+      />
     </>
   );
 }

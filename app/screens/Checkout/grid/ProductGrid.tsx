@@ -21,10 +21,11 @@ interface ProductGridProps {
   products: CatalogProduct[];
   /** The grid returns to its top when this changes. */
   filterKey: string;
+  isSearching: boolean;
   onProductPress: (product: CatalogProduct) => void;
 }
 
-export function ProductGrid({ products, filterKey, onProductPress }: ProductGridProps) {
+export function ProductGrid({ products, filterKey, isSearching, onProductPress }: ProductGridProps) {
   const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<CatalogProduct>>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -52,7 +53,8 @@ export function ProductGrid({ products, filterKey, onProductPress }: ProductGrid
         keyExtractor={({ id }) => id}
         renderItem={renderTile}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-        // A tap between tiles must not take the focus from the barcode gun's input.
+        // Dismissing the keyboard outside a search would take the focus from the barcode gun's input.
+        keyboardDismissMode={isSearching ? 'on-drag' : 'none'}
         keyboardShouldPersistTaps="always"
         showsVerticalScrollIndicator={false}
         refreshing={isRefreshing}
