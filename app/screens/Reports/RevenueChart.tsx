@@ -14,7 +14,8 @@ const PLOT_HEIGHT = 104;
 const CHART_HEIGHT = PLOT_TOP + PLOT_HEIGHT + 24;
 const AXIS_WIDTH = 38;
 const MAX_BAR_WIDTH = 26;
-const MAX_LABEL_CHARACTERS = 35;
+const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_GAP = 4;
 
 interface RevenueChartProps {
   bars: ChartBar[];
@@ -60,7 +61,8 @@ function BarPlot({ bars, selectedBar, width }: RevenueChartProps & { selectedBar
   const getY = (cents: number) => PLOT_TOP + (PLOT_HEIGHT * (topCents - cents)) / (topCents - bottomCents);
   const columnWidth = (width - AXIS_WIDTH) / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * 0.62);
-  const labelInterval = Math.ceil(bars.reduce((sum, bar) => sum + bar.label.length, 0) / MAX_LABEL_CHARACTERS);
+  const labelWidth = Math.max(...bars.map((bar) => bar.label.length)) * LABEL_CHARACTER_WIDTH;
+  const labelInterval = Math.ceil((labelWidth + LABEL_GAP) / columnWidth);
   const labelStyle = { fill: colors.muted, fontFamily: fontFamilies.body, fontSize: typography.caption.fontSize };
 
   return (
@@ -86,8 +88,8 @@ function BarPlot({ bars, selectedBar, width }: RevenueChartProps & { selectedBar
               fill={colors.primaryText}
               fillOpacity={bar === selectedBar ? 1 : 0.3}
             />
-            {index % labelInterval === 0 && (
-              <SvgText x={Math.min(centerX, width - 18)} y={CHART_HEIGHT - 4} textAnchor="middle" {...labelStyle}>
+            {index % labelInterval === 0 && centerX + labelWidth / 2 <= width && (
+              <SvgText x={centerX} y={CHART_HEIGHT - 4} textAnchor="middle" {...labelStyle}>
                 {bar.label}
               </SvgText>
             )}
