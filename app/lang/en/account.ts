@@ -100,7 +100,7 @@ export const account = {
     title: 'Open a store',
     subtitle: 'One minute to set up, then start selling',
     name: 'Store name',
-    namePlaceholder: 'Printed on your receipts',
+    namePlaceholder: 'As printed on your receipts',
     industry: 'Industry',
     industryRequired: 'Choose your industry',
     currency: 'Currency',

@@ -102,7 +102,7 @@ export const account: ChineseTranslation<typeof source> = {
     title: '开一家店',
     subtitle: '一分钟设置好，马上开始收款',
     name: '店铺名称',
-    namePlaceholder: '会印在小票上',
+    namePlaceholder: '请输入店名，会印在小票上',
     industry: '所属行业',
     industryRequired: '请选择所属行业',
     currency: '币种',

@@ -14,13 +14,17 @@ export function StoreObligations({ preview }: { preview: DeletionPreviewOutput }
   const owesMembers = outstandingBalanceCents > 0 || remainingVisitCount > 0;
   return (
     <>
-      <MetricTile
-        label={t('balances')}
-        value={formatMoney(outstandingBalanceCents)}
-        valueColor={outstandingBalanceCents > 0 ? 'danger' : undefined}
-        caption={t('fundedMembers', { count: fundedMemberCount })}
-        onPress={fundedMemberCount > 0 ? () => navigation.navigate('MemberList', { filter: 'has_balance' }) : undefined}
-      />
+      <Grid columnCount={1}>
+        <MetricTile
+          label={t('balances')}
+          value={formatMoney(outstandingBalanceCents)}
+          valueColor={outstandingBalanceCents > 0 ? 'danger' : undefined}
+          caption={t('fundedMembers', { count: fundedMemberCount })}
+          onPress={
+            fundedMemberCount > 0 ? () => navigation.navigate('MemberList', { filter: 'has_balance' }) : undefined
+          }
+        />
+      </Grid>
       <Grid>
         <MetricTile label={t('visits')} value={String(remainingVisitCount)} />
         <MetricTile label={t('debt')} value={formatMoney(outstandingDebtCents)} />

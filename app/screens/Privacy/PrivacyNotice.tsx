@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { type IconName, ListGroup, ListRow } from '@/components';
+import { type IconName, IconSquare, ListGroup, Text } from '@/components';
+import { spacing } from '@/config/theme';
 
 const SECTIONS = [
   { name: 'account', icon: 'cellphone' },
@@ -13,17 +15,27 @@ const SECTIONS = [
 ] as const satisfies { name: string; icon: IconName }[];
 
 export function PrivacyNotice(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(undefined, { keyPrefix: 'account.privacy.sections' });
   return (
     <ListGroup>
       {SECTIONS.map(({ name, icon }) => (
-        <ListRow
-          key={name}
-          icon={icon}
-          title={t(`account.privacy.sections.${name}.title`)}
-          subtitle={t(`account.privacy.sections.${name}.text`)}
-        />
+        <View key={name} style={styles.section}>
+          <IconSquare icon={icon} />
+          <View style={styles.text}>
+            <Text role="heading" weight="bold">
+              {t(`${name}.title`)}
+            </Text>
+            <Text variant="small" color="muted">
+              {t(`${name}.text`)}
+            </Text>
+          </View>
+        </View>
       ))}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
+  text: { flex: 1, gap: 2 },
+});

@@ -21,11 +21,9 @@ function StaffRow({ staff, onPress }: { staff: StaffOutput; onPress(): void }): 
       title={staff.name}
       subtitle={staff.active ? `${maskPhone(staff.phone)} · ${access}` : maskPhone(staff.phone)}
       badge={
-        isOwner ? (
-          <Badge label={t('account.roles.owner')} />
-        ) : (
-          !staff.active && <Badge tone="neutral" label={t('account.staff.inactive')} />
-        )
+        isOwner
+          ? staff.name !== t('account.roles.owner') && <Badge label={t('account.roles.owner')} />
+          : !staff.active && <Badge tone="neutral" label={t('account.staff.inactive')} />
       }
       hasChevron
       onPress={onPress}
