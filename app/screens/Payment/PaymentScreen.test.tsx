@@ -184,7 +184,9 @@ describe('offline', () => {
 
     act(() => services.network.isConnected.set(false));
 
-    expect(screen.getByRole('button', { name: /^Scan to pay.*Needs a connection/ })).toBeDisabled();
+    const scanButton = screen.getByRole('button', { name: /^Scan to pay/ });
+    expect(scanButton).toBeDisabled();
+    expect(scanButton).toHaveTextContent(/Needs a connection/);
     expect(screen.getByText('Offline – cash only')).toBeOnTheScreen();
   });
 

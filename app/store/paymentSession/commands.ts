@@ -1,11 +1,11 @@
 import { v4 as generateUuid } from 'uuid';
 
-import { api, type OrderInput, type OrderOutput, type PaymentAmountInput } from '@/api';
+import type { OrderInput, OrderOutput, PaymentAmountInput } from '@/api';
 
 import { selectSession } from '../auth/selectors';
 import { type Cart, cartCleared, cartReturned, refreshCartPricing } from '../cart';
 import type { AppThunk, RootState } from '../types';
-import { fetchOrder, resolveRequest, saveSession } from './requests';
+import { fetchOrder, postChange, resolveRequest, saveSession } from './requests';
 import { findOpenCharge, getPhase, type PaymentRequest, type PaymentSession } from './session';
 import {
   paymentSessionLocked,
@@ -131,14 +131,15 @@ export function retryRequest(clientRef: string): Command {
   });
 }
 
-/** Runs a cancel and then reloads the order, even after a refusal: the customer may have paid in the meantime. */
-function cancelAndReload(clientRef: string, cancel: (order: OrderOutput) => AppThunk<Promise<unknown>>): Command {
+/** Posts a cancel and then reloads the order, even after a refusal: the customer may have paid in the meantime. */
+function cancelAndReload(clientRef: string, getPath: (order: OrderOutput) => string | undefined): Command {
   return runExclusively(clientRef, async (dispatch, getState) => {
     const session = selectPaymentSession(getState(), clientRef);
-    if (!session?.order || session.request) {
+    const path = session?.order && !session.request && getPath(session.order);
+    if (!session?.order || !path) {
       return;
     }
-    const [result] = await Promise.allSettled([dispatch(cancel(session.order))]);
+    const [result] = await Promise.allSettled([dispatch(postChange(path))]);
     const reloaded = { ...session, order: await dispatch(fetchOrder(session.order.id)), refusal: null };
     await dispatch(saveSession(reloaded));
     if (result.status === 'rejected' && getPhase(reloaded) === getPhase(session)) {
@@ -148,19 +149,14 @@ function cancelAndReload(clientRef: string, cancel: (order: OrderOutput) => AppT
 }
 
 export function cancelCharge(clientRef: string): Command {
-  return cancelAndReload(clientRef, (order) => async (dispatch) => {
-    const paymentId = findOpenCharge(order)?.id;
-    return paymentId && dispatch(api.endpoints.cancelPayment.initiate({ paymentId }, { track: false })).unwrap();
+  return cancelAndReload(clientRef, (order) => {
+    const charge = findOpenCharge(order);
+    return charge && `/payments/${charge.id}/cancel`;
   });
 }
 
 export function cancelOrder(clientRef: string): Command {
-  return cancelAndReload(
-    clientRef,
-    ({ id }) =>
-      (dispatch) =>
-        dispatch(api.endpoints.cancelOrder.initiate({ orderId: id }, { track: false })).unwrap()
-  );
+  return cancelAndReload(clientRef, (order) => `/orders/${order.id}/cancel`);
 }
 
 /** Starts collecting an order that already exists, unless this phone has a session for it. */

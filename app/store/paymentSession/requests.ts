@@ -1,11 +1,13 @@
-import { api, type ApiError, type OrderOutput, type PaymentOutput } from '@/api';
+// These requests bypass RTK Query. It would answer a read with a request that started before the last write, and it
+// aborts writes at sign-out, which would hide the 401 that proves a payment was not applied.
+import { type ApiError, type OrderOutput, topicsChanged } from '@/api';
+import { toApiError } from '@/api/errors';
+import { getAffectedTopics } from '@/api/topics';
 
 import { isClientError, isRefusal } from '../refusals';
 import type { AppThunk } from '../types';
 import type { PaymentRequest, PaymentSession } from './session';
 import { paymentSessionRecords, paymentSessionSaved } from './slice';
-
-const UNTRACKED = { track: false };
 
 const CHARGE_NOT_SENT: ApiError = {
   status: null,
@@ -14,10 +16,20 @@ const CHARGE_NOT_SENT: ApiError = {
   details: {},
 };
 
-/**
- * Bypasses RTK Query, which could answer with a request that started before the last write. Its errors are therefore
- * not ApiErrors, and a failed read is never mistaken for the refusal of the payment before it.
- */
+/** Rejects with an ApiError. */
+export function postChange<Result>(path: string, body?: object): AppThunk<Promise<Result>> {
+  return async (dispatch, _getState, { httpClient }) => {
+    try {
+      const { data } = await httpClient.post<Result>(path, body);
+      dispatch(topicsChanged(getAffectedTopics('orders')));
+      return data;
+    } catch (error) {
+      throw toApiError(error);
+    }
+  };
+}
+
+/** Its errors are not ApiErrors, so a failed read is never mistaken for the refusal of the payment before it. */
 export function fetchOrder(orderId: string): AppThunk<Promise<OrderOutput>> {
   return async (_dispatch, _getState, { httpClient }) => {
     const { data } = await httpClient.get<OrderOutput | null>(`/orders/${orderId}`);
@@ -30,9 +42,8 @@ export function fetchOrder(orderId: string): AppThunk<Promise<OrderOutput>> {
 }
 
 /** Unlike reading the order, this makes the server query the provider and enforce the 60 s timeout. */
-export function pollPayment(paymentId: string): AppThunk<Promise<PaymentOutput>> {
-  return async (_dispatch, _getState, { httpClient }) =>
-    (await httpClient.get<PaymentOutput>(`/payments/${paymentId}`)).data;
+export function pollPayment(paymentId: string): AppThunk<Promise<unknown>> {
+  return (_dispatch, _getState, { httpClient }) => httpClient.get(`/payments/${paymentId}`);
 }
 
 export function saveSession(session: PaymentSession): AppThunk<Promise<void>> {
@@ -50,10 +61,8 @@ export type Attempt = { isFirst: true; code?: string } | { isFirst: false };
 function sendRequest(request: PaymentRequest, attempt: Attempt): AppThunk<Promise<Outcome>> {
   return async (dispatch) => {
     if (request.type === 'createOrder') {
-      const order = await dispatch(
-        api.endpoints.createOrder.initiate({ orderInput: request.body }, UNTRACKED)
-      ).unwrap();
-      if (order.clientRef !== request.body.clientRef) {
+      const order = await dispatch(postChange<OrderOutput | null>('/orders', request.body));
+      if (order?.clientRef !== request.body.clientRef) {
         throw new Error(`The reply to POST /orders is not the order with clientRef ${request.body.clientRef}`);
       }
       return { order, refusal: null };
@@ -61,8 +70,9 @@ function sendRequest(request: PaymentRequest, attempt: Attempt): AppThunk<Promis
     const { orderId, body } = request;
     // A charge is sent once. Sent again later, it could debit a customer who has paid another way or left.
     if (attempt.isFirst || request.type === 'localPayment') {
-      const paymentInput = attempt.isFirst ? { ...body, code: attempt.code } : body;
-      await dispatch(api.endpoints.createPayment.initiate({ orderId, paymentInput }, UNTRACKED)).unwrap();
+      await dispatch(
+        postChange(`/orders/${orderId}/payments`, attempt.isFirst ? { ...body, code: attempt.code } : body)
+      );
     }
     const order = await dispatch(fetchOrder(orderId));
     const wasApplied = order.payments.some((payment) => payment.clientRef === body.clientRef);
@@ -89,7 +99,8 @@ export function resolveRequest(session: PaymentSession, attempt: Attempt): AppTh
       if (!isFinalError(error, attempt)) {
         return;
       }
-      // A refusal often means that the order has changed, for example because another phone has paid it.
+      // A refusal often means that this phone's data is stale, for example because another phone has paid the order.
+      dispatch(topicsChanged(getAffectedTopics('orders')));
       outcome = { refusal: error, order: order && (await dispatch(fetchOrder(order.id)).catch(() => order)) };
     }
     await dispatch(saveSession({ ...session, ...outcome, request: null }));
