@@ -2,7 +2,7 @@ import type { Advertisement, GattCharacteristic } from '@/context/bluetooth';
 import { expandUuid } from '@/hardware/bluetooth/uuid';
 
 import { FakePeripheral } from './FakePeripheral';
-import { parseEscPos } from './parseEscPos';
+import { getPrintedText } from './parseEscPos';
 
 /** `dropsLink` closes the link partway through each job. `noStatusReply` prints, but ignores status requests. */
 export type FakePrinterFault = 'none' | 'paperOut' | 'coverOpen' | 'dropsLink' | 'noStatusReply';
@@ -54,13 +54,8 @@ export class FakePrinter extends FakePeripheral {
     this.emitChange();
   }
 
-  /** Returns the text of each job, with runs of spaces collapsed, so a row reads `Change 7.50`. */
   getPrintedTexts(): string[] {
-    return this.jobs.map((job) =>
-      parseEscPos(job)
-        .lines.map(({ text }) => text.trim().replace(/ +/g, ' '))
-        .join('\n')
-    );
+    return this.jobs.map(getPrintedText);
   }
 
   clearJobs(): void {

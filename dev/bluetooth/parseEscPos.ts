@@ -123,3 +123,9 @@ export function parseEscPos(job: ArrayLike<number>): Printout {
   }
   return { lines: state.lines, isDrawerOpened: state.isDrawerOpened, isCut: state.isCut };
 }
+
+/** Returns a job's text with runs of spaces collapsed, so a row reads `Change 7.50`. */
+export function getPrintedText(job: ArrayLike<number>): string {
+  const { lines } = parseEscPos(job);
+  return lines.map(({ text }) => text.trim().replace(/ +/g, ' ')).join('\n');
+}
