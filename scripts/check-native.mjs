@@ -1,6 +1,6 @@
 // Checks what can be checked of the Android and iOS apps without either SDK.
 import { execFile } from 'node:child_process';
-import { existsSync, mkdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -58,13 +58,11 @@ function checkBundleContent(bundlePath) {
   return modulePaths.length;
 }
 
-async function checkPlatform(platform) {
-  const bundlePath = await buildBundle(platform, 'index.js', platform);
+async function checkBundle(platform, bundlePath) {
   const moduleCount = checkBundleContent(bundlePath);
-  const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
-  await runCommand(HERMES_COMPILER, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
-  const megabytes = (statSync(bytecodePath).size / 1e6).toFixed(1);
-  console.log(`${platform}: ${moduleCount} modules, none from dev/; ${megabytes} MB of Hermes bytecode`);
+  // Optimization would take eight times as long, and source that Hermes cannot compile fails without it too.
+  await runCommand(HERMES_COMPILER, ['-O0', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);
+  console.log(`${platform}: ${moduleCount} modules, none from dev/, compiled to Hermes bytecode`);
 }
 
 async function checkAutolinking() {
@@ -88,8 +86,17 @@ async function runHermesSmokeTest() {
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-const results = await Promise.allSettled([...PLATFORMS.map(checkPlatform), checkAutolinking(), runHermesSmokeTest()]);
-for (const { reason } of results.filter(({ status }) => status === 'rejected')) {
-  console.error(reason.message);
+const androidBuild = buildBundle('android', 'index.js', 'android');
+const iosBuild = buildBundle('ios', 'index.js', 'ios');
+const results = await Promise.allSettled([
+  androidBuild.then((bundlePath) => checkBundle('android', bundlePath)),
+  iosBuild.then((bundlePath) => checkBundle('ios', bundlePath)),
+  // By then most of the smoke test's modules are in Metro's cache.
+  androidBuild.then(runHermesSmokeTest),
+  checkAutolinking(),
+]);
+const errors = new Set(results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason));
+for (const error of errors) {
+  console.error(error.message);
   process.exitCode = 1;
 }

@@ -2,11 +2,11 @@ import { act } from '@testing-library/react-native';
 
 import type { Session } from '@/api';
 
+import { type Printer, type PrintResult, usePrinter } from './usePrinter';
 import { pairFakeDevices } from '../../dev/bluetooth';
 import { parseEscPos } from '../../dev/bluetooth/parseEscPos';
 import { buildSession, createFakeServices, renderComponent } from '../../dev/testing';
 import { buildOrder, buildPayment } from '../../dev/testing/orders';
-import { type Printer, type PrintResult, usePrinter } from './usePrinter';
 
 async function renderPrinter({ isPaired = true, session }: { isPaired?: boolean; session?: Session } = {}) {
   const services = createFakeServices();

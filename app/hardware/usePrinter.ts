@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BalanceReturnOutput, OrderOutput } from '@/api';
+import type { BalanceReturnOutput, OrderOutput, RefundOutput } from '@/api';
 import { getEditionFeatures } from '@/config/editions';
 import { selectSession, useAppStore } from '@/store';
 import { selectPairedDevices, selectPrinterSettings } from '@/store/devices';
@@ -13,13 +13,7 @@ import { useDeviceManager } from './HardwareProvider';
 import { buildOrderReceipt, hasCashPayment } from './receipts/orderReceipt';
 import { buildBalanceReturnReceipt, buildRefundReceipt } from './receipts/payoutReceipts';
 import { buildKitchenTicket, buildSummary, buildTestPage } from './receipts/staffPrintouts';
-import type {
-  KitchenTicket,
-  PrintableRefund,
-  PrintableSummary,
-  ReceiptContext,
-  ReceiptOptions,
-} from './receipts/types';
+import type { KitchenTicket, PrintableSummary, ReceiptContext, ReceiptOptions } from './receipts/types';
 import { type DeviceStatus, useDeviceStatus } from './useDeviceStatus';
 
 /** `printed` means that the printer accepted every byte. `message` is translated and says what to do. */
@@ -31,7 +25,7 @@ export type PrintResult =
 /** Each function resolves when its job ends, and the job continues if the calling screen closes. */
 export interface PrintFunctions {
   printOrder(order: OrderOutput, options?: ReceiptOptions): Promise<PrintResult>;
-  printRefund(refund: PrintableRefund, order: OrderOutput, options?: ReceiptOptions): Promise<PrintResult>;
+  printRefund(refund: RefundOutput, order: OrderOutput, options?: ReceiptOptions): Promise<PrintResult>;
   printBalanceReturn(balanceReturn: BalanceReturnOutput, options?: ReceiptOptions): Promise<PrintResult>;
   printKitchenTicket(ticket: KitchenTicket, options?: ReceiptOptions): Promise<PrintResult>;
   printSummary(summary: PrintableSummary): Promise<PrintResult>;

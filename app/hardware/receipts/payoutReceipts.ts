@@ -1,4 +1,4 @@
-import type { BalanceReturnOutput, OrderOutput } from '@/api';
+import type { BalanceReturnOutput, OrderOutput, RefundOutput, RefundPartOutput } from '@/api';
 import { formatDateTime } from '@/utils/dates';
 import { formatYuan } from '@/utils/money';
 import { decodeQuantity, formatQuantity } from '@/utils/quantity';
@@ -13,7 +13,7 @@ import {
   buildTotalRow,
   joinSections,
 } from './blocks';
-import type { PrintableRefund, ReceiptContext, ReceiptOptions } from './types';
+import type { ReceiptContext, ReceiptOptions } from './types';
 import type { PrintBlock } from '../escpos/document';
 
 function buildSignatureLine({ t }: ReceiptContext): PrintBlock[] {
@@ -21,7 +21,7 @@ function buildSignatureLine({ t }: ReceiptContext): PrintBlock[] {
   return [{ type: 'text', text: '' }, ...buildRow(t('receipt.signature'), '_'.repeat(18))];
 }
 
-function buildRefundPart({ t }: ReceiptContext, part: PrintableRefund['parts'][number]): PrintBlock[] {
+function buildRefundPart({ t }: ReceiptContext, part: RefundPartOutput): PrintBlock[] {
   const method = t(`common.methods.${part.method}`);
   if (part.status !== 'succeeded') {
     return buildAmountRow(t(`receipt.refund.${part.status}`, { method }), part.amountCents);
@@ -33,10 +33,20 @@ function buildRefundPart({ t }: ReceiptContext, part: PrintableRefund['parts'][n
   ];
 }
 
+function buildRefundEffects({ t }: ReceiptContext, refund: RefundOutput): PrintBlock[] {
+  return [
+    ...buildNonZeroAmountRow(t('receipt.refund.balanceRemoved'), refund.balanceRemovedCents),
+    ...buildNonZeroAmountRow(t('receipt.refund.debtRestored'), refund.debtRestoredCents),
+    ...buildRow(t('receipt.refund.visitsReturned'), refund.visitCount > 0 ? String(refund.visitCount) : null),
+    ...(refund.cardCancelled ? [{ type: 'text', text: t('receipt.refund.cardCancelled') } as const] : []),
+    ...(refund.couponReturned ? [{ type: 'text', text: t('receipt.refund.couponReturned') } as const] : []),
+  ];
+}
+
 export function buildRefundReceipt(
   context: ReceiptContext,
-  refund: PrintableRefund,
-  order: Pick<OrderOutput, 'number' | 'planName'>,
+  refund: RefundOutput,
+  order: OrderOutput,
   options: ReceiptOptions = {}
 ): PrintBlock[] {
   const { t } = context;
@@ -60,6 +70,7 @@ export function buildRefundReceipt(
       buildTotalRow(t('receipt.refund.total'), refund.amountCents),
       ...refund.parts.flatMap((part) => buildRefundPart(context, part)),
     ],
+    buildRefundEffects(context, refund),
     buildMemberSection(context, refund.member, { pointsDelta: refund.pointsDelta }),
     buildSignatureLine(context)
   );

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { OrderMemberOutput, PaymentMethod, StoreOutput } from '@/api';
+import type { StoreOutput } from '@/api';
 
 export interface ReceiptContext {
   t: TFunction;
@@ -9,18 +9,6 @@ export interface ReceiptContext {
   /** Lists service lines as labor and the others as parts. */
   separatesLabor: boolean;
   printedAtMs: number;
-}
-
-type RefundStatus = 'pending' | 'succeeded' | 'failed';
-
-export interface PrintableRefund {
-  amountCents: number;
-  pointsDelta: number;
-  staffName: string;
-  createdAt: string;
-  lines: { name: string; qty: string; amountCents: number }[];
-  parts: { method: PaymentMethod; status: RefundStatus; amountCents: number; cashCents: number }[];
-  member?: OrderMemberOutput | null;
 }
 
 export interface KitchenTicket {

@@ -59,6 +59,11 @@ export const receipt = {
     total: 'Refund',
     pending: '{{method}} (pending)',
     failed: '{{method}} (failed)',
+    balanceRemoved: 'Taken from balance',
+    debtRestored: 'Added back to debt',
+    visitsReturned: 'Visits returned',
+    cardCancelled: 'The card is cancelled.',
+    couponReturned: 'The coupon can be used again.',
   },
   balanceReturn: {
     balanceBefore: 'Balance',

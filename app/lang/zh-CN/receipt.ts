@@ -60,6 +60,11 @@ export const receipt: ChineseTranslation<typeof source> = {
     total: '退款合计',
     pending: '{{method}}（退款中）',
     failed: '{{method}}（退款失败）',
+    balanceRemoved: '扣回储值',
+    debtRestored: '恢复欠款',
+    visitsReturned: '退回次数',
+    cardCancelled: '此卡已作废。',
+    couponReturned: '优惠券已退回，可再次使用。',
   },
   balanceReturn: {
     balanceBefore: '储值余额',

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { DeviceKind } from '@/hardware';
 
+import { DevicesScreen } from '.';
 import { pairFakeDevices } from '../../../dev/bluetooth';
 import type { FakeServices } from '../../../dev/fakes';
 import { advanceTime, createFakeServices, renderComponent } from '../../../dev/testing';
-import { DevicesScreen } from '.';
 
 const SCAN_DURATION_MS = 12_000;
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeServices, renderComponent } from '../../../dev/testing';
 import { PhotoCaptureSheet } from '.';
+import { createFakeServices, renderComponent } from '../../../dev/testing';
 
 async function renderSheet(services = createFakeServices()) {
   const onPhoto = jest.fn();
