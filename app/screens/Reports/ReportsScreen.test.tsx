@@ -45,7 +45,7 @@ it('requests the last 7 store days for that preset', async () => {
 
   await user.press(screen.getByRole('button', { name: '7 days' }));
 
-  expect(server.getRequests('GET /reports/summary').pop().params).toEqual({ from: '2026-03-04', to: '2026-03-10' });
+  expect(server.getRequests('GET /reports/summary').pop().query).toEqual({ from: '2026-03-04', to: '2026-03-10' });
 });
 
 it('shows the change from the previous period', async () => {
