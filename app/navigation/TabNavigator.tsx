@@ -38,9 +38,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { staff } = useSession();
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
-  const visibleTabs = TABS.filter(
-    ({ name, requires }) => TAB_SCREENS[name] && (!requires || hasPermission(staff, requires))
-  );
+  const visibleTabs = TABS.filter(({ requires }) => !requires || hasPermission(staff, requires));
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon', tabBarStyle: { height } }}>

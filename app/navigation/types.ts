@@ -46,9 +46,9 @@ export interface StackScreenDefinition<Name extends keyof RootStackParams> {
   options?: NativeStackNavigationOptions;
 }
 
-export type StackScreenTable<Params> = { [Name in keyof Params & keyof RootStackParams]?: StackScreenDefinition<Name> };
+export type StackScreenTable<Params> = { [Name in keyof Params & keyof RootStackParams]: StackScreenDefinition<Name> };
 
-export type TabScreenTable<Params> = { [Name in keyof Params & keyof TabParams]?: ComponentType<TabScreenProps<Name>> };
+export type TabScreenTable<Params> = { [Name in keyof Params & keyof TabParams]: ComponentType<TabScreenProps<Name>> };
 
 declare global {
   namespace ReactNavigation {

@@ -8,24 +8,28 @@ import type { Services } from '@/context';
 import { addAuthListeners } from './auth/listeners';
 import { sessionEnded } from './auth/slice';
 import { TokenStorage } from './auth/tokenStorage';
+import { addCartListeners } from './cart/listeners';
+import { addCatalogListeners } from './catalog/listeners';
 import { appResumed, appStarted } from './lifecycle';
 import { addLiveUpdateListeners } from './liveUpdates';
-import { addCheckoutListeners } from './modules/checkout';
-import { addDevicesListeners } from './modules/devices';
-import { addPaymentListeners } from './modules/payment';
 import { addNetworkListeners } from './network/listeners';
 import { connectivityChanged, requestUnanswered } from './network/slice';
+import { addOrderQueueListeners } from './orderQueue/uploader';
+import { addPaymentSessionListeners } from './paymentSession/watcher';
 import { createRootReducer } from './rootReducer';
 import { selectSettings } from './settings/slice';
+import { addSoldCartListeners } from './soldCartListeners';
 import type { AppDispatch, RootState, ThunkDependencies } from './types';
 
 const LISTENER_GROUPS = [
   addAuthListeners,
   addNetworkListeners,
   addLiveUpdateListeners,
-  addCheckoutListeners,
-  addPaymentListeners,
-  addDevicesListeners,
+  addCartListeners,
+  addCatalogListeners,
+  addOrderQueueListeners,
+  addPaymentSessionListeners,
+  addSoldCartListeners,
 ];
 
 export function createAppStore(services: Services) {

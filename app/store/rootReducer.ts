@@ -4,10 +4,12 @@ import { api } from '@/api';
 import type { KeyValueStorage } from '@/context';
 
 import { authReducer } from './auth/slice';
-import { createCheckoutReducers } from './modules/checkout';
-import { createDevicesReducers } from './modules/devices';
-import { createPaymentReducers } from './modules/payment';
+import { cartReducer } from './cart/slice';
+import { catalogReducer } from './catalog/slice';
+import { devicesReducer } from './devices';
 import { networkReducer } from './network/slice';
+import { orderQueueReducer } from './orderQueue/slice';
+import { paymentSessionsReducer } from './paymentSession/slice';
 import { persistSlice } from './persistence';
 import { settingsReducer } from './settings/slice';
 
@@ -16,9 +18,11 @@ export function createRootReducer(storage: KeyValueStorage) {
     [api.reducerPath]: api.reducer,
     auth: persistSlice(authReducer, { key: 'auth', storage, version: 1, fields: ['session', 'tokenIssuedAtMs'] }),
     settings: persistSlice(settingsReducer, { key: 'settings', storage, version: 1 }),
+    devices: persistSlice(devicesReducer, { key: 'devices', storage, version: 1 }),
     network: networkReducer,
-    ...createCheckoutReducers(),
-    ...createPaymentReducers(storage),
-    ...createDevicesReducers(storage),
+    cart: cartReducer,
+    catalog: catalogReducer,
+    orderQueue: orderQueueReducer,
+    paymentSessions: paymentSessionsReducer,
   });
 }
