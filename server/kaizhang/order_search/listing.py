@@ -4,17 +4,25 @@ from collections.abc import Sequence
 from datetime import date, timedelta
 
 from sqlalchemy import ColumnElement, and_, case, func, or_, select
+from sqlalchemy.orm import selectinload
 
 from kaizhang.access.transactions import StaffTransaction
 from kaizhang.core.clock import get_day_start
 from kaizhang.core.paging import fetch_page
 from kaizhang.order_search.schemas import OrderDayOutput, OrderListQuery, OrderPage
 from kaizhang.orders.models import Order, OrderKind, OrderLine, OrderStatus, Payment, PaymentStatus
-from kaizhang.orders.queries import SELECT_ORDERS_FOR_OUTPUT
 from kaizhang.orders.schemas import build_order_output
 from kaizhang.refunds.models import Refund, RefundStatus
 
 Conditions = list[ColumnElement[bool]]
+
+# Nothing is joined: with a join, MySQL sorts all the store's orders instead of reading one page from the index.
+SELECT_ORDERS = select(Order).options(
+    selectinload(Order.clerk),
+    selectinload(Order.member),
+    selectinload(Order.lines).joinedload(OrderLine.staff),
+    selectinload(Order.payments),
+)
 
 
 def list_orders(transaction: StaffTransaction, query: OrderListQuery) -> OrderPage:
@@ -23,7 +31,7 @@ def list_orders(transaction: StaffTransaction, query: OrderListQuery) -> OrderPa
         conditions.append(_build_refund_condition(transaction, query.from_date, query.to_date))
     else:
         conditions += _build_date_conditions(query.from_date, query.to_date)
-    statement = SELECT_ORDERS_FOR_OUTPUT.where(*conditions)
+    statement = SELECT_ORDERS.where(*conditions)
     orders, next_cursor = fetch_page(transaction.session, statement, query, [Order.sold_at, Order.id])
     return OrderPage(
         items=[build_order_output(order) for order in orders],

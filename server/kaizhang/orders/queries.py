@@ -1,4 +1,4 @@
-"""Loads single orders. Lists are in `listing.py`."""
+"""Loads single orders. Lists are in `order_search`."""
 
 from uuid import UUID
 
@@ -12,15 +12,16 @@ from kaizhang.members.models import Member
 from kaizhang.orders.errors import SettlementPendingError
 from kaizhang.orders.models import Order, OrderKind, OrderLine, OrderStatus
 
-SELECT_ORDERS_FOR_OUTPUT = select(Order).options(
-    joinedload(Order.clerk),
-    joinedload(Order.member),
-    selectinload(Order.lines).joinedload(OrderLine.staff),
-    selectinload(Order.payments),
+SELECT_ORDER = (
+    select(Order)
+    .where(Order.store_id == bindparam("store_id"), Order.id == bindparam("order_id"))
+    .options(
+        joinedload(Order.clerk),
+        joinedload(Order.member).selectinload(Member.cards),
+        selectinload(Order.lines).options(joinedload(OrderLine.staff), joinedload(OrderLine.product)),
+        selectinload(Order.payments),
+    )
 )
-SELECT_ORDER = SELECT_ORDERS_FOR_OUTPUT.options(
-    joinedload(Order.member).selectinload(Member.cards), selectinload(Order.lines).joinedload(OrderLine.product)
-).where(Order.store_id == bindparam("store_id"), Order.id == bindparam("order_id"))
 SELECT_ORDER_REQUEST = select(Order.id, Order.request_hash).where(
     Order.store_id == bindparam("store_id"), Order.client_ref == bindparam("client_ref")
 )
