@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date, timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, case, func, or_, select
 from sqlalchemy.orm import selectinload
@@ -26,7 +27,7 @@ SELECT_ORDERS = select(Order).options(
 
 
 def list_orders(transaction: StaffTransaction, query: OrderListQuery) -> OrderPage:
-    conditions = [Order.store_id == transaction.store.id, *_build_conditions(query)]
+    conditions = _build_conditions(transaction.store.id, query)
     if query.has_refund:
         conditions.append(_build_refund_condition(transaction, query.from_date, query.to_date))
     else:
@@ -40,8 +41,9 @@ def list_orders(transaction: StaffTransaction, query: OrderListQuery) -> OrderPa
     )
 
 
-def _build_conditions(query: OrderListQuery) -> Conditions:
+def _build_conditions(store_id: UUID, query: OrderListQuery) -> Conditions:
     column_filters = (
+        (Order.store_id, store_id),
         (Order.status, query.status),
         (Order.kind, query.kind),
         (Order.member_id, query.member_id),
@@ -64,7 +66,9 @@ def _build_conditions(query: OrderListQuery) -> Conditions:
     if query.method:
         # A failed attempt does not make an order one of that method, unless the order itself failed.
         is_relevant = or_(Payment.status != PaymentStatus.FAILED, Order.status == OrderStatus.FAILED)
-        conditions.append(Order.payments.any(and_(Payment.method == query.method, is_relevant)))
+        # Without the store here, MySQL may start from the payments of all stores.
+        is_match = and_(Payment.store_id == store_id, Payment.method == query.method, is_relevant)
+        conditions.append(Order.payments.any(is_match))
     return conditions
 
 

@@ -8,6 +8,7 @@ from kaizhang.access.transactions import StaffTransaction
 from kaizhang.core.errors import InvalidInputError, NotFoundError
 from kaizhang.core.models import generate_id
 from kaizhang.core.quantities import THOUSANDTHS_PER_UNIT, divide_half_up
+from kaizhang.members.errors import MemberErasedError
 from kaizhang.orders.models import Order, OrderKind, OrderLine, OrderStatus, Payment, PaymentMethod
 from kaizhang.orders.pricing import allocate_cents
 from kaizhang.orders.queries import check_no_pending_settlement
@@ -38,6 +39,7 @@ def plan_refund(transaction: StaffTransaction, order: Order, selection: RefundSe
 
     refund = _build_refund(transaction, order, _select_payments(order, selection.payment_id), amount_cents)
     refund.lines, refund.restock = lines, selection.restock and bool(lines)
+    _check_member_not_erased(order, refund)
     plan_revocation(order, refund)
     calculate_effects(transaction, order, refund)
     return refund
@@ -55,6 +57,13 @@ def fit_lines_to_amount(lines: Sequence[RefundLine], amount_cents: int) -> None:
     shares_cents = allocate_cents(amount_cents, [line.amount_cents for line in lines])
     for line, share_cents in zip(lines, shares_cents, strict=True):
         line.amount_cents = share_cents
+
+
+def _check_member_not_erased(order: Order, refund: Refund) -> None:
+    """Nobody could spend a balance, or settle a debt, that a refund left on an erased member."""
+    adds_balance = any(part.method is PaymentMethod.STORED_VALUE for part in refund.parts)
+    if order.member and order.member.erased_at and (adds_balance or order.kind is OrderKind.DEBT_SETTLEMENT):
+        raise MemberErasedError(order.member.id)
 
 
 def _build_lines(order: Order, line_inputs: Sequence[RefundLineInput] | None) -> list[RefundLine]:

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.api_client import get_error
+from tests.support.catalog import get_stock
 from tests.support.orders import (
     build_line,
     create_order,
@@ -11,7 +12,6 @@ from tests.support.orders import (
     get_ledger,
     get_member,
     get_order,
-    get_stock,
     pay_order,
     pick_fields,
     post_order,

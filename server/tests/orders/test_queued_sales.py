@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.api_client import get_error
+from tests.support.catalog import get_stock
 from tests.support.orders import (
     build_line,
     build_order,
@@ -9,7 +10,6 @@ from tests.support.orders import (
     create_product,
     generate_client_ref,
     get_order,
-    get_stock,
     pick_fields,
     post_order,
 )

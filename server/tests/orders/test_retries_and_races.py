@@ -8,13 +8,13 @@ import pytest
 from kaizhang.access import transactions
 from kaizhang.orders import local_payments
 from tests.support.api_client import get_error
+from tests.support.catalog import get_stock
 from tests.support.concurrency import run_concurrently
 from tests.support.orders import (
     build_line,
     build_order,
     create_product,
     get_member,
-    get_stock,
     issue_coupon,
     post_order,
     sell_visit_card,

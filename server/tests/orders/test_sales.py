@@ -4,6 +4,7 @@ import pytest
 
 from kaizhang.core.clock import STORE_TIME_ZONE
 from tests.support.api_client import get_error
+from tests.support.catalog import get_stock
 from tests.support.orders import (
     build_line,
     build_order,
@@ -14,7 +15,6 @@ from tests.support.orders import (
     create_sale,
     get_member,
     get_order,
-    get_stock,
     issue_coupon,
     pick_fields,
     post_order,

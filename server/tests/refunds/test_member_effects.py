@@ -180,3 +180,12 @@ def test_refunding_a_settlement_restores_the_debt(owner, member):
 
     assert refund_order(owner, settlement)["debtRestoredCents"] == 3000
     assert get_member(owner, member)["debtCents"] == 5000
+
+
+def test_stored_value_is_not_refunded_to_an_erased_member(owner, member):
+    top_up(owner, member, 3000)
+    order = create_sale(owner, 4500, member=member, paid={"stored_value": 3000, "cash": 1500})
+    owner.delete(f"/members/{member['id']}")
+
+    assert get_error(post_refund(owner, order)) == (409, "member_erased")
+    assert refund_payment(owner, order["payments"][1], 1500)["status"] == "succeeded"

@@ -5,6 +5,7 @@ import pytest
 
 from kaizhang.refunds.jobs import resume_pending_refunds
 from tests.support.api_client import get_error
+from tests.support.catalog import get_stock
 from tests.support.concurrency import run_concurrently
 from tests.support.orders import (
     build_line,
@@ -15,7 +16,6 @@ from tests.support.orders import (
     generate_client_ref,
     get_member,
     get_order,
-    get_stock,
     pay_order,
     pick_fields,
     post_payment_refund,

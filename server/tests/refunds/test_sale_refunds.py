@@ -4,6 +4,7 @@ from functools import partial
 import pytest
 
 from tests.support.api_client import get_error
+from tests.support.catalog import get_stock
 from tests.support.concurrency import run_concurrently
 from tests.support.orders import (
     build_line,
@@ -13,7 +14,6 @@ from tests.support.orders import (
     generate_client_ref,
     get_member,
     get_order,
-    get_stock,
     issue_coupon,
     pick_fields,
     post_payment_refund,

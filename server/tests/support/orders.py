@@ -2,6 +2,7 @@
 
 from uuid import uuid4
 
+from tests.support import catalog
 from tests.support.api_client import generate_phone, read_body
 
 PAYMENT_CODE_PREFIXES = {"wechat": "13", "alipay": "28", "bestpay": "51"}
@@ -12,7 +13,7 @@ def generate_client_ref():
 
 
 def create_product(owner, price_cents, **fields):
-    return owner.post("/products", {"name": "红富士苹果", "priceCents": price_cents, **fields})
+    return catalog.create_product(owner, priceCents=price_cents, **fields)
 
 
 def create_member(client):
@@ -132,10 +133,6 @@ def get_member(client, member):
 def get_ledger(client, member):
     """Return the member's entries, oldest first."""
     return client.get(f"/members/{member['id']}/ledger")["items"][::-1]
-
-
-def get_stock(owner, product):
-    return owner.get(f"/products/{product['id']}")["stock"]
 
 
 def pick_fields(resource, *names):
