@@ -130,7 +130,7 @@ test.describe('Acceptance check 9: offline cash', () => {
   });
 
   async function expectOneSyncedOrder(page: Page, owner: Account): Promise<void> {
-    const listStorageKeys = () => page.evaluate(async () => String(await window.phone?.storage.getAllKeys()));
+    const listStorageKeys = () => page.evaluate(async () => String(await window.phone?.services.storage.getAllKeys()));
     await expect.poll(listStorageKeys).not.toContain('orderQueue/');
     expect(await listOrders(owner)).toMatchObject([{ status: 'paid', totalCents: 1250 }]);
     expect(await owner.api.get('/products')).toMatchObject({ items: [{ stock: '9' }] });

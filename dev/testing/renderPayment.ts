@@ -9,6 +9,8 @@ import { StandInOrders } from './StandInOrders';
 import { StandInServer } from './StandInServer';
 import type { StoreOptions } from './startAppStore';
 
+const TAP_INTERVAL_MS = 300;
+
 interface PaymentOptions extends Omit<StoreOptions, 'server'> {
   totalCents?: number;
   member?: MemberDetailOutput;
@@ -33,6 +35,7 @@ export async function renderPayment({ totalCents = 4500, member, source, prepare
   /** Presses the buttons in turn. */
   async function press(...names: (string | RegExp)[]): Promise<void> {
     for (const name of names) {
+      await advanceTime(TAP_INTERVAL_MS);
       await app.user.press(await screen.findByRole('button', { name }));
       await advanceTime(0);
     }

@@ -37,6 +37,8 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: 20,
     borderRadius: radius.sheet,
     backgroundColor: colors.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
   stack: { gap: spacing.gap },
 }));

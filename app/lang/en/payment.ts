@@ -23,12 +23,12 @@ export const payment = {
     change: 'Change',
     points: '{{points}} points',
     required: 'Needs a member',
-    offline: 'Member prices and points need a connection.',
+    offline: 'Members need a connection.',
     continueWithout: 'Continue without member',
   },
   cash: {
     title: 'Cash',
-    hint: 'Work out change',
+    hint: 'With change',
     exact: 'Exact cash',
     exactAmount: 'Exact',
     due: 'Due {{amount}}',
@@ -42,7 +42,7 @@ export const payment = {
     confirm: 'Charge to account',
   },
   external: {
-    hint: 'Shop QR code or card terminal, recorded only',
+    hint: 'Shop QR code or card, recorded only',
     title: 'Has {{amount}} arrived?',
     message: 'The app cannot verify this payment. Check the shop’s own account or the terminal slip first.',
     confirm: 'It has arrived',

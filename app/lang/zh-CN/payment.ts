@@ -85,7 +85,7 @@ export const payment: ChineseTranslation<typeof source> = {
     enteringPassword: '等待顾客输入密码',
     doNotRescan: '请勿重复扫码，结果会自动更新',
     unknown: '还没查到支付结果',
-    unknownMessage: '顾客可能已被扣款，正在继续查询，请勿重复收款。',
+    unknownMessage: '顾客可能已被扣款，请勿重复收款',
     secondsLeft: '剩余 {{count}} 秒',
     checking: '正在确认…',
     cancel: '取消本次收款',

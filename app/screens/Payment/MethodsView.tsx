@@ -7,6 +7,7 @@ import { useIsOnline } from '@/store';
 import { formatMoney } from '@/utils/money';
 
 import { BillSummary } from './BillSummary';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { MemberRow } from './MemberRow';
 import { MethodTiles } from './MethodTiles';
 import { ShortBalanceSheet } from './ShortBalanceSheet';
@@ -70,7 +71,9 @@ export function MethodsView({ flow }: { flow: PaymentFlowState }) {
           onPress={flow.completeZeroTotal}
         />
       ) : (
-        <MethodTiles flow={flow} onShortBalance={() => setSheet('shortBalance')} />
+        <DoubleTapGuard>
+          <MethodTiles flow={flow} onShortBalance={() => setSheet('shortBalance')} />
+        </DoubleTapGuard>
       )}
       {sheet === 'split' && (
         <SplitSheet

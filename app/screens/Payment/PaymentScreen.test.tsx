@@ -43,6 +43,15 @@ describe('cash', () => {
     expect(screen.getByText('Payment received')).toBeOnTheScreen();
   });
 
+  it('ignores the second half of a double tap on Pay', async () => {
+    const { user, backend } = await renderPayment();
+
+    await user.press(screen.getByRole('button', { name: EXACT_CASH }));
+    await advanceTime(1_000);
+
+    expect(backend.orders).toEqual([]);
+  });
+
   it('goes back from the keypad to the methods', async () => {
     const { press } = await renderPayment();
 

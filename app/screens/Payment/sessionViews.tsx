@@ -49,9 +49,9 @@ export function NotSoldView({ session: { order, refusal, cart, totalCents }, onL
         mark={<IconCircle icon="close-thick" tone="danger" size={88} />}
         title={order ? t('payment.notSold.cancelled') : t('payment.notSold.refused')}
         message={
-          order
-            ? t('payment.notSold.cancelledMessage')
-            : t('payment.notSold.refusedMessage', { reason: getErrorMessage(refusal) })
+          refusal
+            ? t('payment.notSold.refusedMessage', { reason: getErrorMessage(refusal) })
+            : t('payment.notSold.cancelledMessage')
         }
         amountCents={totalCents}
       />

@@ -65,6 +65,18 @@ describe('the success view', () => {
     expect(screen.getByText('Receipt printed')).toBeOnTheScreen();
   });
 
+  it('does not wait for a slow printer, and offers Reprint when it fails during the next sale', async () => {
+    const { press, printer, getRouteName } = await renderWithPrinter();
+    jest.spyOn(printer, 'receiveBytes').mockImplementation();
+    await press(EXACT_CASH, 'Next sale');
+    expect(getRouteName()).toBe('Checkout');
+
+    printer.dropLink();
+    await advanceTime(30_000);
+
+    expect(screen.getByRole('button', { name: 'Reprint' })).toBeOnTheScreen();
+  });
+
   it('prints a restaurant’s kitchen ticket after the receipt', async () => {
     const { press, printer } = await renderWithPrinter({ store: { industry: 'restaurant' } });
 
