@@ -1,4 +1,4 @@
-import type { MemberCardOutput, MemberCouponOutput, MemberDetailOutput } from '@/api';
+import type { LedgerEntryOutput, MemberCardOutput, MemberCouponOutput, MemberDetailOutput } from '@/api';
 
 export function buildMember(overrides: Partial<MemberDetailOutput> = {}): MemberDetailOutput {
   return {
@@ -71,6 +71,29 @@ export function buildMemberCoupon(overrides: Partial<MemberCouponOutput> = {}): 
     validTo: '2026-03-31',
     status: 'issued',
     redeemedOrderId: null,
+    ...overrides,
+  };
+}
+
+/** An entry that changes nothing until `overrides` gives it a delta. */
+export function buildLedgerEntry(overrides: Partial<LedgerEntryOutput> = {}): LedgerEntryOutput {
+  return {
+    id: 'entry-1',
+    memberId: 'member-1',
+    type: 'spend',
+    amountCents: overrides.balanceDeltaCents ?? overrides.debtDeltaCents ?? 0,
+    balanceDeltaCents: 0,
+    bonusDeltaCents: 0,
+    debtDeltaCents: 0,
+    pointsDelta: 0,
+    balanceCents: 0,
+    debtCents: 0,
+    points: 0,
+    orderId: 'order-1',
+    paymentMethod: null,
+    reason: null,
+    staffName: 'Chen',
+    createdAt: '2026-03-07T18:20:00+08:00',
     ...overrides,
   };
 }

@@ -10,7 +10,7 @@ export const marketing = {
   discount: {
     label: 'Discount',
     unit: '% off',
-    placeholder: '10',
+    placeholder: 'Such as 10',
     invalid: 'Enter a percentage from 1 to 99',
   },
   invalidEnd: 'The end must be after the start',
@@ -114,7 +114,7 @@ export const marketing = {
     states: { upcoming: 'Upcoming', running: 'Running', ended: 'Ended', disabled: 'Off' },
     storewideTerms: '{{discount}} everything',
     categoryTerms: '{{discount}} selected categories',
-    topUpTerms: '{{bonus}} extra from {{minimum}}',
+    topUpTerms: '{{bonus}} extra on {{minimum}} or more',
     categories: 'Categories',
     allCategories: 'All products',
     noCategories: 'There are no categories yet',

@@ -13,7 +13,7 @@ export const marketing: ChineseTranslation<typeof source> = {
   discount: {
     label: '折扣',
     unit: '折',
-    placeholder: '9.5',
+    placeholder: '如 9.5',
     invalid: '请输入 0.1 到 9.9，如 9.5 折',
   },
   invalidEnd: '结束不能早于开始',

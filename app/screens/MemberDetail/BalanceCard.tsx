@@ -28,13 +28,13 @@ export function BalanceCard({ member, onCodePress }: { member: MemberOutput; onC
       </Row>
       <Text variant="small">{t('members.detail.balance')}</Text>
       <AmountDisplay cents={member.balanceCents} size={38} />
-      <Row style={styles.totals}>
+      <View style={styles.totals}>
         {totals.map((total) => (
           <Text key={total} variant="small">
             {total}
           </Text>
         ))}
-      </Row>
+      </View>
     </FeatureCard>
   );
 }
@@ -42,5 +42,5 @@ export function BalanceCard({ member, onCodePress }: { member: MemberOutput; onC
 const styles = StyleSheet.create({
   header: { alignItems: 'flex-start', marginBottom: spacing.page, marginRight: -spacing.gap },
   identity: { flex: 1, gap: 2 },
-  totals: { flexWrap: 'wrap', columnGap: spacing.page, rowGap: 2, marginTop: spacing.gap },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.page, rowGap: 2, marginTop: spacing.gap },
 });

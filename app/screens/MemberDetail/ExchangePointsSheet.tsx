@@ -29,6 +29,7 @@ export function ExchangePointsSheet({ member, onClose }: MemberSheetProps) {
   const [couponId, setCouponId] = useState('');
   const [exchangePoints, { error, isLoading }] = useExchangePointsMutation();
   const coupons = query.data?.items.filter(({ state, pointsCost }) => state === 'issuing' && pointsCost !== null) ?? [];
+  coupons.sort((first, second) => (first.pointsCost ?? 0) - (second.pointsCost ?? 0));
 
   async function submit() {
     const { data } = await exchangePoints({ memberId: member.id, couponExchangeInput: { clientRef, couponId } });

@@ -77,8 +77,8 @@ function EraseRow({ member }: { member: MemberDetailOutput }) {
       title={t('members.erase.action')}
       subtitle={isSettled ? undefined : t('members.erase.blocked')}
       isDestructive
-      isDisabled={!isSettled || !isOnline || isLoading}
-      onPress={confirmErasure}
+      isDisabled={!isOnline || isLoading}
+      onPress={isSettled ? confirmErasure : undefined}
     />
   );
 }

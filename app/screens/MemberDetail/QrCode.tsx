@@ -10,7 +10,7 @@ const AUTOMATIC_VERSION = 0;
 const { background, text } = themes.light.colors;
 
 export function QrCode({ value, size, label }: { value: string; size: number; label: string }) {
-  const qrCode = createQrCode(AUTOMATIC_VERSION, 'H');
+  const qrCode = createQrCode(AUTOMATIC_VERSION, 'Q');
   qrCode.addData(value);
   qrCode.make();
   const indexes = Array.from({ length: qrCode.getModuleCount() }, (_module, index) => index);

@@ -42,8 +42,8 @@ def create_imported_members(transaction: StaffTransaction, members: Sequence[Imp
             entry_rows.append({**references, **shared_values, **build_opening_values(member)})
     for model, rows in ((Member, member_rows), (LedgerEntry, entry_rows)):
         if rows:
-            # Without `render_nulls`, the rows are split into a statement for each run of equal null columns.
-            transaction.session.execute(insert(model).execution_options(render_nulls=True), rows)
+            # Through the session, the ORM would split the rows into a statement for each run of equal null columns.
+            transaction.session.connection().execute(insert(model), rows)
     transaction.publish("members", "reports")
 
 

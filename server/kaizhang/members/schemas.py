@@ -15,7 +15,6 @@ from kaizhang.core.schemas import (
     OutputModel,
     PatchModel,
     Phone,
-    PositiveCents,
 )
 from kaizhang.core.text import normalize_code
 from kaizhang.marketing.models import CardPlanType
@@ -206,7 +205,7 @@ class OpeningInput(IdempotentInput):
 
 
 class BalanceReturnInput(IdempotentInput):
-    balance_cents: PositiveCents = Field(description="The balance that the owner saw")
+    balance_cents: int = Field(strict=True, gt=0, description="The balance that the owner saw")
     payout_cents: Cents
     method: PayoutMethod
 

@@ -15,6 +15,7 @@ from kaizhang.members.schemas import MemberCountsOutput, MemberFilter, MemberQue
 INACTIVITY_PERIOD = timedelta(days=30)
 MIN_PHONE_SUFFIX_LENGTH = 4
 MIN_PLATE_SUFFIX_LENGTH = 3
+MAX_INFIX_MATCH_COUNT = 1000
 
 
 def select_members(transaction: StoreTransaction, member_filter: MemberFilter = MemberFilter.ALL) -> Select[Member]:
@@ -46,10 +47,11 @@ def restrict_to_matches(transaction: StoreTransaction, statement: Select[Member]
     in_store = Member.store_id == transaction.store.id
     # With OR in place of UNION, MySQL scans the store in sort order and uses none of the search indexes.
     matches = union(*(select(Member.id).where(in_store, each) for each in build_search_conditions(text))).subquery()
-    # The middle of a name needs a scan, so it is tried only when no index has a match.
-    if not normalize_identifier(text).isdigit() and transaction.session.scalar(select(matches).limit(1)) is None:
-        matches = select(Member.id).where(in_store, Member.name.contains(text, autoescape=True)).subquery()
-    return statement.join(matches, matches.c.id == Member.id)
+    if normalize_identifier(text).isdigit() or transaction.session.scalar(select(matches).limit(1)) is not None:
+        return statement.join(matches, matches.c.id == Member.id)
+    # The middle of a name needs a scan, so it is the last resort. As its own statement it reads only the name index.
+    infix_matches = select(Member.id).where(in_store, Member.name.contains(text, autoescape=True))
+    return statement.where(Member.id.in_(transaction.session.scalars(infix_matches.limit(MAX_INFIX_MATCH_COUNT)).all()))
 
 
 def build_search_conditions(text: str) -> list[ColumnElement[bool]]:
