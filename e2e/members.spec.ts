@@ -34,7 +34,9 @@ test('Acceptance check 5: top-up bonus', async ({ owner, page, phone }) => {
   await page.getByRole('button', { name: 'Collect ¥100.00' }).click();
   await payExactCash(phone);
 
-  await expect(page.getByRole('button', { name: /Top-up ¥100 \+ ¥20 bonus.*\+¥120\.00.*Balance ¥120\.00/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Top-up ¥100 \+ ¥20 bonus.*\+¥120\.00.*Balance ¥120\.00/ })
+  ).toBeVisible();
   expect(await owner.api.get(`/members/${member.id}`)).toMatchObject({ balanceCents: 12000 });
   const ledger = await owner.api.get<LedgerEntryPage>(`/members/${member.id}/ledger`);
   expect(ledger.items).toMatchObject([{ type: 'topup', amountCents: 12000 }]);

@@ -1,6 +1,5 @@
-import { buildTopUpCampaign } from '../../../dev/testing/marketing';
-
 import { buildCampaignSchema, getDefaultValues, parseTime } from './campaignSchema';
+import { buildTopUpCampaign } from '../../../dev/testing/marketing';
 
 const schema = buildCampaignSchema('topup_bonus', 'en');
 const values = getDefaultValues(buildTopUpCampaign(), '2026-03-10', 'en');

@@ -28,11 +28,14 @@ describe('the Marketing tab', () => {
       .on('GET /coupons', buildPage([buildCoupon({ issuedCount: 320, redeemedCount: 118 })]))
       .on('GET /campaigns', buildPage([buildTopUpCampaign(), ended]));
 
-  it.each(['Coupons brought ¥8,420 this month', '1 plan', '1 running', '320 issued · 118 used'])('shows "%s"', async (text) => {
-    await renderScreen({ server: serveMarketing(), route });
+  it.each(['Coupons brought ¥8,420 this month', '1 plan', '1 running', '320 issued · 118 used'])(
+    'shows "%s"',
+    async (text) => {
+      await renderScreen({ server: serveMarketing(), route });
 
-    expect(await screen.findByText(text)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    }
+  );
 
   it('disables the switch of an ended campaign', async () => {
     await renderScreen({ server: serveMarketing(), route });
@@ -116,7 +119,10 @@ describe('coupons', () => {
   it('keeps the chosen members and says why when too few coupons remain', async () => {
     const server = new StandInServer()
       .on('GET /members', buildPage([buildMember(), buildMember({ id: 'member-2', name: 'Li Jianguo' })]))
-      .on('POST /coupons/:id/issues', replyWithError(409, 'coupon_quantity_exceeded', { remainingCount: 0, requestedCount: 1 }));
+      .on(
+        'POST /coupons/:id/issues',
+        replyWithError(409, 'coupon_quantity_exceeded', { remainingCount: 0, requestedCount: 1 })
+      );
     const { pressControl } = await renderScreen({ server, route: { name: 'CouponIssue', params } });
 
     await pressControl('checkbox', /Li Jianguo/);

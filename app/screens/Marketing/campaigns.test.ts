@@ -1,6 +1,5 @@
-import { buildTopUpCampaign } from '../../../dev/testing/marketing';
-
 import { findTopUpBonusCents, getCampaignState } from './campaigns';
+import { buildTopUpCampaign } from '../../../dev/testing/marketing';
 
 it.each([
   ['2026-02-28T23:59:59+08:00', true, 'upcoming'],

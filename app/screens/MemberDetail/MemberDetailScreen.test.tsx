@@ -3,7 +3,14 @@ import { act, screen } from '@testing-library/react-native';
 import type { BalanceReturnOutput, MemberDetailOutput } from '@/api';
 
 import { pairFakeDevices } from '../../../dev/bluetooth';
-import { advanceTime, buildClerkSession, createFakeServices, NO_REPLY, renderApp, StandInServer } from '../../../dev/testing';
+import {
+  advanceTime,
+  buildClerkSession,
+  createFakeServices,
+  NO_REPLY,
+  renderApp,
+  StandInServer,
+} from '../../../dev/testing';
 import { buildCardPlan, buildCoupon, buildPage, buildTopUpCampaign } from '../../../dev/testing/marketing';
 import { buildLedgerEntry, buildMember, buildMemberCoupon, buildVisitCard } from '../../../dev/testing/members';
 
@@ -33,7 +40,10 @@ async function renderDetail(options: Parameters<typeof renderApp>[0]) {
 
 describe('the page', () => {
   it.each([
-    [{ type: 'topup', balanceDeltaCents: 60000, bonusDeltaCents: 10000, paymentMethod: 'wechat' }, 'Top-up ¥500 + ¥100 bonusMar 7 18:20 · WeChat Pay+¥600.00Balance ¥0.00'],
+    [
+      { type: 'topup', balanceDeltaCents: 60000, bonusDeltaCents: 10000, paymentMethod: 'wechat' },
+      'Top-up ¥500 + ¥100 bonusMar 7 18:20 · WeChat Pay+¥600.00Balance ¥0.00',
+    ],
     [{ type: 'debt', debtDeltaCents: 8600, debtCents: 8600 }, 'Charged to accountMar 7 18:20+¥86.00Debt ¥86.00'],
     [{ type: 'points', pointsDelta: -5, points: -2 }, 'Points reversedMar 7 18:20−5 pointsPoints -2'],
   ] as const)('describes the ledger entry %p', async (entry, text) => {
@@ -44,7 +54,9 @@ describe('the page', () => {
 
   it('shows used cards and coupons only on request', async () => {
     const cards = [buildVisitCard({ status: 'used_up', remainingVisits: 0 })];
-    const { pressButton } = await renderDetail({ server: serveMember({ cards, coupons: [buildMemberCoupon({ status: 'redeemed' })] }) });
+    const { pressButton } = await renderDetail({
+      server: serveMember({ cards, coupons: [buildMemberCoupon({ status: 'redeemed' })] }),
+    });
     expect(screen.queryByText('Ten cuts')).not.toBeOnTheScreen();
 
     await pressButton('Show 2 used or expired');
@@ -58,7 +70,9 @@ describe('the page', () => {
     await renderDetail({ server, session: buildClerkSession() });
 
     expect(await screen.findByRole('button', { name: 'Top up' })).toBeOnTheScreen();
-    expect(screen.queryByText(/^(Points|Extend|Enter a paper card|Return balance|Erase member)$/)).not.toBeOnTheScreen();
+    expect(
+      screen.queryByText(/^(Points|Extend|Enter a paper card|Return balance|Erase member)$/)
+    ).not.toBeOnTheScreen();
   });
 
   it('disables a top-up while offline', async () => {
@@ -104,7 +118,9 @@ describe('taking money', () => {
     await user.paste(screen.getByLabelText('Top-up amount'), '66.6');
     await pressButton('Collect ¥66.60');
 
-    expect(navigation.getCurrentRoute()?.params).toEqual({ source: { type: 'topup', memberId: 'member-1', amountCents: 6660 } });
+    expect(navigation.getCurrentRoute()?.params).toEqual({
+      source: { type: 'topup', memberId: 'member-1', amountCents: 6660 },
+    });
   });
 
   it('takes a card to Payment', async () => {

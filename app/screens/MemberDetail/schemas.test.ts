@@ -1,6 +1,5 @@
-import { buildCardPlan } from '../../../dev/testing/marketing';
-
 import { buildOpeningSchema } from './schemas';
+import { buildCardPlan } from '../../../dev/testing/marketing';
 
 const schema = buildOpeningSchema([buildCardPlan({ type: 'visit', visits: 10 })]);
 const BLANK = { balance: '', bonus: '', points: '', planId: '', remainingVisits: '', expiresAt: '' };

@@ -1,6 +1,5 @@
-import { buildMember } from '../../../dev/testing/members';
-
 import { buildMemberSchema, getDefaultValues, parseBirthday } from './memberSchema';
+import { buildMember } from '../../../dev/testing/members';
 
 it.each([
   ['19900102', '1990-01-02'],

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MemberFilter } from '@/api';
-import { SubmitButton } from '@/components';
+import { SubmitButton, TextButton } from '@/components';
 import { useAppNavigation } from '@/navigation';
+import { usePermission } from '@/store';
 
 import { MemberFilterPills } from './MemberFilterPills';
 import { MemberResults } from './MemberResults';
@@ -21,6 +22,7 @@ interface MemberBrowserProps {
 export function MemberBrowser({ filter = 'all', onFilterChange, ...joinedRange }: MemberBrowserProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isOwner = usePermission('manageStore');
   const [search, setSearch] = useState('');
   const openMember = (memberId: string) => navigation.navigate('MemberDetail', { memberId });
   return (
@@ -32,6 +34,14 @@ export function MemberBrowser({ filter = 'all', onFilterChange, ...joinedRange }
         filter={filter}
         {...joinedRange}
         renderMember={(member) => <MemberRow member={member} onPress={() => openMember(member.id)} />}
+        newStoreAction={
+          isOwner && (
+            <TextButton
+              label={t('imports.members.title')}
+              onPress={() => navigation.navigate('Import', { kind: 'members' })}
+            />
+          )
+        }
         emptyAction={
           <SubmitButton
             variant="secondary"

@@ -1,17 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { MemberPickerSheet } from './MemberPickerSheet';
 import { renderComponent, replyWithError, StandInServer } from '../../../dev/testing';
 import { buildPage } from '../../../dev/testing/marketing';
 import { buildMember, buildMemberCoupon } from '../../../dev/testing/members';
-
-import { MemberPickerSheet } from './MemberPickerSheet';
 
 const member = buildMember({ coupons: [buildMemberCoupon()] });
 
 async function renderPicker() {
   const server = new StandInServer().on('GET /members', buildPage([buildMember()])).on('GET /members/:id', member);
   const onSelect = jest.fn();
-  const { user } = await renderComponent(<MemberPickerSheet isVisible onClose={jest.fn()} onSelect={onSelect} />, { server });
+  const { user } = await renderComponent(<MemberPickerSheet isVisible onClose={jest.fn()} onSelect={onSelect} />, {
+    server,
+  });
 
   async function addSearchedPhone() {
     await user.paste(screen.getByLabelText('Last 4 digits, name or code'), '13800136621');

@@ -9,9 +9,11 @@ interface MemberResultsProps extends ListMembersApiArg {
   renderMember: (member: MemberOutput) => ReactElement;
   /** The button below the message of an empty list. */
   emptyAction?: ReactNode;
+  /** Follows `emptyAction` when the store has no members at all. */
+  newStoreAction?: ReactNode;
 }
 
-export function MemberResults({ search, renderMember, emptyAction, ...query }: MemberResultsProps) {
+export function MemberResults({ search, renderMember, emptyAction, newStoreAction, ...query }: MemberResultsProps) {
   const { t } = useTranslation();
   const debouncedSearch = useDebouncedValue(search.trim());
   const list = usePagedList(api.endpoints.listMembers, { ...query, search: debouncedSearch });
@@ -21,6 +23,7 @@ export function MemberResults({ search, renderMember, emptyAction, ...query }: M
   ) : (
     <MessageView icon="account-group" title={t('members.empty.title')} message={t('members.empty.message')}>
       {emptyAction}
+      {newStoreAction}
     </MessageView>
   );
   return (

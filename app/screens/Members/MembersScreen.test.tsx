@@ -2,7 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { MemberOutput } from '@/api';
 
-import { advanceTime, buildSession, type RecordedRequest, renderApp, replyWithError, StandInServer } from '../../../dev/testing';
+import {
+  advanceTime,
+  buildSession,
+  type RecordedRequest,
+  renderApp,
+  replyWithError,
+  StandInServer,
+} from '../../../dev/testing';
 import { buildPage } from '../../../dev/testing/marketing';
 import { buildMember } from '../../../dev/testing/members';
 
@@ -16,11 +23,18 @@ function serveMembers(...members: MemberOutput[]): StandInServer {
 }
 
 it('shows a member with a masked phone, debt, cards and last visit', async () => {
-  const member = buildMember({ debtCents: 8600, discountPct: 5, remainingVisits: 6, lastVisitAt: '2026-03-07T23:50:00+08:00' });
+  const member = buildMember({
+    debtCents: 8600,
+    discountPct: 5,
+    remainingVisits: 6,
+    lastVisitAt: '2026-03-07T23:50:00+08:00',
+  });
 
   await renderApp({ server: serveMembers(member), route });
 
-  expect(await screen.findByRole('button', { name: /Wang Fang/ })).toHaveTextContent(/Owes ¥86.005% off6 visits138\*{4}6621 · 3 days ago/);
+  expect(await screen.findByRole('button', { name: /Wang Fang/ })).toHaveTextContent(
+    /Owes ¥86.005% off6 visits138\*{4}6621 · 3 days ago/
+  );
   expect(screen.getByText('1,204 in all · 6 new today')).toBeOnTheScreen();
 });
 
@@ -44,7 +58,9 @@ it('sends one search after typing, with the selected filter', async () => {
 });
 
 it('opens the member whose code is scanned', async () => {
-  const server = serveMembers().on('GET /members', ({ query }: RecordedRequest) => buildPage(query.search === '10002345' ? [buildMember()] : []));
+  const server = serveMembers().on('GET /members', ({ query }: RecordedRequest) =>
+    buildPage(query.search === '10002345' ? [buildMember()] : [])
+  );
   const { services, user } = await renderApp({ server, route });
 
   await user.press(screen.getByRole('button', { name: 'Scan' }));
@@ -76,5 +92,7 @@ it('adds a member with a licence plate in the auto edition', async () => {
   await user.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByText('Member added')).toBeOnTheScreen();
-  expect(server.getRequests('POST /members')).toMatchObject([{ body: { phone: '13800136621', licencePlate: '沪A12345', birthday: null } }]);
+  expect(server.getRequests('POST /members')).toMatchObject([
+    { body: { phone: '13800136621', licencePlate: '沪A12345', birthday: null } },
+  ]);
 });
