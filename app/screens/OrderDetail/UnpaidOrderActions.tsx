@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { type OrderOutput, type PaymentMethod, useCancelOrderMutation } from '@/api';
 import { Button, ErrorNotice, SubmitButton, Text, useConfirm, useToast } from '@/components';
 import { useAppNavigation } from '@/navigation';
-import { useIsOnline, usePermission } from '@/store';
+import { useIsOnline } from '@/store';
 import { formatMoney } from '@/utils/money';
 
-const MEMBER_ACCOUNT_METHODS: PaymentMethod[] = ['stored_value', 'on_account'];
+import { useCanCancelOrder } from './useCanCancelOrder';
+
 const MANUALLY_RETURNED_METHODS: PaymentMethod[] = ['cash', 'external'];
 
 function describeCancellation(t: TFunction, order: OrderOutput): string {
@@ -39,11 +40,7 @@ export function UnpaidOrderActions({ order }: { order: OrderOutput }) {
   const showToast = useToast();
   const isOnline = useIsOnline();
   const [cancelOrder, { error, isLoading }] = useCancelOrderMutation();
-  const canCancel =
-    usePermission('refund') ||
-    order.payments.every(
-      ({ method, refundableCents }) => refundableCents === 0 || MEMBER_ACCOUNT_METHODS.includes(method)
-    );
+  const canCancel = useCanCancelOrder(order);
 
   async function confirmCancellation() {
     const isConfirmed = await confirm({

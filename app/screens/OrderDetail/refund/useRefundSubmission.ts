@@ -1,13 +1,8 @@
 import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
-import {
-  isApiError,
-  type OrderRefundInput,
-  type RefundOutput,
-  type RefundSelection,
-  useRefundOrderMutation,
-} from '@/api';
+import { type OrderRefundInput, type RefundOutput, type RefundSelection, useRefundOrderMutation } from '@/api';
+import { isRefusal } from '@/store/refusals';
 
 export interface RefundSubmission {
   /** A request that may have been applied. Until it is answered, `submit` sends it again and nothing else. */
@@ -16,10 +11,6 @@ export interface RefundSubmission {
   error: unknown;
   submit: (selection: RefundSelection) => Promise<RefundOutput | undefined>;
   clearError: () => void;
-}
-
-function isRefusal(error: unknown): boolean {
-  return isApiError(error) && error.status !== null && error.status < 500;
 }
 
 export function useRefundSubmission(orderId: string): RefundSubmission {
