@@ -115,6 +115,7 @@ test.describe('A pending order with ¥5.00 paid in cash', () => {
   test('is resumed and paid', async ({ owner, page }) => {
     await getButton(page, 'Collect ¥7.50').click();
     await getButton(page, /^Exact cash/).click();
+    await getButton(page, 'Next sale').click();
 
     await expect(getButton(page, 'Refund')).toBeVisible();
     expect(await owner.api.get(`/orders/${order.id}`)).toMatchObject({ status: 'paid', paidCents: 1250 });

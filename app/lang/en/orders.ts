@@ -132,6 +132,7 @@ export const orders = {
     selectAll: 'Select all',
     selectNone: 'Deselect all',
     lineCaption: '{{quantity}} · paid {{amount}}',
+    quantity: 'Quantity to return',
     quantityLabel: 'Quantity of {{name}} to return',
     quantityError: 'Enter a quantity above 0, up to {{quantity}}',
     restock: 'Return the goods to stock',
@@ -242,7 +243,7 @@ export const orders = {
       closeWarning:
         'After closing, nobody checks it again. If the customer was charged, refund it on the provider’s site.',
       reason: 'Reason',
-      reasonPlaceholder: 'For example: not found on the provider’s site',
+      reasonPlaceholder: 'e.g. no such payment found',
       close: 'Close payment',
       closed: 'Payment closed',
     },

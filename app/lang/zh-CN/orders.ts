@@ -131,6 +131,7 @@ export const orders: ChineseTranslation<typeof source> = {
     selectAll: '全选',
     selectNone: '取消全选',
     lineCaption: '{{quantity}} · 实付 {{amount}}',
+    quantity: '退货数量',
     quantityLabel: '{{name}} 退货数量',
     quantityError: '数量要大于 0，最多 {{quantity}}',
     restock: '商品退回库存',

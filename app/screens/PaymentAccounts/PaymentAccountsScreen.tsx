@@ -1,18 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import { api, useListPaymentAccountsQuery, usePagedList, useUpdateStoreMutation } from '@/api';
+import { useListPaymentAccountsQuery, useListUnresolvedPaymentsQuery, useUpdateStoreMutation } from '@/api';
 import { ErrorNotice, ListGroup, QueryView, Screen, SectionHeader, StackHeader, SwitchRow, Text } from '@/components';
 import { useIsOnline, useSession } from '@/store';
 
 import { AccountRow } from './AccountRow';
 import { UnresolvedPayments } from './UnresolvedPayments';
 
+const MAX_LISTED_PAYMENTS = 50;
+
 export function PaymentAccountsScreen() {
   const { t } = useTranslation();
   const { store } = useSession();
   const isOnline = useIsOnline();
   const accounts = useListPaymentAccountsQuery();
-  const unresolvedPayments = usePagedList(api.endpoints.listUnresolvedPayments, {});
+  // A payment becomes overdue with time alone, which no live event announces.
+  const unresolvedPayments = useListUnresolvedPaymentsQuery(
+    { limit: MAX_LISTED_PAYMENTS },
+    { refetchOnMountOrArgChange: true }
+  );
   const [updateStore, update] = useUpdateStoreMutation();
 
   return (
@@ -23,7 +29,8 @@ export function PaymentAccountsScreen() {
       <QueryView query={accounts}>
         {({ items }) => (
           <>
-            <UnresolvedPayments list={unresolvedPayments} />
+            <ErrorNotice error={unresolvedPayments.error} onRetry={unresolvedPayments.refetch} />
+            <UnresolvedPayments payments={unresolvedPayments.data?.items ?? []} />
             <SectionHeader title={t('orders.accounts.scanToPay')} />
             <ListGroup>
               {items.map((account) => (

@@ -1,26 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PagedListResult, PaymentOutput, UnresolvedPaymentPage } from '@/api';
-import { ErrorNotice, ListGroup, ListRow, Notice, PaymentMethodIcon, SectionHeader, TextButton } from '@/components';
+import type { PaymentOutput } from '@/api';
+import { ListGroup, ListRow, Notice, PaymentMethodIcon, SectionHeader } from '@/components';
 import { formatDateTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 import { ClosePaymentSheet } from './ClosePaymentSheet';
 
-export function UnresolvedPayments({ list }: { list: PagedListResult<UnresolvedPaymentPage> }) {
+export function UnresolvedPayments({ payments }: { payments: PaymentOutput[] }) {
   const { t } = useTranslation();
   const [selectedPayment, setSelectedPayment] = useState<PaymentOutput>();
 
   return (
     <>
-      <ErrorNotice error={list.error} onRetry={list.refetch} />
-      {list.items.length > 0 && (
+      {payments.length > 0 && (
         <>
           <SectionHeader title={t('orders.accounts.unresolved.title')} />
           <Notice message={t('orders.accounts.unresolved.message')} />
           <ListGroup>
-            {list.items.map((payment) => (
+            {payments.map((payment) => (
               <ListRow
                 key={payment.id}
                 leading={<PaymentMethodIcon method={payment.method} />}
@@ -32,7 +31,6 @@ export function UnresolvedPayments({ list }: { list: PagedListResult<UnresolvedP
               />
             ))}
           </ListGroup>
-          {list.hasMore && <TextButton label={t('orders.showMore')} onPress={list.loadMore} />}
         </>
       )}
       {selectedPayment && <ClosePaymentSheet payment={selectedPayment} onClose={() => setSelectedPayment(undefined)} />}

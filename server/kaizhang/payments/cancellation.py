@@ -17,6 +17,9 @@ from kaizhang.payments.provider_refunds import resume_refund
 
 
 class CancelOutcome(Enum):
+    # The provider accepted the cancel, which does not prove that a debit went back.
+    ACCEPTED = auto()
+    # A query shows the trade as closed, so the merchant holds none of its money.
     CLOSED = auto()
     DEBIT_RETURNED = auto()
     TRADE_NOT_FOUND = auto()
@@ -47,8 +50,11 @@ def cancel_trade(provider: PaymentProvider, trade: Trade, queried_status: Charge
     if queried_status is ChargeStatus.FAILED:
         return CancelOutcome.CLOSED
     match provider.cancel_charge(trade):
+        case CancelStatus.CLOSED if queried_status is ChargeStatus.SUCCEEDED:
+            is_closed = provider.query_charge(trade).status is ChargeStatus.FAILED
+            return CancelOutcome.CLOSED if is_closed else CancelOutcome.ACCEPTED
         case CancelStatus.CLOSED:
-            return CancelOutcome.CLOSED
+            return CancelOutcome.ACCEPTED
         case CancelStatus.REFUNDED:
             return CancelOutcome.DEBIT_RETURNED
         case CancelStatus.NOT_FOUND if queried_status is ChargeStatus.NOT_FOUND:

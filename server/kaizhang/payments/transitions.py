@@ -59,10 +59,13 @@ def record_cancel_outcome(transaction: StoreTransaction, charge: ProviderCharge,
         return
 
     update_status(transaction, payment, PaymentStatus.FAILED, payment.error_code)
-    if (charge.was_debited or outcome is CancelOutcome.DEBIT_RETURNED) and not payment.charge_returned:
+    if outcome is CancelOutcome.DEBIT_RETURNED or (outcome is CancelOutcome.CLOSED and charge.was_debited):
         payment.charge_returned = True
         transaction.publish("orders", "payments")
-    charge.next_check_at = window_end if can_charge_arrive else None
+    if charge.was_debited and not payment.charge_returned:
+        charge.next_check_at = get_next_check_time(payment.created_at, transaction.now)
+    else:
+        charge.next_check_at = window_end if can_charge_arrive else None
 
 
 def update_status(

@@ -120,3 +120,27 @@ def test_account_can_be_removed_once_its_payments_are_resolved(owner, alipay_mer
     owner.delete("/payment-accounts/alipay")
 
     assert get_statuses(owner)["alipay"] == "not_configured"
+
+
+def test_refund_goes_through_the_stores_account(owner, merchant):
+    refund = owner.post(f"/payments/{merchant.scan_code()['id']}/refund", {"amountCents": 405})
+
+    assert (refund["status"], merchant.gateway.retained_cents) == ("succeeded", 845)
+
+
+def test_account_cannot_be_removed_during_a_pending_refund(owner, wechat_merchant):
+    payment = wechat_merchant.scan_code()
+    wechat_merchant.gateway.script_reply("refund", wechat.build_error("SYSTEM_ERROR", 500))
+    owner.post(f"/payments/{payment['id']}/refund", {"amountCents": 405})
+
+    assert get_error(owner.request("DELETE", "/payment-accounts/wechat")) == (409, "payment_account_in_use")
+
+
+def test_payment_to_an_earlier_merchant_is_not_refunded_from_the_new_one(owner, wechat_merchant, wechat_gateway):
+    payment = wechat_merchant.scan_code()
+    wechat_gateway.merchant_ids.add("1900000110")
+    request_account(owner, wechat_gateway, merchantId="1900000110")
+
+    response = owner.request("POST", f"/payments/{payment['id']}/refund", {"amountCents": 405})
+
+    assert get_error(response) == (409, "merchant_account_changed")

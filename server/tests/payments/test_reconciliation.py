@@ -183,3 +183,16 @@ def test_debit_is_refunded_when_its_cancel_is_refused(owner, alipay_merchant, al
 
     assert (cancelled["status"], cancelled["chargeReturned"]) == ("failed", True)
     assert alipay_gateway.retained_cents == 0
+
+
+def test_accepted_reverse_that_returned_nothing_is_sent_again(owner, run_job_after, wechat_merchant, wechat_gateway):
+    payment = cancel_payment(owner, wechat_merchant.scan_code(trade_state="paying"))
+    wechat_gateway.enter_password()
+    wechat_gateway.script_reply("cancel", (204, ""))
+
+    run_job_after(seconds=600)
+    earlier = get_stored_payment(owner, payment)
+    run_job_after(seconds=50)
+
+    assert (earlier["status"], earlier["chargeReturned"]) == ("failed", False)
+    assert (get_stored_payment(owner, payment)["chargeReturned"], wechat_gateway.retained_cents) == (True, 0)

@@ -5,7 +5,7 @@ export const ordersErrors = {
   merchant_rejected: 'The provider refused this store’s account. The owner should check Payment accounts.',
   provider_unreachable: 'The provider cannot be reached, so the result is not known yet.',
   result_unknown: 'The provider has not confirmed the result yet.',
-  timed_out: 'The customer did not finish paying within 60 seconds.',
+  timed_out: 'The payment was not confirmed within 60 seconds.',
   cancelled: 'The payment was cancelled.',
   closed_by_owner: 'The owner closed this payment.',
   merchant_balance_insufficient: 'The merchant account does not hold enough to refund. Add funds and try again.',

@@ -8,7 +8,7 @@ export const ordersErrors: ChineseTranslation<typeof source> = {
   merchant_rejected: '商户账户有问题，请店主检查“收款账户”。',
   provider_unreachable: '暂时连不上支付平台，还不知道结果。',
   result_unknown: '支付平台还没有确认结果。',
-  timed_out: '顾客 60 秒内没有完成支付。',
+  timed_out: '60 秒内没有等到支付成功的结果。',
   cancelled: '这笔收款已取消。',
   closed_by_owner: '店主已关闭这笔收款。',
   merchant_balance_insufficient: '商户账户余额不够退款，充值后再试。',

@@ -65,7 +65,8 @@ function LineChoice({ line, quantityText, onChange }: LineChoiceProps) {
       </View>
       {hasInput && (
         <LabeledInput
-          label={t('orders.refund.quantityLabel', { name })}
+          label={t('orders.refund.quantity')}
+          aria-label={t('orders.refund.quantityLabel', { name })}
           keyboardType="decimal-pad"
           selectTextOnFocus
           autoFocus={isTyping}

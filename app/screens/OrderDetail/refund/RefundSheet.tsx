@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { OrderOutput, RefundSelection } from '@/api';
 import { BottomSheet, ErrorNotice, Pill, PillSelect, SubmitButton, Text } from '@/components';
@@ -56,12 +57,14 @@ export function RefundSheet({ order, submission, onConfirm, onClose }: RefundShe
       headerActions={isByLines && lines.length > 1 ? selectAllPill : undefined}
       footer={
         <>
-          {effects && <RefundEffects effects={effects} isStale={!preview.isCurrent} />}
-          {isByLines && !lines.some(({ id }) => draft.quantityTexts[id] !== undefined) && (
-            <Text variant="small" color="muted" align="center">
-              {t('orders.refund.selectHint')}
-            </Text>
-          )}
+          <View style={isByLines && styles.preview}>
+            {effects && <RefundEffects effects={effects} isStale={!preview.isCurrent} />}
+            {isByLines && !lines.some(({ id }) => draft.quantityTexts[id] !== undefined) && (
+              <Text variant="small" color="muted" align="center">
+                {t('orders.refund.selectHint')}
+              </Text>
+            )}
+          </View>
           {!submission.error && !submission.isSubmitting && (
             <ErrorNotice error={preview.error} onRetry={preview.refetch} />
           )}
@@ -93,3 +96,8 @@ export function RefundSheet({ order, submission, onConfirm, onClose }: RefundShe
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Room for three rows. The sheet grows upward, so a preview that arrives late would move a line under the finger.
+  preview: { minHeight: 80, justifyContent: 'center' },
+});

@@ -1,0 +1,200 @@
+import { screen } from '@testing-library/react-native';
+
+import type { OrderOutput, RefundOutput } from '@/api';
+
+import { advanceTime, NO_REPLY, renderApp, replyWithError } from '../../../../dev/testing';
+import { buildOrder, buildOrderLine, buildPayment } from '../../../../dev/testing/orders';
+import { buildRefund, buildRefundPart } from '../../../../dev/testing/refunds';
+import { serveOrder } from '../../../../dev/testing/serveOrder';
+
+const PREVIEW_ROUTE = 'POST /orders/order-1/refunds/preview';
+const REFUND_ROUTE = 'POST /orders/order-1/refunds';
+const DEBOUNCE_MS = 300;
+
+const TWO_LINE_ORDER = buildOrder({
+  lines: [
+    buildOrderLine({ qty: '3', refundedQty: '1' }),
+    buildOrderLine({ id: 'line-2', name: 'Grapes', unit: 'kg', weighed: true, qty: '0.456' }),
+  ],
+});
+
+/** The preview is requested after the debounce, and its reply is rendered one step later. */
+async function waitForPreview() {
+  await advanceTime(DEBOUNCE_MS);
+  await advanceTime(50);
+}
+
+async function openSheet(order: OrderOutput = buildOrder(), preview: object = buildRefund()) {
+  const server = serveOrder(order).on(PREVIEW_ROUTE, preview).on(REFUND_ROUTE, buildRefund());
+  const { user } = await renderApp({ server, route: { name: 'OrderDetail', params: { orderId: 'order-1' } } });
+
+  async function press(name: string | RegExp, role: 'button' | 'checkbox' | 'radio' | 'switch' = 'button') {
+    await user.press(screen.getByRole(role, { name }));
+    await waitForPreview();
+  }
+
+  async function enterText(label: string, text: string) {
+    await user.paste(screen.getByLabelText(label), text);
+    await waitForPreview();
+  }
+
+  await press('Refund');
+  const getRefundBodies = () => server.getRequests(REFUND_ROUTE).map(({ body }) => body);
+  return { server, press, enterText, getRefundBodies };
+}
+
+describe('refunding by line', () => {
+  it('cannot be confirmed before a line is selected', async () => {
+    await openSheet(TWO_LINE_ORDER);
+
+    expect(screen.getByRole('button', { name: 'Confirm refund' })).toBeDisabled();
+  });
+
+  it('selects all that remains of each line', async () => {
+    const { press, getRefundBodies } = await openSheet(TWO_LINE_ORDER);
+
+    await press('Select all');
+    await press('Refund ¥12.50');
+
+    const lines = [
+      { orderLineId: 'line-1', qty: '2' },
+      { orderLineId: 'line-2', qty: '0.456' },
+    ];
+    expect(getRefundBodies()).toEqual([{ clientRef: expect.any(String), lines, restock: true }]);
+  });
+
+  it('sends a typed weight without restocking', async () => {
+    const { press, enterText, getRefundBodies } = await openSheet(TWO_LINE_ORDER);
+
+    await press(/Grapes/, 'checkbox');
+    await enterText('Quantity of Grapes to return', '０。２');
+    await press('Return the goods to stock', 'switch');
+    await press('Refund ¥12.50');
+
+    expect(getRefundBodies()).toMatchObject([{ lines: [{ orderLineId: 'line-2', qty: '0.2' }], restock: false }]);
+  });
+
+  it('refuses more than was sold', async () => {
+    const { press, enterText } = await openSheet(TWO_LINE_ORDER);
+
+    await press(/Grapes/, 'checkbox');
+    await enterText('Quantity of Grapes to return', '0.457');
+
+    expect(screen.getByText('Enter a quantity above 0, up to 0.456 kg')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm refund' })).toBeDisabled();
+  });
+
+  it('cannot be confirmed while the preview belongs to an earlier selection', async () => {
+    const { server, press } = await openSheet(buildOrder({ lines: [buildOrderLine({ qty: '2' })] }));
+    server.on(PREVIEW_ROUTE, () => new Promise(() => undefined));
+
+    await press('Decrease Strawberries');
+
+    expect(screen.getByRole('button', { name: 'Refund ¥12.50' })).toBeDisabled();
+  });
+});
+
+describe('refunding by amount', () => {
+  const payments = [
+    buildPayment({ amountCents: 250 }),
+    buildPayment({ id: 'payment-2', method: 'alipay', amountCents: 1000 }),
+  ];
+
+  it('goes to the selected payment', async () => {
+    const { press, enterText, getRefundBodies } = await openSheet(buildOrder({ payments }));
+
+    await press('By amount');
+    await press(/Alipay/, 'radio');
+    await enterText('Refund amount', '8');
+    await press(/^Refund ¥/);
+
+    expect(getRefundBodies()).toMatchObject([{ paymentId: 'payment-2', amountCents: 800 }]);
+  });
+
+  it('is capped by that payment', async () => {
+    const { press, enterText } = await openSheet(buildOrder({ payments }));
+
+    await press('By amount');
+    await enterText('Refund amount', '2.51');
+
+    expect(screen.getByText('Enter an amount above 0, up to ¥2.50')).toBeOnTheScreen();
+  });
+
+  it.each(['topup', 'card', 'debt_settlement'] as const)('leaves the amount of a %s to the server', async (kind) => {
+    const { press, getRefundBodies } = await openSheet(buildOrder({ kind, lines: [] }));
+
+    await press('Refund ¥12.50');
+
+    expect(getRefundBodies()).toEqual([{ clientRef: expect.any(String) }]);
+  });
+});
+
+describe('the preview', () => {
+  it.each<[string, string, Partial<RefundOutput>]>([
+    ['Off the member’s debt', '¥10.00', { parts: [buildRefundPart({ method: 'on_account', cashCents: 250 })] }],
+    ['Give back in cash', '¥2.50', { parts: [buildRefundPart({ method: 'on_account', cashCents: 250 })] }],
+    ['Points taken back', '12', { pointsDelta: -12 }],
+    ['Coupon', 'Goes back to the member', { couponReturned: true }],
+    ['Visits back to the card', '4', { visitCount: 4 }],
+    ['Off the member’s balance', '¥120.00', { balanceRemovedCents: 12000 }],
+    ['Member card', 'Cancelled for good', { cardCancelled: true }],
+  ])('shows "%s" as %s', async (label, value, effects) => {
+    await openSheet(buildOrder(), buildRefund(effects));
+
+    expect(screen.getByText(label)).toBeOnTheScreen();
+    expect(screen.getByText(value)).toBeOnTheScreen();
+  });
+
+  it('explains a refusal before the clerk confirms', async () => {
+    await openSheet(buildOrder({ kind: 'topup', lines: [] }), replyWithError(409, 'topup_already_spent'));
+
+    expect(screen.getByText(/Part of this top-up has been spent/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm refund' })).toBeDisabled();
+  });
+});
+
+describe('the result', () => {
+  it('says why the provider refused', async () => {
+    const { server, press } = await openSheet();
+    const part = buildRefundPart({
+      method: 'wechat',
+      cashCents: 0,
+      status: 'failed',
+      errorCode: 'merchant_balance_insufficient',
+    });
+    server.on(REFUND_ROUTE, buildRefund({ status: 'failed', parts: [part] }));
+
+    await press('Refund ¥12.50');
+
+    expect(screen.getByRole('heading', { name: 'Refund failed' })).toBeOnTheScreen();
+    expect(screen.getByText(/does not hold enough to refund/)).toBeOnTheScreen();
+  });
+
+  it('repeats an unanswered request unchanged, also after the dialog was closed', async () => {
+    const { server, press, getRefundBodies } = await openSheet();
+    server.on(REFUND_ROUTE, NO_REPLY);
+    await press('Refund ¥12.50');
+    await press('Close');
+    server.on(REFUND_ROUTE, buildRefund());
+    await advanceTime(10_000);
+
+    await press('Refund');
+    await press('Retry');
+
+    const [firstBody, secondBody] = getRefundBodies();
+    expect(secondBody).toEqual(firstBody);
+    expect(screen.getByRole('heading', { name: 'Refund complete' })).toBeOnTheScreen();
+  });
+
+  it('gives a second refund of the same selection its own clientRef', async () => {
+    const { press, getRefundBodies } = await openSheet();
+
+    for (const name of ['Refund ¥12.50', 'Done', 'Refund', 'Refund ¥12.50']) {
+      await press(name);
+    }
+
+    const [firstBody, secondBody] = getRefundBodies();
+    expect(secondBody).toBeDefined();
+    expect(secondBody).not.toEqual(firstBody);
+  });
+});
