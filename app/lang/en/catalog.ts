@@ -38,7 +38,7 @@ export const catalog = {
     title: 'Edit product',
     name: 'Name',
     category: 'Category',
-    saleType: 'Sold',
+    saleType: 'How it is sold',
     unit: 'Unit',
     kilogram: 'kg',
     jin: '斤 (500 g)',

@@ -11,7 +11,7 @@ export const imports: ChineseTranslation<typeof source> = {
   tooLarge: '文件超过 20 MB，请拆成几个文件分别导入。',
   nothingToImport: '这个文件里没有可以导入的内容。',
   introduction: {
-    message: '从旧系统导出表格，直接选进来，不用套模板。',
+    message: '旧系统导出的表格就能用，不用套模板',
     formats: 'Excel 或 CSV 都可以',
     limits: '.xlsx、.xls、.csv，最大 20 MB、5 万行',
     preview: '先核对，再导入',

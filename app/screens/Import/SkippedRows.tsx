@@ -35,7 +35,8 @@ export function SkippedRows({ kind, output }: { kind: ImportKind; output: Import
 
   return (
     <>
-      <SectionHeader title={title} detail={causes.filter(Boolean).join(' · ')} />
+      <SectionHeader title={title} />
+      <Notice tone={invalidRowCount > 0 ? 'warning' : 'info'} message={causes.filter(Boolean).join(' · ')} />
       <ListGroup>
         {errors.slice(0, INLINE_ERROR_COUNT).map(renderError)}
         {errors.length > INLINE_ERROR_COUNT && (

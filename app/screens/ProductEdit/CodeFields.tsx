@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, TextField } from '@/components';
 import { useScanProduct } from '@/screens/Products/useScanProduct';
 
-import type { ProductFormControl } from './schemas';
+import type { ProductFieldsProps } from './PriceFields';
 
-export function CodeFields({ control }: { control: ProductFormControl }): ReactElement {
+export function CodeFields({ control, product }: Omit<ProductFieldsProps, 'unit'>): ReactElement {
   const { t } = useTranslation();
   const scanProduct = useScanProduct();
   const { field: barcode } = useController({ control, name: 'barcode' });
   const [saleType, plu] = useWatch({ control, name: ['saleType', 'plu'] });
   // Label scales also print labels for counted goods, so a PLU that such a product has stays editable.
-  const hasPlu = saleType === 'weighed' || (saleType === 'counted' && plu !== '');
+  const hasPlu = saleType === 'weighed' || (saleType === 'counted' && Boolean(plu || product?.plu));
 
   async function scanBarcode(): Promise<void> {
     const scan = await scanProduct();

@@ -63,7 +63,7 @@ export function ProductForm({ product, initialValues }: ProductFormProps): React
       <ErrorText message={photoUpload.errorMessage} />
       <PriceFields control={control} unit={unit} product={product} />
       <CategoryField control={control} />
-      <CodeFields control={control} />
+      <CodeFields control={control} product={product} />
       <StockFields control={control} unit={unit} product={product} />
       {product && !product.archived && <ArchiveRow product={product} />}
     </Screen>

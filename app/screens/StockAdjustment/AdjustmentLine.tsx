@@ -53,7 +53,7 @@ export function AdjustmentLine({
   }
 
   return (
-    <Card role="group" aria-label={name}>
+    <Card role="group" aria-label={name} style={styles.card}>
       <Row gap={spacing.md}>
         <ProductPhoto product={product} size={44} />
         <View style={styles.summary}>
@@ -86,5 +86,6 @@ export function AdjustmentLine({
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.gap },
   summary: { flex: 1, gap: 2 },
 });

@@ -12,13 +12,14 @@ from kaizhang.core.text import normalize_phone
 EARLIEST_BIRTH_YEAR = 1900
 
 NUMBER_PATTERN = re.compile(r"[+-]?(\d{1,3}(,\d{3})+|\d+|(?=\.\d))(\.\d*)?", re.ASCII)
+FORMATTED_INTEGER_PATTERN = re.compile(r"(\d{1,3}(,\d{3})+|\d+)(\.0+)?")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[+-]?\d([.,]\d+e[+-]?|e[+-])\d+", re.IGNORECASE)
 CURRENCY_PATTERN = re.compile(r"[¥元]|RMB|CNY", re.IGNORECASE)
 DATE_PATTERN = re.compile(r"(\d{4})\s*[-/.年]\s*(\d{1,2})\s*[-/.月]\s*(\d{1,2})\s*[日号]?([T\s]\s*\d{1,2}:\d{2}.*)?")
 COMPACT_DATE_PATTERN = re.compile(r"(\d{4})(\d{2})(\d{2})")
 TEXT_FORMULA_PATTERN = re.compile(r'="(.*)"', re.DOTALL)
-INVISIBLE_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x1a\u200b-\u200f\u202a-\u202e\ufeff]")
-EMPTY_PLACEHOLDERS = {"-", "--", "—", "——", "/", "无", "null", "n/a"}
+INVISIBLE_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\u200b\u200e\u200f\u202a-\u202e\ufeff]")
+EMPTY_PLACEHOLDERS = {"-", "--", "—", "——", "/", "无", "null"}
 SPREADSHEET_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!", "#SPILL!"}
 
 
@@ -61,7 +62,7 @@ def unwrap_cell(text: str) -> str:
 def parse_text(text: str, max_length: int = MAX_NAME_LENGTH) -> str:
     if text in SPREADSHEET_ERRORS:
         raise CellValueError(RowErrorCode.INVALID_VALUE)
-    value = " ".join(text.split())
+    value = " ".join(unicodedata.normalize("NFC", text).split())
     if len(value) > max_length:
         raise CellValueError(RowErrorCode.TOO_LONG)
     return value
@@ -71,8 +72,9 @@ def parse_identifier(text: str, max_length: int) -> str:
     value = _normalize_number_text(parse_text(text))
     if len(value) > max_length:
         raise CellValueError(RowErrorCode.TOO_LONG)
-    # Programs that hold identifiers in floating-point columns write 6901234500018.0.
-    return re.sub(r"^(\d+)\.0+$", r"\1", value)
+    # A number format turns 6901234500018 into 6901234500018.0 or 6,901,234,500,018.
+    number = FORMATTED_INTEGER_PATTERN.fullmatch(value)
+    return number[1].replace(",", "") if number else value
 
 
 def parse_cents(text: str) -> int:

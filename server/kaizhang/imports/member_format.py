@@ -1,5 +1,6 @@
 """The columns of a member file and the rules of one row."""
 
+import re
 from datetime import date
 
 from kaizhang.core.schemas import MAX_AMOUNT_CENTS
@@ -13,6 +14,7 @@ from kaizhang.members.models import MAX_CARD_NUMBER_LENGTH, MAX_LICENCE_PLATE_LE
 from kaizhang.members.schemas import normalize_identifier
 
 MAX_POINTS = 100_000_000
+CARD_NUMBER_PATTERN = re.compile(r"[A-Z]*[0-9][A-Z0-9]*")
 BALANCE_FIELDS = ("balance", "principal", "bonus")
 
 ALIASES = {
@@ -32,8 +34,7 @@ ALIASES = {
 def read_member(reader: RowReader, today: date) -> ImportedMember:
     phone = reader.read_optional("phone", cells.parse_phone)
     card_number = reader.read_optional("cardNumber", parse_card_number) or None
-    # Many systems let a member join without a name, and such a member's balance must not be left behind.
-    default_name = mask_phone(phone) if phone else card_number
+    default_name = get_default_name(phone, card_number)
     read_name = reader.read_optional if default_name else reader.read_required
     name = read_name("name", cells.parse_text) or default_name or ""
     balance_cents, bonus_cents = read_balance(reader)
@@ -49,6 +50,13 @@ def read_member(reader: RowReader, today: date) -> ImportedMember:
         points=reader.read_optional("points", parse_points) or 0,
         debt_cents=reader.read_optional("debt", cells.parse_cents) or 0,
     )
+
+
+def get_default_name(phone: str | None, card_number: str | None) -> str | None:
+    """Many systems let a member join without a name. Other text in the card column is a footer, not a member."""
+    if phone:
+        return mask_phone(phone)
+    return card_number if card_number and CARD_NUMBER_PATTERN.fullmatch(card_number) else None
 
 
 def read_balance(reader: RowReader) -> tuple[int, int]:

@@ -12,7 +12,9 @@ from kaizhang.imports.grids import read_grids
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 200
 HEADER_SEARCH_ROW_COUNT = 30
-TOTAL_ROW_PATTERN = re.compile(r"(合\s*计|总\s*计|小\s*计|汇总|(grand |sub)?totals?)\s*([:：(（].*)?", re.IGNORECASE)
+TOTAL_LABEL_PATTERN = re.compile(
+    r"(本页)?([合总小共]\s*计|汇总)(金额|数量|余额|人数)?\s*([\d:：(（].*)?|(grand |sub)?totals?:?", re.IGNORECASE
+)
 # Other notes in brackets, such as 余额(分) or 价格(会员), change the meaning of a column and must not match.
 HEADER_DECORATION_PATTERN = re.compile(
     r"[(\[【]\s*(必填|选填|可选|非必填|(单位:)?元|¥|格式|如|例|最多|rmb|cny|yuan|required|optional|yyyy).*?[)\]】]"
@@ -86,5 +88,6 @@ def _score_header(row: TableRow, aliases: FieldAliases) -> tuple[int, int]:
 
 
 def _is_data_row(row: TableRow, header: TableRow) -> bool:
-    first_value = next(cell for cell in row.cells if cell)
-    return row.cells != header.cells and TOTAL_ROW_PATTERN.fullmatch(first_value) is None
+    """A total row's label can be in any column, but it is the row's first text: the other cells are sums."""
+    first_text = next((cell for cell in row.cells if any(map(str.isalpha, cell))), "")
+    return row.cells != header.cells and TOTAL_LABEL_PATTERN.fullmatch(first_text) is None

@@ -55,6 +55,18 @@ def test_file_form_gives_the_sample_products(form):
     assert [tuple(getattr(product, field) for field in fields) for product in products] == SAMPLE_PRODUCTS
 
 
+@pytest.mark.parametrize("total_row", ["合计,,120", "120,合计,", ",总计：2 人,120", ",合计2人,120", "Total,,120"])
+def test_total_row_is_not_a_member(total_row):
+    content = build_csv("积分,姓名,余额", "5,王芳,120", total_row)
+
+    assert [member.name for member in read_records(MEMBER_FORMAT, content)] == ["王芳"]
+
+
+@pytest.mark.parametrize("name", ["Total 5W-30", "合计本", "👨‍🔬"])
+def test_name_is_kept_as_written(name):
+    assert read_records(PRODUCT_FORMAT, build_csv("名称,售价", f"{name},5"))[0].name == name
+
+
 def test_sheet_with_known_headers_is_chosen_over_an_instruction_sheet():
     content = build_workbook([["填写说明"], ["请勿修改表头"]], [["名称", "售价"], ["苹果", 5]])
 
@@ -120,7 +132,7 @@ def test_wrapped_identifier_keeps_its_leading_zeros(cell):
     assert products[0].barcode == "00123456"
 
 
-@pytest.mark.parametrize("cell", [6901234500018, 6901234500018.0, "6901234500018.0"])
+@pytest.mark.parametrize("cell", [6901234500018, "6901234500018.0", "6,901,234,500,018"])
 def test_numeric_cell_gives_the_digits_of_a_barcode(cell):
     assert read_product("条码", cell).barcode == "6901234500018"
 

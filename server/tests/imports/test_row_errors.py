@@ -66,6 +66,12 @@ def test_numeric_cell_with_more_than_15_digits_is_not_guessed():
     assert list_errors(MEMBER_FORMAT, content) == [(2, "cardNumber", "scientific_notation")]
 
 
+def test_footer_text_in_the_card_column_is_not_a_member():
+    content = build_csv("卡号,姓名,余额", "001,王芳,120", "以上1条记录,,120")
+
+    assert list_errors(MEMBER_FORMAT, content) == [(3, "name", "missing_value")]
+
+
 def test_spreadsheet_error_cell_is_not_read_as_a_zero_balance():
     content = build_workbook([["姓名", "余额"], ["王芳", "#REF!"]])
 
