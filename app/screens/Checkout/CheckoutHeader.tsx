@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -9,7 +10,11 @@ const NARROW_WIDTH = 380;
 
 export type HeaderSheet = 'heldCarts' | 'amount' | 'member';
 
-export function CheckoutHeader({ onOpen }: { onOpen: (sheet: HeaderSheet) => void }) {
+export const CheckoutHeader = memo(function CheckoutHeaderContent({
+  onOpen,
+}: {
+  onOpen: (sheet: HeaderSheet) => void;
+}) {
   const { t, i18n } = useTranslation();
   const { store } = useSession();
   const showToast = useToast();
@@ -52,7 +57,7 @@ export function CheckoutHeader({ onOpen }: { onOpen: (sheet: HeaderSheet) => voi
       />
     </PageHeader>
   );
-}
+});
 
 const styles = StyleSheet.create({
   member: { maxWidth: 104 },

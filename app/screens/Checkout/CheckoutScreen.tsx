@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, SearchBox } from '@/components';
@@ -39,9 +39,12 @@ export function CheckoutScreen({ navigation }: TabScreenProps<'Checkout'>) {
   const isFocused = useIsFocused();
   const entry = useProductEntry();
   const [searchText, setSearchText] = useState('');
+  // The grid follows in an interruptible render, so a keystroke never waits for it.
+  const query = useDeferredValue(searchText.trim());
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [sheet, setSheet] = useState<HeaderSheet | 'cart' | 'orderLabel' | null>(null);
   const closeSheet = () => setSheet(null);
+  const openAmountSheet = useCallback(() => setSheet('amount'), []);
   const openScanner = () => navigation.navigate('CheckoutScanner');
   const pay = usePay(() => {
     closeSheet();
@@ -81,13 +84,9 @@ export function CheckoutScreen({ navigation }: TabScreenProps<'Checkout'>) {
         onBlur={() => setIsSearchFocused(false)}
         onScanPress={openScanner}
       />
-      {searchText === '' && edition.scansFirst && <ScanCard onPress={openScanner} />}
-      {searchText === '' && <OrderLabelRow onPress={() => setSheet('orderLabel')} />}
-      <ProductBrowser
-        searchText={searchText}
-        onProductPress={entry.enterProduct}
-        onAmountPress={() => setSheet('amount')}
-      />
+      {query === '' && edition.scansFirst && <ScanCard onPress={openScanner} />}
+      {query === '' && <OrderLabelRow onPress={() => setSheet('orderLabel')} />}
+      <ProductBrowser query={query} onProductPress={entry.enterProduct} onAmountPress={openAmountSheet} />
       <CartBar onOpen={() => setSheet('cart')} onPay={pay} />
 
       {sheet === 'cart' && <CartSheet onClose={closeSheet} onPay={pay} />}

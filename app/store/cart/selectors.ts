@@ -56,7 +56,7 @@ export const selectSaleLines = createSelector([selectCartLines, selectCartMember
 /** The percentage of the member's best discount card, even while the clerk has switched it off. */
 export const selectMemberDiscountPct = createSelector([selectCartMember, selectPricingDate], getMemberDiscountPct);
 
-export const selectRunningCampaigns = createSelector(
+const selectRunningCampaigns = createSelector(
   [selectDiscountCampaigns, selectPricedAt],
   (campaigns, now) =>
     campaigns.filter(({ startsAt, endsAt }) => Date.parse(startsAt) <= now && now < Date.parse(endsAt)),

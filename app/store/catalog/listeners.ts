@@ -2,6 +2,7 @@ import { type Topic, topicsChanged } from '@/api';
 
 import { persistByStore } from '../storeScopedPersistence';
 import type { AppStartListening, AppThunk } from '../types';
+import { buildLookupIndexes, selectProducts } from './selectors';
 import { catalogClosed, catalogRestored } from './slice';
 import { readCatalog, writeCatalog } from './storage';
 import { refreshCampaigns, refreshCatalog, refreshStaffNames } from './thunks';
@@ -35,6 +36,10 @@ export function addCatalogListeners(startListening: AppStartListening): void {
     write: writeCatalog,
     createResetAction: catalogClosed,
     createRestoreAction: catalogRestored,
+  });
+  startListening({
+    predicate: (_action, state, previousState) => selectProducts(state) !== selectProducts(previousState),
+    effect: (_action, { getState }) => buildLookupIndexes(getState()),
   });
   refreshOnTopic(startListening, 'catalog', refreshCatalog);
   refreshOnTopic(startListening, 'marketing', refreshCampaigns);

@@ -17,7 +17,6 @@ function getSearchText(product: CatalogProduct): string {
   return searchText;
 }
 
-/** Builds the search text ahead of time, so that the first keystroke is as fast as the later ones. */
 export function indexProducts(products: readonly CatalogProduct[]): void {
   products.forEach(getSearchText);
 }

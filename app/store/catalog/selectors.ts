@@ -17,11 +17,9 @@ export const selectStaffNames = (state: RootState): StaffName[] => state.catalog
 export const selectSellableProducts = createSelector([selectProducts, selectCategories], (products, categories) => {
   const rankByCategoryId = new Map<string | null, number>(categories.map(({ id }, index) => [id, index]));
   const getRank = ({ categoryId }: CatalogProduct): number => rankByCategoryId.get(categoryId) ?? categories.length;
-  const sellableProducts = products
+  return products
     .filter((product) => !product.archived)
     .sort((first, second) => getRank(first) - getRank(second) || (first.id < second.id ? -1 : 1));
-  indexProducts(sellableProducts);
-  return sellableProducts;
 });
 
 function buildIndex<Key>(
@@ -45,6 +43,13 @@ const selectProductsByBarcode = createSelector([selectProducts], (products) =>
   buildIndex(products, ({ barcode }) => barcode?.toLowerCase())
 );
 const selectProductsByPlu = createSelector([selectProducts], (products) => buildIndex(products, ({ plu }) => plu));
+
+/** Builds the memoized indexes ahead of time, so that the first scan or keystroke is as fast as the later ones. */
+export function buildLookupIndexes(state: RootState): void {
+  selectProductsByBarcode(state);
+  selectProductsByPlu(state);
+  indexProducts(selectProducts(state));
+}
 
 export function selectProductByBarcode(state: RootState, code: string): CatalogProduct | undefined {
   return selectProductsByBarcode(state).get(normalizeBarcode(code).toLowerCase());

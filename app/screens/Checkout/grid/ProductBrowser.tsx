@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -12,18 +12,21 @@ import { ProductGrid } from './ProductGrid';
 const ALL_CATEGORIES = 'all';
 
 interface ProductBrowserProps {
-  searchText: string;
+  query: string;
   onProductPress: (product: CatalogProduct) => void;
   onAmountPress: () => void;
 }
 
 /** The category pills and the grid. A search covers all categories. */
-export function ProductBrowser({ searchText, onProductPress, onAmountPress }: ProductBrowserProps) {
+export const ProductBrowser = memo(function ProductBrowserContent({
+  query,
+  onProductPress,
+  onAmountPress,
+}: ProductBrowserProps) {
   const { t } = useTranslation();
   const products = useAppSelector(selectSellableProducts);
   const categories = useAppSelector(selectCategories);
   const [chosenCategoryId, setChosenCategoryId] = useState<string | null>(ALL_CATEGORIES);
-  const query = useDeferredValue(searchText.trim());
 
   const categoryOptions = useMemo(() => {
     const usedCategoryIds = new Set(products.map(({ categoryId }) => categoryId));
@@ -71,4 +74,4 @@ export function ProductBrowser({ searchText, onProductPress, onAmountPress }: Pr
       />
     </>
   );
-}
+});
