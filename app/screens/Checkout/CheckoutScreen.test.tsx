@@ -87,6 +87,8 @@ describe('offline', () => {
     await checkout.setOffline();
     await checkout.pressTile('Juice');
     await checkout.pressButton('Pay');
+    // Payment ignores the second tap of a double tap.
+    await advanceTime(300);
     await checkout.pressButton(/Exact cash/);
     await advanceTime(3000);
   }
