@@ -1,5 +1,6 @@
 import type { ColorName } from '@/config/theme';
 import { typography } from '@/config/typography';
+import { groupThousands } from '@/utils/fixedPoint';
 import { formatMoney } from '@/utils/money';
 
 import { Text } from './Text';
@@ -9,9 +10,9 @@ type AmountDisplayProps = ({ cents: number } | { typedText: string }) & { size?:
 /** The number of characters that fit a 360-point screen at full size. */
 const FULL_SIZE_LENGTH = 11;
 
-/** A screen's leading amount, with a smaller currency sign. `typedText` shows keypad input as typed. */
+/** A screen's leading amount, with a smaller currency sign. `typedText` shows unfinished keypad input. */
 export function AmountDisplay({ size = typography.amount.fontSize, color, ...amount }: AmountDisplayProps) {
-  const text = 'cents' in amount ? formatMoney(amount.cents) : `¥${amount.typedText || '0'}`;
+  const text = 'cents' in amount ? formatMoney(amount.cents) : `¥${groupThousands(amount.typedText || '0')}`;
   const [sign, digits] = text.split('¥');
   const fontSize = size * Math.min(1, FULL_SIZE_LENGTH / text.length);
   return (

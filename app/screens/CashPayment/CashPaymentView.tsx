@@ -50,7 +50,7 @@ export function CashPaymentView({ dueCents, isSubmitting, isAvailable, onConfirm
         <AmountDisplay typedText={typedText || trimTrailingZeros(formatYuan(receivedCents))} />
       </Stage>
       <ChangeBanner changeCents={receivedCents - dueCents} />
-      <Row>
+      <Row style={styles.suggestions}>
         {[dueCents, ...suggestReceivedAmounts(dueCents)].map((cents) => (
           <Pill
             key={cents}
@@ -71,5 +71,6 @@ export function CashPaymentView({ dueCents, isSubmitting, isAvailable, onConfirm
 }
 
 const styles = StyleSheet.create({
-  suggestion: { flexGrow: 1, flexShrink: 1 },
+  suggestions: { flexWrap: 'wrap', rowGap: 0 },
+  suggestion: { flexGrow: 1 },
 });
