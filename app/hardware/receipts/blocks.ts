@@ -1,5 +1,5 @@
 import type { OrderMemberOutput } from '@/api';
-import { formatMoney, formatYuan } from '@/utils/money';
+import { formatYuan } from '@/utils/money';
 
 import type { ReceiptContext, ReceiptOptions } from './types';
 import type { PrintBlock } from '../escpos/document';
@@ -20,7 +20,7 @@ export function buildNonZeroAmountRow(label: string, cents: number): PrintBlock[
 }
 
 export function buildTotalRow(label: string, cents: number): PrintBlock {
-  return { type: 'row', label, value: formatMoney(cents), isBold: true, size: 'tall' };
+  return { type: 'row', label, value: `¥${formatYuan(cents)}`, isBold: true, size: 'tall' };
 }
 
 export function buildIndentedText(text: string | null | undefined): PrintBlock[] {

@@ -9,7 +9,7 @@ export const devices = {
     connected: 'Connected',
     disconnected: 'Not connected',
   },
-  connectionLost: 'Connection lost. Check that it is on and nearby; we keep trying.',
+  connectionLost: 'Connection lost. Check that it is on and nearby.',
   reconnect: 'Reconnect',
   options: 'Options for {{name}}',
   forget: {

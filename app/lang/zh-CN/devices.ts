@@ -71,7 +71,7 @@ export const devices: ChineseTranslation<typeof source> = {
     unauthorized: {
       title: '需要蓝牙权限',
       ios: '请到设置里为开张收银打开“蓝牙”，才能连接打印机和电子秤。',
-      android: '请到设置的“权限”里允许“附近的设备”（安卓 11 及以下是“位置信息”），才能连接打印机和电子秤。',
+      android: '连接打印机和电子秤要用蓝牙。请到设置的“权限”里允许“附近的设备”，安卓 11 及以下请允许“位置信息”。',
     },
     unsupported: {
       title: '这部手机不支持低功耗蓝牙',

@@ -1,7 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
-import { Button, ListGroup, ListSkeleton, MessageView, Notice, OptionSheet, SectionHeader, Text } from '@/components';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  MessageView,
+  Notice,
+  OptionSheet,
+  SectionHeader,
+} from '@/components';
+import { useTheme } from '@/config/theme';
 import { DEVICE_KINDS } from '@/hardware';
 import { useAppSelector } from '@/store';
 import { selectPairedDevices } from '@/store/devices';
@@ -13,6 +24,7 @@ import { usePairing } from './usePairing';
 
 export function NearbyDevices() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { printer, scale } = useAppSelector(selectPairedDevices);
   const { devices, status, restartScan } = useNearbyDevices();
   const { pairDevice, pairingBleId, errorMessage } = usePairing();
@@ -24,9 +36,22 @@ export function NearbyDevices() {
   const isScanning = status === 'scanning';
   const isEmpty = status === 'finished' && listedDevices.length === 0;
 
+  if (isEmpty && !printer && !scale) {
+    return (
+      <MessageView
+        icon="bluetooth-connect"
+        title={t('devices.scan.nothingFound')}
+        message={t('devices.scan.nothingFoundHint')}
+      >
+        <Button label={t('devices.scan.again')} onPress={restartScan} />
+      </MessageView>
+    );
+  }
   return (
     <>
-      <SectionHeader title={t('devices.nearby')} detail={isScanning ? t('devices.scan.inProgress') : undefined} />
+      <SectionHeader title={t('devices.nearby')} detail={isScanning ? t('devices.scan.inProgress') : undefined}>
+        {isScanning && <ActivityIndicator aria-hidden size="small" color={colors.muted} />}
+      </SectionHeader>
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       {(status === 'locationOff' || status === 'scanFailed') && <Notice message={t(`devices.scan.${status}`)} />}
       {listedDevices.length > 0 && (
@@ -42,20 +67,17 @@ export function NearbyDevices() {
           ))}
         </ListGroup>
       )}
-      {isScanning && <ListSkeleton rowCount={1} />}
-      {isEmpty && (printer || scale) && <Text color="muted">{t('devices.scan.nothingElseFound')}</Text>}
-      {isEmpty && !printer && !scale ? (
-        <MessageView
+      {isEmpty && (
+        <ListRow
           icon="bluetooth-connect"
-          title={t('devices.scan.nothingFound')}
-          message={t('devices.scan.nothingFoundHint')}
-        >
-          <Button label={t('devices.scan.again')} onPress={restartScan} />
-        </MessageView>
+          title={t('devices.scan.nothingElseFound')}
+          subtitle={t('devices.scan.nothingFoundHint')}
+        />
+      )}
+      {isScanning ? (
+        <ListSkeleton rowCount={1} />
       ) : (
-        !isScanning && (
-          <Button variant="secondary" icon="refresh" label={t('devices.scan.again')} onPress={restartScan} />
-        )
+        <Button variant="secondary" icon="refresh" label={t('devices.scan.again')} onPress={restartScan} />
       )}
       {unclassifiedDevice && (
         <OptionSheet

@@ -61,6 +61,6 @@ export function PairedDeviceCard({ kind, name, isBluetoothOn, children }: Paired
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
+  card: { gap: spacing.gap },
   names: { flex: 1, gap: 2, marginLeft: spacing.xs },
 });
