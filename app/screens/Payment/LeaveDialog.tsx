@@ -2,18 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { OrderOutput } from '@/api';
 import { Button, DetailRow, Dialog } from '@/components';
-import { useIsOnline, usePermission } from '@/store';
+import { useIsOnline } from '@/store';
 import { formatMoney } from '@/utils/money';
 
 import type { useLeaveGuard } from './useLeaveGuard';
+import { useCanCancelOrder } from '../OrderDetail/useCanCancelOrder';
 
 export function LeaveDialog({ order, guard }: { order: OrderOutput; guard: ReturnType<typeof useLeaveGuard> }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const canRefund = usePermission('refund');
   const paidPayments = order.payments.filter(({ status }) => status === 'succeeded');
-  const canCancel =
-    canRefund || paidPayments.every(({ method }) => method === 'stored_value' || method === 'on_account');
+  const canCancel = useCanCancelOrder(order);
   const cancelHint = canCancel ? t('payment.leave.cancelReturns') : t('payment.leave.cancelNeedsOwner');
 
   return (
