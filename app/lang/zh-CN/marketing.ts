@@ -8,7 +8,7 @@ export const marketing: ChineseTranslation<typeof source> = {
   name: '名称',
   currentCount: '{{count}} 张进行中',
   runningCount: '{{count}} 个进行中',
-  empty: { title: '让顾客常回来', message: '做个充值送、发张优惠券，或者限时打个折。' },
+  empty: { title: '让顾客常回来', message: '试试充值送、优惠券或限时折扣。' },
   selectedCount: '已选 {{count}} 项',
   discount: {
     label: '折扣',

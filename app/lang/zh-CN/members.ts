@@ -21,7 +21,7 @@ export const members: ChineseTranslation<typeof source> = {
   },
   badges: { debt: '欠 {{amount}}', visits_other: '次卡 {{count}}', birthday: '本月生日' },
   lastVisit: { never: '还没消费过', today: '今天到店', yesterday: '昨天到店', daysAgo: '{{days}}天前' },
-  empty: { title: '还没有会员', message: '把老顾客加进来，就能充值、积分、发券。' },
+  empty: { title: '还没有会员', message: '加了会员就能充值、积分、发券。' },
   picker: { title: '选择会员', addAndSelect: '添加并选择' },
   form: {
     editTitle: '编辑会员',

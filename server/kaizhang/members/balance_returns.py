@@ -14,8 +14,7 @@ from kaizhang.summaries.balance_returns import record_balance_return
 
 
 def return_balance(transaction: StaffTransaction, member_id: UUID, body: BalanceReturnInput) -> BalanceReturn:
-    # A refund can give an erased member a balance again.
-    member = get_member(transaction, member_id, include_erased=True)
+    member = get_member(transaction, member_id)
     balance_cents, bonus_cents = member.balance_cents, member.bonus_cents
     if body.balance_cents != balance_cents:
         raise BalanceChangedError(balance_cents, body.balance_cents)

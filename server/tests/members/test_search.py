@@ -124,3 +124,11 @@ def test_counts_separate_the_members_who_joined_today(owner, clock, member):
     add_member(owner)
 
     assert owner.get("/members/counts") == {"totalCount": 2, "joinedTodayCount": 1}
+
+
+@pytest.mark.parametrize("search", ["王", "𠮷"])
+def test_search_finds_a_name_with_a_four_byte_character(owner, search):
+    add_member(owner, "王𠮷")
+    add_member(owner, "王芳𠮷")
+
+    assert list_member_names(owner, search=search) == ["王芳𠮷", "王𠮷"]

@@ -2,7 +2,7 @@ export const membersErrors = {
   duplicate_member_phone: '{{name}} already has this phone number.',
   duplicate_card_number: '{{name}} already has this card number.',
   member_phone_change_denied: 'This member has a balance or a card. Ask the owner to change the phone or card number.',
-  member_erased: 'This member was erased. Continue without the member.',
+  member_erased: 'This member was erased, so their account can no longer be used.',
   member_not_settled: 'This member has a balance of {{balance}} and a debt of {{debt}}. Clear both first.',
   member_has_open_order: 'This member has an unfinished order or refund. Finish or cancel it in Orders first.',
   insufficient_balance: 'The balance is only {{balance}}. Top up, or split the payment.',

@@ -5,7 +5,7 @@ export const membersErrors: ChineseTranslation<typeof source> = {
   duplicate_member_phone: '这个手机号已经是会员：{{name}}。',
   duplicate_card_number: '这个卡号已经属于会员：{{name}}。',
   member_phone_change_denied: '这位会员有余额或卡，请让店主修改手机号或卡号。',
-  member_erased: '这位会员已注销，请移除会员后再试。',
+  member_erased: '这位会员已注销，账户不能再使用。',
   member_not_settled: '这位会员还有余额 {{balance}}、欠款 {{debt}}，请先结清。',
   member_has_open_order: '这位会员有未完成的订单或退款，请先到「订单」里处理。',
   insufficient_balance: '余额只有 {{balance}}，可以先充值或组合支付。',
