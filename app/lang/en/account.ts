@@ -140,6 +140,8 @@ export const account = {
     activeMethods: 'Ready: {{methods}}',
     export: 'Export data',
     exportHint: 'Products, members, ledger, orders',
+    import: 'Import data',
+    importHint: 'Products and members from your old system',
   },
   signOut: {
     action: 'Sign out',

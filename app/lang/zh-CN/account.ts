@@ -140,6 +140,8 @@ export const account: ChineseTranslation<typeof source> = {
     activeMethods: '{{methods}}已开通',
     export: '导出数据',
     exportHint: '商品、会员、流水、订单',
+    import: '导入数据',
+    importHint: '从旧系统搬来商品和会员',
   },
   signOut: {
     action: '退出登录',

@@ -68,11 +68,14 @@ it('does not refetch its summaries while another screen covers it', async () => 
   expect(server.getRequests('GET /orders/attention')).toHaveLength(1);
 });
 
-it.each(['Staff', 'Payment accounts', 'Export data', 'Store settings'])('hides %s from a clerk', async (title) => {
-  await renderMore({ session: buildClerkSession() });
+it.each(['Staff', 'Payment accounts', 'Import data', 'Export data', 'Store settings'])(
+  'hides %s from a clerk',
+  async (title) => {
+    await renderMore({ session: buildClerkSession() });
 
-  expect(screen.queryByText(title)).toBeNull();
-});
+    expect(screen.queryByText(title)).toBeNull();
+  }
+);
 
 it('does not offer the owner to leave the store', async () => {
   await renderMore();

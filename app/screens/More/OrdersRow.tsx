@@ -6,7 +6,7 @@ import { useAppSelector, usePermission } from '@/store';
 import { selectRejectedCount, selectUploadCount } from '@/store/orderQueue';
 import { getStoreDate } from '@/utils/dates';
 
-import { type MenuBadge, MenuRow } from './MenuRow';
+import { type MenuBadge, type MenuEntryProps, MenuRow } from './MenuRow';
 import { useMenuQueryOptions } from './useMenuQueryOptions';
 
 /** The most urgent kind of order that needs attention. */
@@ -27,13 +27,13 @@ function useOrdersBadge(): MenuBadge | undefined {
   return badge && { label: t(`account.more.orderBadges.${badge.kind}`, { count: badge.count }), tone: badge.tone };
 }
 
-export function OrdersRow(): ReactElement {
+export function OrdersRow({ onPress }: MenuEntryProps): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'account.more' });
   const today = getStoreDate(Date.now());
   const { data } = useListOrdersQuery({ from: today, to: today, limit: 1 }, useMenuQueryOptions());
   return (
     <MenuRow
-      route="Orders"
+      onPress={onPress}
       icon="receipt-text"
       title={t('orders')}
       subtitle={data ? t('todayOrderCount', { count: data.days[0]?.orderCount ?? 0 }) : t('ordersHint')}

@@ -6,7 +6,7 @@ import { useDeviceStatus } from '@/hardware';
 import { useSession } from '@/store';
 import { formatMonthDay, formatTime, getStoreDate } from '@/utils/dates';
 
-import { type MenuBadge, MenuRow } from './MenuRow';
+import { type MenuBadge, type MenuEntryProps, MenuRow } from './MenuRow';
 import { useMenuQueryOptions } from './useMenuQueryOptions';
 
 const MAX_PAGE_SIZE = 200;
@@ -17,24 +17,24 @@ function formatShiftStart(startedAt: string, language: string): string {
   return date === getStoreDate(Date.now()) ? time : `${formatMonthDay(date, language)} ${time}`;
 }
 
-export function ShiftRow(): ReactElement {
+export function ShiftRow({ onPress }: MenuEntryProps): ReactElement {
   const { t, i18n } = useTranslation(undefined, { keyPrefix: 'account.more' });
   const { name } = useSession().staff;
   const { data } = useGetOpenShiftQuery(undefined, useMenuQueryOptions());
   const subtitle = data
     ? t('shiftStart', { time: formatShiftStart(data.startedAt, i18n.language), name })
     : t('shiftHint');
-  return <MenuRow route="Shift" icon="swap-horizontal" title={t('shift')} subtitle={subtitle} />;
+  return <MenuRow onPress={onPress} icon="swap-horizontal" title={t('shift')} subtitle={subtitle} />;
 }
 
-export function StaffRow(): ReactElement {
+export function StaffRow({ onPress }: MenuEntryProps): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'account' });
   const { data } = useListStaffNamesQuery({ limit: MAX_PAGE_SIZE }, useMenuQueryOptions());
   const subtitle = data ? t('more.staffCount', { count: data.items.length }) : t('more.staffHint');
-  return <MenuRow route="Staff" icon="account-tie" title={t('staff.title')} subtitle={subtitle} />;
+  return <MenuRow onPress={onPress} icon="account-tie" title={t('staff.title')} subtitle={subtitle} />;
 }
 
-export function DevicesRow(): ReactElement {
+export function DevicesRow({ onPress }: MenuEntryProps): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'account.more' });
   const pairedDevices = [useDeviceStatus('printer'), useDeviceStatus('scale')].filter(({ isPaired }) => isPaired);
   const badge: MenuBadge = pairedDevices.every(({ status }) => status === 'connected')
@@ -42,7 +42,7 @@ export function DevicesRow(): ReactElement {
     : { label: t('disconnected'), tone: 'warning' };
   return (
     <MenuRow
-      route="Devices"
+      onPress={onPress}
       icon="printer"
       title={t('devices')}
       subtitle={t('devicesHint')}
@@ -51,7 +51,7 @@ export function DevicesRow(): ReactElement {
   );
 }
 
-export function PaymentAccountsRow(): ReactElement {
+export function PaymentAccountsRow({ onPress }: MenuEntryProps): ReactElement {
   const { t } = useTranslation();
   const { data } = useListPaymentAccountsQuery(undefined, useMenuQueryOptions());
   const methods = (data?.items ?? [])
@@ -59,5 +59,5 @@ export function PaymentAccountsRow(): ReactElement {
     .map(({ method }) => t(`common.methods.${method}`))
     .join(t('account.listSeparator'));
   const subtitle = methods ? t('account.more.activeMethods', { methods }) : t('account.more.paymentAccountsHint');
-  return <MenuRow route="PaymentAccounts" icon="bank" title={t('account.more.paymentAccounts')} subtitle={subtitle} />;
+  return <MenuRow onPress={onPress} icon="bank" title={t('account.more.paymentAccounts')} subtitle={subtitle} />;
 }
