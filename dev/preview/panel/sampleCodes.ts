@@ -1,3 +1,4 @@
+import type { MemberPage, ProductPage } from '@/api';
 import { TOKEN_KEY } from '@/store/auth/tokenStorage';
 
 import type { PreviewPhone } from '../createPreviewPhone';
@@ -30,11 +31,11 @@ export async function fetchStoreCodes({ services }: PreviewPhone): Promise<Sampl
   if (!token) {
     return [];
   }
-  const [{ products }, members] = await Promise.all([
-    requestJson<{ products: { name: string; barcode: string | null }[] }>('/catalog', undefined, token),
-    requestJson<{ items: { name: string; code: string }[] }>(`/members?limit=${SAMPLE_COUNT}`, undefined, token),
+  const [products, members] = await Promise.all([
+    requestJson<ProductPage>('/products?limit=200', undefined, token),
+    requestJson<MemberPage>(`/members?limit=${SAMPLE_COUNT}`, undefined, token),
   ]);
-  const barcodes = products.flatMap(({ name, barcode }) => (barcode ? [{ label: name, code: barcode }] : []));
+  const barcodes = products.items.flatMap(({ name, barcode }) => (barcode ? [{ label: name, code: barcode }] : []));
   const memberCodes = members.items.map(({ name, code }) => ({ label: `Member ${name}`, code }));
   return [...barcodes.slice(0, SAMPLE_COUNT), ...memberCodes];
 }
