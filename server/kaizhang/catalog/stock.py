@@ -74,8 +74,8 @@ def build_stock_entry(
 
 
 def insert_stock_entries(transaction: StoreTransaction, entries: Sequence[dict[str, object]]) -> None:
-    # Without render_nulls, rows that differ in which values are null go into separate statements.
-    transaction.session.execute(insert(StockEntry).execution_options(render_nulls=True), entries)
+    """`entries` have equal keys, and their products are already flushed. The connection sends one statement."""
+    transaction.session.connection().execute(insert(StockEntry), entries)
 
 
 def write_stock_levels(transaction: StoreTransaction, stock_by_product: dict[Product, int]) -> None:

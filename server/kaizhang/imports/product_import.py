@@ -48,7 +48,8 @@ def insert_products(transaction: StoreTransaction, records: Sequence[ProductReco
         products.append(values)
         if (stock := record.stock_thousandths) is not None:
             entries.append(build_stock_entry(transaction, product_id, StockEntryType.INITIAL, stock, stock))
-    transaction.session.execute(insert(Product).execution_options(render_nulls=True), products)
+    # The connection skips the ORM's work per row, which shortens the time that the tills wait for the store lock.
+    transaction.session.connection().execute(insert(Product), products)
     if entries:
         insert_stock_entries(transaction, entries)
 
