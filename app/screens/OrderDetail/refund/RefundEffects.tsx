@@ -2,11 +2,18 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { RefundEffectsOutput, RefundPartOutput } from '@/api';
-import { joinCaption } from '@/screens/Orders/orderLabels';
+import type { RefundEffectsOutput, RefundLineOutput, RefundPartOutput } from '@/api';
+import { getLineName, joinCaption } from '@/screens/Orders/orderLabels';
 import { formatMoney } from '@/utils/money';
+import { decodeQuantity, formatQuantity } from '@/utils/quantity';
 
 import { type OptionalRow, OptionalRows } from '../OptionalRows';
+
+const MAX_NAMED_LINES = 2;
+
+export function describeRefundLines(t: TFunction, lines: RefundLineOutput[]): string {
+  return joinCaption(lines.map((line) => `${getLineName(t, line)} × ${formatQuantity(decodeQuantity(line.qty))}`));
+}
 
 /** An on-account part that exceeds the member's debt gives the excess back in cash. */
 function buildPartRows(t: TFunction, { method, status, amountCents, cashCents }: RefundPartOutput): OptionalRow[] {
@@ -23,7 +30,11 @@ function buildPartRows(t: TFunction, { method, status, amountCents, cashCents }:
 export function RefundEffects({ effects, isStale = false }: { effects: RefundEffectsOutput; isStale?: boolean }) {
   const { t } = useTranslation();
   const { balanceRemovedCents, debtRestoredCents, pointsDelta, visitCount } = effects;
-  const restockedCount = effects.restock ? effects.lines.filter((line) => line.tracksStock).length : 0;
+  const restockedLines = effects.lines.filter((line) => effects.restock && line.tracksStock);
+  const restockedLabel =
+    restockedLines.length > MAX_NAMED_LINES
+      ? t('common.itemCount', { count: restockedLines.length })
+      : describeRefundLines(t, restockedLines);
   return (
     <View aria-busy={isStale} aria-live="polite">
       <OptionalRows
@@ -35,7 +46,7 @@ export function RefundEffects({ effects, isStale = false }: { effects: RefundEff
           [t('orders.refund.points'), pointsDelta < 0 && String(-pointsDelta)],
           [t('orders.refund.coupon'), effects.couponReturned && t('orders.refund.couponReturned')],
           [t('orders.refund.visits'), visitCount > 0 && String(visitCount)],
-          [t('orders.refund.stock'), restockedCount > 0 && t('common.itemCount', { count: restockedCount })],
+          [t('orders.refund.stock'), restockedLabel],
         ]}
       />
     </View>

@@ -4,7 +4,7 @@ import type { OrderOutput, RefundOutput } from '@/api';
 
 import { advanceTime, NO_REPLY, renderApp, replyWithError } from '../../../../dev/testing';
 import { buildOrder, buildOrderLine, buildPayment } from '../../../../dev/testing/orders';
-import { buildRefund, buildRefundPart } from '../../../../dev/testing/refunds';
+import { buildRefund, buildRefundLine, buildRefundPart } from '../../../../dev/testing/refunds';
 import { serveOrder } from '../../../../dev/testing/serveOrder';
 
 const PREVIEW_ROUTE = 'POST /orders/order-1/refunds/preview';
@@ -137,6 +137,7 @@ describe('the preview', () => {
     ['Coupon', 'Goes back to the member', { couponReturned: true }],
     ['Visits back to the card', '4', { visitCount: 4 }],
     ['Off the member’s balance', '¥120.00', { balanceRemovedCents: 12000 }],
+    ['Back in stock', 'Strawberries × 2', { restock: true, lines: [buildRefundLine({ qty: '2', tracksStock: true })] }],
     ['Member card', 'Cancelled for good', { cardCancelled: true }],
   ])('shows "%s" as %s', async (label, value, effects) => {
     await openSheet(buildOrder(), buildRefund(effects));

@@ -5,12 +5,12 @@ import type { OrderOutput, PagedListResult, RefundOutput, RefundPage, RefundStat
 import { Badge, ErrorNotice, IconButton, ListGroup, ListRow, SectionHeader, TextButton } from '@/components';
 import { spacing, type Tone } from '@/config/theme';
 import { usePrinter } from '@/hardware';
-import { getLineName, joinCaption } from '@/screens/Orders/orderLabels';
+import { joinCaption } from '@/screens/Orders/orderLabels';
 import { formatDateTime } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
-import { decodeQuantity, formatQuantity } from '@/utils/quantity';
 
 import { usePrintAction } from '../usePrintAction';
+import { describeRefundLines } from './RefundEffects';
 import { RefundOutcome } from './RefundOutcome';
 
 const STATUS_TONES: Record<RefundStatus, Tone> = { succeeded: 'success', pending: 'warning', failed: 'danger' };
@@ -19,9 +19,6 @@ function RefundCard({ order, refund }: { order: OrderOutput; refund: RefundOutpu
   const { t } = useTranslation();
   const { printRefund } = usePrinter();
   const runPrintJob = usePrintAction();
-  const lineCaption = joinCaption(
-    refund.lines.map((line) => `${getLineName(t, line)} × ${formatQuantity(decodeQuantity(line.qty))}`)
-  );
   const caption = joinCaption([
     refund.isCancellation && t('orders.refund.cancellation'),
     formatDateTime(refund.createdAt),
@@ -32,7 +29,7 @@ function RefundCard({ order, refund }: { order: OrderOutput; refund: RefundOutpu
       <ListRow
         title={formatMoney(-refund.amountCents)}
         badge={<Badge label={t(`orders.refund.statuses.${refund.status}`)} tone={STATUS_TONES[refund.status]} />}
-        subtitle={[caption, lineCaption].filter(Boolean).join('\n')}
+        subtitle={[caption, describeRefundLines(t, refund.lines)].filter(Boolean).join('\n')}
         trailing={
           refund.status === 'succeeded' && (
             <IconButton

@@ -32,7 +32,7 @@ function LineChoice({ line, quantityText, onChange }: LineChoiceProps) {
   const maxQuantity = formatLineQuantity(line, maxQty);
   const isSelected = quantityText !== undefined;
   const qty = isSelected ? parseLineQuantity(line, quantityText) : null;
-  const hasInput = isSelected && (isTyping || !isCountedInUnits(line));
+  const hasInput = isSelected && (isTyping || qty === null || !isCountedInUnits(line));
 
   return (
     <>
@@ -74,7 +74,10 @@ function LineChoice({ line, quantityText, onChange }: LineChoiceProps) {
           value={quantityText}
           error={qty === null ? t('orders.refund.quantityError', { quantity: maxQuantity }) : undefined}
           style={styles.input}
-          onChangeText={onChange}
+          onChangeText={(text) => {
+            setIsTyping(true);
+            onChange(text);
+          }}
         />
       )}
     </>
