@@ -7,6 +7,9 @@ import { type Account, expect, test } from './support';
 
 const SUCCEEDING_WECHAT_CODE = '134567890123456780';
 
+// Sheets then fade in. A click on one that is still sliding can miss its target.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
