@@ -18,6 +18,8 @@ export default defineConfig({
     locale: 'en-US',
     // Not the store's zone, so that a date taken from the phone's zone fails a test.
     timezoneId: 'America/New_York',
+    // Sheets then fade instead of sliding, so a click cannot miss a control that is still moving.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
