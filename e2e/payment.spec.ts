@@ -63,7 +63,7 @@ test('Acceptance check 4: stored value refused', async ({ owner, phone, page }) 
   await owner.api.post('/orders', { clientRef: generateUuid(), kind: 'topup', memberId, amountCents: 3000, payments });
   await phone.open(owner);
   await openPayment(page);
-  await press(page, /^Select a member/, /^Wang Fang/);
+  await press(page, /^Select member/, /^Wang Fang/);
 
   await press(page, /^Stored value/);
   await expect(page.getByRole('dialog', { name: 'Not enough stored value' })).toContainText('Balance¥30.00');

@@ -67,7 +67,7 @@ describe('sale', () => {
       joinLines(
         'Subtotal 100.00',
         'Member 5% off -5.00',
-        'Promotion -9.50',
+        'Campaign -9.50',
         'Coupon Spring -10.00',
         'Reduction -0.50',
         'Total ￥75.00'

@@ -33,7 +33,7 @@ describe('refund', () => {
   });
 
   it.each<[Partial<RefundOutput>, string]>([
-    [{ member: MEMBER, pointsDelta: -25 }, 'Points deducted -25'],
+    [{ member: MEMBER, pointsDelta: -25 }, 'Points taken back -25'],
     [{ balanceRemovedCents: 12_000 }, 'Taken from balance 120.00'],
     [{ debtRestoredCents: 2500 }, 'Added back to debt 25.00'],
     [{ visitCount: 2 }, 'Visits returned 2'],
@@ -62,7 +62,7 @@ it('shows the calculation of a balance return', () => {
 
   expect(printText(buildBalanceReturnReceipt(buildReceiptContext(), balanceReturn))).toContain(
     joinLines(
-      ...['Balance 900.00', 'Less bonus part -150.00', 'Refundable 750.00', 'Other deduction -50.00', RULE],
+      ...['Balance 900.00', 'Less bonus part -150.00', 'Returnable 750.00', 'Other deduction -50.00', RULE],
       ...['Returned ￥700.00', 'Paid by Cash', 'New balance 0.00']
     )
   );

@@ -122,7 +122,7 @@ export const account = {
     todayOrderCount_one: '{{count}} order today',
     todayOrderCount_other: '{{count}} orders today',
     orderBadges: {
-      rejected: '{{count}} not uploaded',
+      rejected: '{{count}} failed to upload',
       unresolved: '{{count}} unresolved',
       queued: '{{count}} to upload',
       needsReview: '{{count}} to review',
@@ -230,7 +230,7 @@ export const account = {
       header: 'Below the store name',
       headerPlaceholder: 'Address, phone number, opening hours',
       footer: 'At the end',
-      footerPlaceholder: 'Thank you, see you again!',
+      footerPlaceholder: 'Thank you. Come again!',
     },
     prepaymentTerms: {
       title: 'Prepayment terms',

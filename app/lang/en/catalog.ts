@@ -91,7 +91,7 @@ export const catalog = {
     edit: 'Edit category',
     name: 'Category name',
     sort: 'Reorder',
-    saveOrder: 'Save order',
+    saveOrder: 'Save new order',
     moveUp: 'Move {{name}} up',
     moveDown: 'Move {{name}} down',
     delete: 'Delete category',

@@ -1,7 +1,7 @@
 export const checkout = {
   title: 'Checkout',
   searchPlaceholder: 'Name or barcode',
-  uncategorized: 'Other',
+  uncategorized: 'No category',
   pay: 'Pay',
   payAmount: 'Pay {{amount}}',
   addToCart: 'Add to cart',
@@ -37,7 +37,7 @@ export const checkout = {
     clearMessage: 'All items and the member are removed.',
     subtotal: 'Subtotal',
     memberDiscount: 'Member discount {{discount}}',
-    campaign: 'Promotion',
+    campaign: 'Campaign',
     coupon: 'Coupon',
     reduction: 'Reduction',
     limits: {
@@ -90,7 +90,7 @@ export const checkout = {
     useScale: 'Use scale',
   },
   member: {
-    add: 'Add member',
+    add: 'Select member',
     addHint: 'For discounts, cards and points',
     summary: 'Balance {{balance}} · {{points}} points',
     title: 'Member',
@@ -98,7 +98,7 @@ export const checkout = {
     topUp: 'Top up',
     change: 'Change member',
     remove: 'Remove from this sale',
-    attached: 'Member {{name}} added',
+    attached: 'Member {{name}} selected',
     offline: 'Looking up a member needs a connection',
     offlineNotice: '{{name}}’s cards and points need a connection',
     offlineTitle: 'Continue without the member?',

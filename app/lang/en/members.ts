@@ -78,7 +78,7 @@ export const members = {
     balanceAfter: 'Balance {{amount}}',
     topUpWithBonus: 'Top-up {{price}} + {{bonus}} bonus',
     pointsEarned: 'Points earned',
-    pointsReversed: 'Points reversed',
+    pointsReversed: 'Points taken back',
     types: {
       topup: 'Top-up',
       spend: 'Purchase',
@@ -106,7 +106,7 @@ export const members = {
     emptyMessage: 'The owner creates discount and visit cards under Marketing.',
   },
   settleDebt: {
-    title: 'Settle the debt of {{name}}',
+    title: 'Settle {{name}}’s debt',
     amount: 'Amount to settle',
     exceedsDebt: 'This is more than the debt',
     currentDebt: 'Current debt',
@@ -127,7 +127,7 @@ export const members = {
     available: 'Available points',
     shortBy: '{{points}} more points needed',
     empty: 'No coupons for points',
-    emptyMessage: 'The owner gives a coupon a points price under Marketing.',
+    emptyMessage: 'The owner gives a coupon a price in points under Marketing.',
     submit: 'Exchange',
     done: 'Coupon added',
   },

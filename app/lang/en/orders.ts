@@ -6,7 +6,7 @@ export const orders = {
   daySummary_other: '{{count}} orders · {{total}}',
   twoLines: '{{first}}, {{second}}',
   manyLines: '{{first}}… {{lineCount}} items',
-  typedAmount: 'Typed amount',
+  typedAmount: 'Other item',
   showMore: 'Show more',
   empty: {
     title: 'No sales in this period',
@@ -35,7 +35,7 @@ export const orders = {
     sale: 'Sale',
     topup: 'Top-up',
     card: 'Card sale',
-    debt_settlement: 'Debt payment',
+    debt_settlement: 'Debt settlement',
   },
   statuses: {
     paid: 'Paid',

@@ -18,7 +18,7 @@ export const payment = {
     debt_settlement: 'Debt settlement',
   },
   member: {
-    select: 'Select a member',
+    select: 'Select member',
     selectHint: 'For discounts, points and stored value',
     change: 'Change',
     points: '{{points}} points',
@@ -56,7 +56,7 @@ export const payment = {
     firstPart: 'Total {{total}} · {{method}} {{amount}}',
     secondPart: 'Second payment {{amount}}',
     tooLarge: 'Enter less than the total of {{total}}',
-    next: 'Choose its method',
+    next: 'Choose a method',
     alreadyUsed: 'Used for the first payment',
   },
   shortBalance: {
@@ -74,7 +74,7 @@ export const payment = {
     unsupported: 'Unsupported payment code',
     needsSetup: 'Not set up yet',
     notSetUp: '{{method}} is not set up',
-    askOwner: 'Take another method for now. The owner can set it up under More, Payment accounts.',
+    askOwner: 'Take another method for now. The owner can set it up under More › Payment accounts.',
     setUpHint: 'Add your merchant account, or switch on “Other method” to record payments to your own printed QR code.',
     setUp: 'Set up',
   },

@@ -54,8 +54,8 @@ export const account: ChineseTranslation<typeof source> = {
     readAgain: '再看看',
     sections: {
       account: {
-        title: '您的手机号',
-        text: '用来接收验证码、确认您在店里的身份。网络地址仅用于限制验证码的发送次数。',
+        title: '你的手机号',
+        text: '用来接收验证码、确认你在店里的身份。网络地址仅用于限制验证码的发送次数。',
       },
       storeData: {
         title: '店铺的经营数据',
@@ -63,19 +63,19 @@ export const account: ChineseTranslation<typeof source> = {
       },
       members: {
         title: '会员的个人信息',
-        text: '您录入的姓名、手机号、生日和车牌只供本店使用。录入前请先征得顾客同意。',
+        text: '你录入的姓名、手机号、生日和车牌只供本店使用。录入前请先征得顾客同意。',
       },
       permissions: {
         title: '相机、相册和蓝牙',
-        text: '扫码、添加商品图片、连接打印机或电子秤时才会申请。旧版安卓搜索蓝牙需要定位权限，我们不会读取您的位置。',
+        text: '扫码、添加商品图片、连接打印机或电子秤时才会申请。旧版安卓搜索蓝牙需要定位权限，我们不会读取你的位置。',
       },
       sharing: {
         title: '会提供给谁',
         text: '短信服务商会收到手机号，支付机构会收到金额和付款码。扫码由 Google ML Kit 在本机完成，它可能上报诊断信息，但不上传画面。没有广告。',
       },
       rights: {
-        title: '您的权利',
-        text: '店主可以在“更多”里导出数据，每个人都可以注销账号。会员的个人信息可以在会员详情里抹除。',
+        title: '你的权利',
+        text: '店主可以在“更多”里导出数据，每个人都可以注销账号。会员的个人信息可以在会员详情里注销删除。',
       },
     },
   },
@@ -123,7 +123,7 @@ export const account: ChineseTranslation<typeof source> = {
     todayOrderCount_other: '今日 {{count}} 单',
     orderBadges: {
       rejected: '{{count}} 单上传失败',
-      unresolved: '{{count}} 笔结果不明',
+      unresolved: '{{count}} 笔结果未知',
       queued: '{{count}} 单待上传',
       needsReview: '{{count}} 单待核对',
       pending: '{{count}} 单待付款',
@@ -236,14 +236,14 @@ export const account: ChineseTranslation<typeof source> = {
       placeholder: '写清使用范围、有效期和退款办法',
     },
     scaleLabels: {
-      title: '条码秤标签',
+      title: '秤签格式',
       off: '不使用',
       description: '{{length}} 位：{{codeLength}} 位秤码 + {{values}}',
       weight: '重量',
       amount: '金额',
       layout: '条码格式',
       layoutHint: '要和条码秤上设的格式一样，否则会算错钱。F 是前缀，W 是秤码，N 是重量，E 是金额，C 是校验位。',
-      prefix: '标签开头数字',
+      prefix: '秤签开头数字',
       prefixHint: '一般是 2，或 20 到 29',
       prefixFormat: '请输入 1 到 2 位数字',
     },

@@ -48,7 +48,7 @@ export const catalog: ChineseTranslation<typeof source> = {
     profit: '毛利 {{amount}}',
     loss: '亏 {{amount}}',
     barcode: '条码',
-    plu: '秤编码（PLU）',
+    plu: '秤码（PLU）',
     pluHint: '和条码秤里这个商品的编号一致',
     trackStock: '记录库存',
     trackStockHint: '卖出后自动扣库存',

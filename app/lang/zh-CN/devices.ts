@@ -16,11 +16,11 @@ export const devices: ChineseTranslation<typeof source> = {
   reconnect: '重新连接',
   options: '{{name}} 的设置',
   forget: {
-    action: '取消配对',
-    title: '取消和 {{name}} 的配对？',
+    action: '解除配对',
+    title: '解除和 {{name}} 的配对？',
     printer: '重新配对之前，不会再打印小票。',
     scale: '重新配对之前，重量需要手动输入。',
-    confirm: '确定解除',
+    confirm: '解除配对',
   },
   printer: {
     test: '测试打印',
@@ -35,7 +35,7 @@ export const devices: ChineseTranslation<typeof source> = {
       passed: '称得 {{weight}}，电子秤可以用了。',
       noReading: '没收到重量，请把秤设成连续发送。',
       unstable: '重量还在跳，放稳后再试。',
-      outOfRange: '请拿下秤上的东西，再按置零。',
+      outOfRange: '请拿下秤上的东西，再把秤归零。',
       notPositive: '请先在秤上放点东西。',
     },
   },

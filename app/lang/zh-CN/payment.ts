@@ -16,11 +16,11 @@ export const payment: ChineseTranslation<typeof source> = {
   saveFailed: '这笔收款没能保存到手机，请清理存储空间后重试。',
   kinds: {
     topup: '会员充值',
-    card: '售卡',
+    card: '办卡',
     debt_settlement: '会员还款',
   },
   member: {
-    select: '选择会员',
+    select: '选会员',
     selectHint: '享折扣、攒积分、用储值',
     change: '更换',
     points: '{{points}} 积分',
@@ -70,13 +70,13 @@ export const payment: ChineseTranslation<typeof source> = {
   scan: {
     action: '扫码收款',
     hint: '扫顾客的付款码，自动识别',
-    title: '扫描付款码',
+    title: '扫付款码',
     aimHint: '请顾客出示微信、支付宝或翼支付付款码',
     typeCode: '手动输入付款码',
     unsupported: '不支持这种付款码',
     needsSetup: '还没开通',
     notSetUp: '还没开通{{method}}',
-    askOwner: '请先用别的方式收款。店主可以在“更多 – 收款账户”里开通。',
+    askOwner: '请先用别的方式收款。店主可以在“更多 › 收款账户”里开通。',
     setUpHint: '填好商户资料就能用；也可以开启“其他方式”，用店里贴的收款码收钱并记账。',
     setUp: '去开通',
   },
@@ -142,6 +142,6 @@ export const payment: ChineseTranslation<typeof source> = {
     printed: '小票已打印',
     printFailed: '小票未打印，订单已保存',
     printFailedFor: '{{number}} 的小票未打印',
-    reprint: '重新打印',
+    reprint: '补打',
   },
 };

@@ -15,7 +15,7 @@ it('saves several moves as one new order', async () => {
   await pressButton('Move Snacks up');
   await pressButton('Move Snacks up');
 
-  await pressButton('Save order');
+  await pressButton('Save new order');
 
   expect(server.getRequests('PUT /category-order')).toMatchObject([
     { body: { categoryIds: ['snacks', 'fruit', 'drinks'] } },

@@ -45,7 +45,7 @@ describe('the page', () => {
       'Top-up ¥500 + ¥100 bonusMar 7 18:20 · WeChat Pay+¥600.00Balance ¥0.00',
     ],
     [{ type: 'debt', debtDeltaCents: 8600, debtCents: 8600 }, 'Charged to accountMar 7 18:20+¥86.00Debt ¥86.00'],
-    [{ type: 'points', pointsDelta: -5, points: -2 }, 'Points reversedMar 7 18:20−5 pointsPoints -2'],
+    [{ type: 'points', pointsDelta: -5, points: -2 }, 'Points taken backMar 7 18:20−5 pointsPoints -2'],
   ] as const)('describes the ledger entry %p', async (entry, text) => {
     await renderDetail({ server: serveMember().on('GET /members/:id/ledger', buildPage([buildLedgerEntry(entry)])) });
 

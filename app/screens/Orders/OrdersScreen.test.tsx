@@ -64,7 +64,7 @@ describe('the order list', () => {
   });
 
   it.each<[string, Partial<OrderOutput>]>([
-    ['Typed amount', { lines: [buildOrderLine({ name: '' })] }],
+    ['Other item', { lines: [buildOrderLine({ name: '' })] }],
     ['Strawberries… 3 items', { lines: [buildOrderLine(), buildOrderLine(), buildOrderLine()] }],
     ['Top-up · 100 + 20', { kind: 'topup', planName: '100 + 20', lines: [] }],
     ['11:42 · Cash + Alipay', { payments: [buildPayment(), buildPayment({ method: 'alipay' })] }],

@@ -170,7 +170,7 @@ describe('other methods and splits', () => {
   it('splits between cash and an external payment', async () => {
     const { press, backend } = await renderPayment({ session });
 
-    await press('Split', '2', '0', 'Choose its method', EXACT_CASH, /^Other method/, 'It has arrived');
+    await press('Split', '2', '0', 'Choose a method', EXACT_CASH, /^Other method/, 'It has arrived');
 
     expect(listPayments(backend)).toEqual([
       ['cash', 2000],
@@ -183,7 +183,7 @@ describe('other methods and splits', () => {
 
     await press('Split', '4', '5');
 
-    expect(screen.getByRole('button', { name: 'Choose its method' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Choose a method' })).toBeDisabled();
   });
 });
 

@@ -129,7 +129,7 @@ describe('scan-to-pay', () => {
   it('pays the first half of a split and asks for the rest', async () => {
     const { press, scan, backend } = await renderPayment();
 
-    await press('Split', '2', '0', 'Choose its method', SCAN_TO_PAY);
+    await press('Split', '2', '0', 'Choose a method', SCAN_TO_PAY);
     await scan(WECHAT_CODE);
     expect(screen.getByText('Total ¥45.00 · WeChat Pay ¥20.00')).toBeOnTheScreen();
     await press(/^Exact cash/);

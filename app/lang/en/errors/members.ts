@@ -20,5 +20,5 @@ export const membersErrors = {
   coupon_redeemed: 'This coupon has already been used.',
   coupon_not_started: 'This coupon is valid from {{validFrom}}.',
   coupon_expired: 'This coupon expired on {{validTo}}.',
-  coupon_not_exchangeable: 'This coupon cannot be had for points.',
+  coupon_not_exchangeable: 'This coupon cannot be exchanged for points.',
 };

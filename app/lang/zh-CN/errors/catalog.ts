@@ -3,7 +3,7 @@ import type { ChineseTranslation } from '../../types';
 
 export const catalogErrors: ChineseTranslation<typeof source> = {
   duplicate_barcode: '这个条码已经给“{{name}}”用了。',
-  duplicate_plu: '这个秤编码已经给“{{name}}”用了。',
+  duplicate_plu: '这个秤码已经给“{{name}}”用了。',
   duplicate_category: '已经有这个分类了。',
   category_limit: '分类最多 {{limit}} 个。',
   category_order_mismatch: '分类刚有变动，请确认顺序后再保存。',
