@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from kaizhang.access.transactions import StoreTransaction
 from kaizhang.catalog.errors import (
@@ -22,14 +22,16 @@ NULLABLE_FIELDS = frozenset(
     {"category_id", "cost_cents", "barcode", "plu", "stock_thousandths", "low_stock_threshold_thousandths", "photo_url"}
 )
 
+SELECT_PRODUCTS = select(Product).where(Product.id.in_(bindparam("product_ids")))
+
 
 def load_products(transaction: StoreTransaction, product_ids: Iterable[UUID]) -> dict[UUID, Product]:
     """Load products in one statement, archived ones included. Another store's id is not found."""
     unique_ids = set(product_ids)
     if not unique_ids:
         return {}
+    rows = transaction.session.scalars(SELECT_PRODUCTS, {"product_ids": list(unique_ids)})
     # The store is compared here, so that the optimizer has only the primary key to choose.
-    rows = transaction.session.scalars(select(Product).where(Product.id.in_(unique_ids)))
     products = {product.id: product for product in rows if product.store_id == transaction.store.id}
     missing_ids = unique_ids - products.keys()
     if missing_ids:

@@ -2,14 +2,15 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import case, insert, update
+from sqlalchemy import BigInteger, Update, bindparam, case, insert, update
 from sqlalchemy.orm.attributes import set_committed_value
 
 from kaizhang.access.transactions import StaffTransaction, StoreTransaction
 from kaizhang.catalog.models import Product, StockEntry, StockEntryType
-from kaizhang.core.models import generate_id
+from kaizhang.core.models import BinaryUuid, generate_id
 from kaizhang.stores.models import Store
 
 
@@ -78,16 +79,30 @@ def insert_stock_entries(transaction: StoreTransaction, entries: Sequence[dict[s
     transaction.session.connection().execute(insert(StockEntry), entries)
 
 
-def write_stock_levels(transaction: StoreTransaction, stock_by_product: dict[Product, int]) -> None:
+@lru_cache
+def build_stock_update(product_count: int) -> Update:
     """One multiple-table UPDATE also advances the catalog version, which saves every sale a statement."""
-    version = transaction.store.catalog_version + 1
-    stock_by_id = case(*((Product.id == product.id, stock) for product, stock in stock_by_product.items()))
-    transaction.session.execute(
+    stock_by_id = {
+        bindparam(f"id_{index}", type_=BinaryUuid): bindparam(f"stock_{index}", type_=BigInteger)
+        for index in range(product_count)
+    }
+    version = bindparam("new_version", type_=BigInteger)
+    return (
         update(Product)
-        .where(Product.id.in_([product.id for product in stock_by_product]), Store.id == Product.store_id)
-        .values({Product.stock_thousandths: stock_by_id, Product.version: version, Store.catalog_version: version})
-        .execution_options(synchronize_session=False)
+        .where(Product.id.in_(stock_by_id), Store.id == Product.store_id)
+        .values({Product.stock_thousandths: case(stock_by_id, value=Product.id)})
+        .values({Product.version: version, Store.catalog_version: version})
     )
+
+
+def write_stock_levels(transaction: StoreTransaction, stock_by_product: dict[Product, int]) -> None:
+    version = transaction.store.catalog_version + 1
+    parameters: dict[str, object] = {"new_version": version}
+    for index, (product, stock) in enumerate(stock_by_product.items()):
+        parameters |= {f"id_{index}": product.id, f"stock_{index}": stock}
+    # A product that was just added must have its row first.
+    transaction.session.flush()
+    transaction.session.connection().execute(build_stock_update(len(stock_by_product)), parameters)
     set_committed_value(transaction.store, "catalog_version", version)
     for product, stock in stock_by_product.items():
         set_committed_value(product, "stock_thousandths", stock)

@@ -56,7 +56,8 @@ class Member(Base):
         Index(None, "store_id", "reversed_licence_plate"),
         Index(None, "store_id", "erased_at", "last_active_at"),
         Index(None, "store_id", "birth_month", "last_active_at"),
-        Index(None, "store_id", "debt_cents"),
+        # Also covers the sum of all balances in a report.
+        Index(None, "store_id", "debt_cents", "balance_cents"),
         Index(None, "store_id", "joined_on"),
         CheckConstraint("bonus_cents >= 0 AND bonus_cents <= balance_cents", name="bonus_within_balance"),
         CheckConstraint("debt_cents >= 0", name="debt_not_negative"),
@@ -86,13 +87,17 @@ class Member(Base):
     last_visit_at: Mapped[datetime | None]
     erased_at: Mapped[datetime | None]
 
-    # An index matches only prefixes, so searches by suffix use reversed copies.
-    reversed_name: Mapped[str | None] = mapped_column(String(100), Computed("reverse(name)", persisted=True))
-    reversed_phone: Mapped[str | None] = mapped_column(String(11), Computed("reverse(phone)", persisted=True))
-    reversed_licence_plate: Mapped[str | None] = mapped_column(
-        String(MAX_LICENCE_PLATE_LENGTH), Computed("reverse(licence_plate)", persisted=True)
+    # An index matches only prefixes, so searches by suffix use reversed copies. No code loads the deferred ones.
+    reversed_name: Mapped[str | None] = mapped_column(
+        String(100), Computed("reverse(name)", persisted=True), deferred=True
     )
-    birth_month: Mapped[int | None] = mapped_column(Computed("month(birthday)", persisted=True))
+    reversed_phone: Mapped[str | None] = mapped_column(
+        String(11), Computed("reverse(phone)", persisted=True), deferred=True
+    )
+    reversed_licence_plate: Mapped[str | None] = mapped_column(
+        String(MAX_LICENCE_PLATE_LENGTH), Computed("reverse(licence_plate)", persisted=True), deferred=True
+    )
+    birth_month: Mapped[int | None] = mapped_column(Computed("month(birthday)", persisted=True), deferred=True)
     last_active_at: Mapped[datetime | None] = mapped_column(
         Computed("coalesce(last_visit_at, created_at)", persisted=True)
     )

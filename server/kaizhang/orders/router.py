@@ -14,9 +14,13 @@ router = APIRouter(tags=["orders"])
 
 
 @router.post("/orders", status_code=201)
-def create_order(body: OrderInput, access: WriteAccess) -> OrderOutput:
-    with access.write() as transaction:
-        return build_order_output(creation.create_order(transaction, body))
+async def create_order(body: OrderInput, access: ReadAccess) -> OrderOutput:
+    # For a synchronous handler, FastAPI would take a worker thread a second time to validate the response.
+    def write_order() -> OrderOutput:
+        with access.write() as transaction:
+            return build_order_output(creation.create_order(transaction, body))
+
+    return await access.run_queued(write_order)
 
 
 @router.get("/orders/attention")
