@@ -1,9 +1,12 @@
 """Loads the demo stores that the database lacks, replaying their past days on a fixed clock."""
 
+from concurrent.futures import ProcessPoolExecutor
+from contextlib import nullcontext
 from datetime import UTC, date, datetime, timedelta
 from random import Random
 
 from fastapi.testclient import TestClient
+from sqlalchemy import select
 
 from dev.demo.catalog import create_catalog
 from dev.demo.client import DemoClient
@@ -14,9 +17,11 @@ from dev.fake_providers import FakeProviderFactory
 from dev.fakes import FakeSmsGateway, FixedClock
 from kaizhang.app import create_app
 from kaizhang.core.clock import get_business_date, get_day_start
+from kaizhang.core.database import create_database_engine
 from kaizhang.events.bus import EventBus
 from kaizhang.runtime import Runtime, Services
 from kaizhang.settings import Settings
+from kaizhang.staff.models import Staff
 
 OPENING_TIME = timedelta(hours=8)
 BUSINESS_HOURS = timedelta(hours=13)
@@ -29,16 +34,38 @@ STORE_SETTINGS = {
 
 
 def load_demo_data(settings: Settings) -> None:
+    stores = list_missing_stores(settings)
+    if not stores:
+        return
+    # The first store has more history than all the others together, so a second process loads those meanwhile.
+    with ProcessPoolExecutor(1) as executor:
+        other_stores = executor.submit(load_stores, settings, stores[1:])
+        load_stores(settings, stores[:1])
+    other_stores.result()
+
+
+def list_missing_stores(settings: Settings) -> list[DemoStore]:
+    engine = create_database_engine(settings.database_url)
+    statement = select(Staff.active_phone).where(Staff.active_phone.in_(store.owner_phone for store in DEMO_STORES))
+    with engine.connect() as connection:
+        active_phones = set(connection.scalars(statement))
+    engine.dispose()
+    return [store for store in DEMO_STORES if store.owner_phone not in active_phones]
+
+
+def load_stores(settings: Settings, stores: list[DemoStore]) -> None:
     now = datetime.now(UTC)
     clock = FixedClock(now)
     app = create_app(settings, Services(clock, FakeSmsGateway(), FakeProviderFactory(clock), EventBus(), mailer=None))
     runtime: Runtime = app.state.runtime
-    http = TestClient(app)
-    for store in DEMO_STORES:
-        clock.set_time(get_day_start(get_business_date(now) - timedelta(days=store.day_count)))
-        owner = DemoClient(http, runtime, store.owner_phone)
-        if owner.staff_id is None:
+    # No job may run: on this clock, the other process's pending orders would look abandoned.
+    app.router.lifespan_context = lambda _: nullcontext()
+    # Outside a `with` block, the client would start an event loop and its threads for every request.
+    with TestClient(app) as http:
+        for store in stores:
             print(f"Loading the demo store {store.name}", flush=True)
+            clock.set_time(get_day_start(get_business_date(now) - timedelta(days=store.day_count)))
+            owner = DemoClient(http, runtime, store.owner_phone)
             owner.post("/stores", name=store.name, industry=store.industry)
             owner.sign_in()
             owner.post("/staff", phone=store.clerk_phone, name=store.clerk_name)

@@ -291,7 +291,12 @@ def upgrade() -> None:
         ["store_id", "birth_month", "last_active_at"],
         unique=False,
     )
-    op.create_index(op.f("ix_members_store_id_debt_cents"), "members", ["store_id", "debt_cents"], unique=False)
+    op.create_index(
+        op.f("ix_members_store_id_debt_cents_balance_cents"),
+        "members",
+        ["store_id", "debt_cents", "balance_cents"],
+        unique=False,
+    )
     op.create_index(
         op.f("ix_members_store_id_erased_at_last_active_at"),
         "members",
