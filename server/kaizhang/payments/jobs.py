@@ -1,10 +1,13 @@
+from collections.abc import Collection
 from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
 
+from kaizhang.orders.models import Payment
 from kaizhang.payments.models import ProviderCharge
+from kaizhang.payments.provider import ProviderMethod
 from kaizhang.payments.provider_tasks import run_provider_jobs
 from kaizhang.payments.reconciliation import open_charge, reconcile_payment
 from kaizhang.runtime import Runtime
@@ -15,10 +18,11 @@ BATCH_SIZE = 100
 CLAIM_DURATION = timedelta(seconds=45)
 
 
-def reconcile_due_payments(runtime: Runtime) -> None:
+def reconcile_due_payments(runtime: Runtime, methods: Collection[ProviderMethod] = tuple(ProviderMethod)) -> None:
     statement = (
         select(ProviderCharge.store_id, ProviderCharge.payment_id)
-        .where(ProviderCharge.next_check_at <= runtime.services.clock.now())
+        .join(ProviderCharge.payment)
+        .where(ProviderCharge.next_check_at <= runtime.services.clock.now(), Payment.method.in_(methods))
         .order_by(ProviderCharge.next_check_at)
         .limit(BATCH_SIZE)
     )
@@ -37,4 +41,5 @@ def _claim_and_reconcile(runtime: Runtime, store_id: UUID, payment_id: UUID) -> 
     reconcile_payment(runtime, store_id, payment_id)
 
 
-JOBS = [Job(reconcile_due_payments, interval_seconds=2)]
+# A run waits for its slowest call, so each provider has its own job and an outage delays no other provider.
+JOBS = [Job(partial(reconcile_due_payments, methods=[method]), interval_seconds=2) for method in ProviderMethod]

@@ -1,4 +1,5 @@
 import logging
+from collections.abc import Collection
 from datetime import timedelta
 from functools import partial
 from uuid import UUID
@@ -9,6 +10,7 @@ from kaizhang.access.transactions import open_store_transaction
 from kaizhang.core.errors import NotFoundError
 from kaizhang.orders.models import Order, OrderStatus, Payment, PaymentStatus
 from kaizhang.orders.queries import load_order
+from kaizhang.payments.provider import ProviderMethod
 from kaizhang.payments.provider_tasks import run_provider_jobs
 from kaizhang.refunds.cancellation import fail_order
 from kaizhang.refunds.models import RefundPart
@@ -22,10 +24,10 @@ BATCH_SIZE = 500
 ABANDONMENT_TIMEOUT = timedelta(minutes=15)
 
 
-def resume_pending_refunds(runtime: Runtime) -> None:
+def resume_pending_refunds(runtime: Runtime, methods: Collection[ProviderMethod] = tuple(ProviderMethod)) -> None:
     statement = (
         select(RefundPart.store_id, RefundPart.id)
-        .where(RefundPart.next_attempt_at <= runtime.services.clock.now())
+        .where(RefundPart.next_attempt_at <= runtime.services.clock.now(), RefundPart.method.in_(methods))
         .order_by(RefundPart.next_attempt_at)
         .limit(BATCH_SIZE)
     )
@@ -58,4 +60,7 @@ def _cancel_if_abandoned(runtime: Runtime, store_id: UUID, order_id: UUID) -> No
             fail_order(transaction, order)
 
 
-JOBS = [Job(resume_pending_refunds, interval_seconds=5), Job(cancel_abandoned_orders, interval_seconds=60)]
+JOBS = [
+    *(Job(partial(resume_pending_refunds, methods=[method]), interval_seconds=5) for method in ProviderMethod),
+    Job(cancel_abandoned_orders, interval_seconds=60),
+]

@@ -1,9 +1,9 @@
 """Polls, cancels and the job."""
 
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import ThreadPoolExecutor, as_completed
 from datetime import timedelta
 
-from kaizhang.payments.jobs import reconcile_due_payments
+from kaizhang.payments.jobs import JOBS, reconcile_due_payments
 from tests.payments.gateways import alipay, wechat
 from tests.support.concurrency import run_concurrently
 from tests.support.payments import (
@@ -196,3 +196,23 @@ def test_accepted_reverse_that_returned_nothing_is_sent_again(owner, run_job_aft
 
     assert (earlier["status"], earlier["chargeReturned"]) == ("failed", False)
     assert (get_stored_payment(owner, payment)["chargeReturned"], wechat_gateway.retained_cents) == (True, 0)
+
+
+def test_stalled_provider_does_not_delay_the_job_of_another(
+    owner, runtime, clock, without_earlier_charges, wechat_merchant, alipay_merchant
+):
+    wechat_merchant.scan_code(trade_state="paying")
+    alipay_payment = alipay_merchant.scan_code(trade_state="paying")
+    alipay_merchant.gateway.enter_password()
+    barrier = wechat_merchant.gateway.delay_reply("query")
+    clock.advance(timedelta(seconds=5))
+
+    with ThreadPoolExecutor() as executor:
+        finished_runs = as_completed(executor.submit(job.run, runtime) for job in JOBS)
+        for _ in range(2):
+            next(finished_runs).result()
+        barrier.wait_until_reached()
+        status = get_stored_payment(owner, alipay_payment)["status"]
+        barrier.release_call()
+
+    assert status == "succeeded"
