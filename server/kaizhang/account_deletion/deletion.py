@@ -2,7 +2,7 @@
 
 import shutil
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, select, update
 
 from kaizhang.access.dependencies import StoreAccess
 from kaizhang.access.transactions import StaffTransaction
@@ -10,7 +10,7 @@ from kaizhang.account_deletion.errors import ProviderMoneyUnresolvedError
 from kaizhang.auth.models import SignIn
 from kaizhang.auth.sms_codes import consume_sms_code
 from kaizhang.core.models import Base
-from kaizhang.orders.models import Payment, PaymentStatus
+from kaizhang.payments.models import ProviderCharge
 from kaizhang.refunds.models import RefundPart, RefundStatus
 from kaizhang.staff.employment import deactivate_clerk
 from kaizhang.staff.models import Staff
@@ -18,7 +18,7 @@ from kaizhang.stores.models import Store
 from kaizhang.uploads.storage import get_store_directory
 
 # Shown in the app in place of the clerk's name on their past orders.
-DELETED_CLERK_NAME = "已注销"
+DELETED_STAFF_NAME = "已注销"
 
 
 def delete_account(access: StoreAccess, code: str) -> None:
@@ -31,10 +31,16 @@ def delete_account(access: StoreAccess, code: str) -> None:
             delete_store(transaction)
         else:
             deactivate_clerk(transaction, transaction.staff)
-            transaction.staff.phone, transaction.staff.name = None, DELETED_CLERK_NAME
+        erase_staff_identity(transaction, phone)
     photo_directory = get_store_directory(access.runtime.settings.upload_directory, access.store_id)
     if is_owner and photo_directory.exists():
         shutil.rmtree(photo_directory)
+
+
+def erase_staff_identity(transaction: StaffTransaction, phone: str) -> None:
+    """Covers former stores too. Their locks are not needed: `phone` was active here, so none can reactivate it."""
+    statement = update(Staff).where(Staff.phone == phone, Staff.active_phone.is_(None))
+    transaction.session.execute(statement.values(phone=None, name=DELETED_STAFF_NAME))
 
 
 def delete_store(transaction: StaffTransaction) -> None:
@@ -51,9 +57,8 @@ def delete_store(transaction: StaffTransaction) -> None:
 def check_provider_money_resolved(transaction: StaffTransaction) -> None:
     """Deleting these rows would stop the jobs that return a customer's money."""
     store_id = transaction.store.id
-    has_open_payment = exists().where(
-        Payment.store_id == store_id, Payment.status.in_([PaymentStatus.PENDING, PaymentStatus.USER_PAYING])
-    )
+    # A payment that shows as failed is still checked while a debit may arrive or has yet to be returned.
+    has_open_charge = exists().where(ProviderCharge.store_id == store_id, ProviderCharge.next_check_at.is_not(None))
     has_open_refund = exists().where(RefundPart.store_id == store_id, RefundPart.status == RefundStatus.PENDING)
-    if transaction.session.scalar(select(has_open_payment | has_open_refund)):
+    if transaction.session.scalar(select(has_open_charge | has_open_refund)):
         raise ProviderMoneyUnresolvedError

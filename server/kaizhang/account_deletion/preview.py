@@ -16,8 +16,11 @@ def build_deletion_preview(transaction: StaffTransaction) -> DeletionPreviewOutp
         ).where(Member.store_id == transaction.store.id)
     ).one()
     remaining_visit_count = transaction.session.scalar(
-        select(func.sum(MemberCard.remaining_visits)).where(
+        select(func.sum(MemberCard.remaining_visits))
+        .join(Member)
+        .where(
             MemberCard.store_id == transaction.store.id,
+            Member.erased_at.is_(None),
             ~MemberCard.cancelled,
             or_(MemberCard.expires_at.is_(None), MemberCard.expires_at >= transaction.today),
         )

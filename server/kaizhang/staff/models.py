@@ -21,7 +21,7 @@ class Permission(StrEnum):
 
 class Staff(Base):
     __tablename__ = "staff"
-    __table_args__ = (UniqueConstraint("store_id", "phone"),)
+    __table_args__ = (UniqueConstraint("phone", "store_id"),)
 
     id: Mapped[PrimaryKey]
     store_id: Mapped[StoreId]

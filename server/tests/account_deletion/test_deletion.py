@@ -1,9 +1,12 @@
+from datetime import timedelta
 from io import BytesIO
 
+import pytest
 from PIL import Image
 from sqlalchemy import func, select
 
 from kaizhang.features import METADATA
+from kaizhang.payments.provider import CancelStatus
 from tests.support.api_client import ApiClient, get_error
 from tests.support.orders import (
     build_line,
@@ -109,4 +112,41 @@ def test_clerks_deletion_removes_their_identity_and_keeps_their_sales(owner, cle
     request_deletion(clerk, sms_gateway)
 
     assert (get_order(owner, order)["clerkName"], get_report(owner)["revenueCents"]) == ("已注销", 1000)
+    assert [staff["name"] for staff in owner.get("/staff")["items"]] == ["店主"]
+
+
+def test_deletion_waits_for_the_debit_of_a_failed_payment_to_be_returned(
+    owner, clock, payment_providers, sms_gateway, monkeypatch
+):
+    payment = pay_order(owner, create_sale(owner, 1000), "wechat", 1000, last_digit="2")
+    clock.advance(timedelta(seconds=6))
+    # The customer has paid, and the provider accepts the cancel without returning the money.
+    monkeypatch.setattr(payment_providers.providers["wechat"], "cancel_charge", lambda _trade: CancelStatus.CLOSED)
+    cancelled_payment = owner.post(f"/payments/{payment['id']}/cancel")
+
+    response = request_deletion(owner, sms_gateway)
+
+    assert pick_fields(cancelled_payment, "status", "chargeReturned") == ("failed", False)
+    assert get_error(response) == (409, "provider_money_unresolved")
+
+
+def test_preview_leaves_out_the_visits_of_an_erased_member(owner):
+    member = create_member(owner)
+    sell_visit_card(owner, member, create_product(owner, 3800), visits=10)
+    owner.delete(f"/members/{member['id']}")
+
+    assert owner.get("/account/deletion")["remainingVisitCount"] == 0
+
+
+@pytest.mark.parametrize("is_owner", [False, True])
+def test_deletion_removes_the_identity_from_a_former_store(owner, clerk, other_owner, sms_gateway, is_owner):
+    phone = clerk.staff["phone"]
+    clerk.post("/staff/leave")
+    if is_owner:
+        ApiClient.sign_in(owner.http, owner.runtime, phone).post("/stores", {"name": "小林水果", "industry": "produce"})
+    else:
+        other_owner.post("/staff", {"phone": phone, "name": "小林"})
+
+    request_deletion(ApiClient.sign_in(owner.http, owner.runtime, phone), sms_gateway)
+
     assert [staff["name"] for staff in owner.get("/staff")["items"]] == ["店主"]
