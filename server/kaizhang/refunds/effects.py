@@ -25,7 +25,7 @@ def calculate_effects(transaction: StoreTransaction, order: Order, refund: Refun
     refund.debt_restored_cents = refund.amount_cents if is_counted and order.kind is OrderKind.DEBT_SETTLEMENT else 0
     refund.coupon_returned = (
         order.member_coupon_id is not None
-        and _is_final_refund(order, refund)
+        and _is_full_refund(order, refund)
         and is_coupon_returnable(transaction, order.member_coupon_id)
     )
 
@@ -97,6 +97,13 @@ def _is_final_refund(order: Order, refund: Refund) -> bool:
     visit_qty = sum(line.refundable_qty_thousandths for line in order.lines if line.member_card_id)
     returns_all_visits = refund.visit_count * THOUSANDTHS_PER_UNIT == visit_qty
     return returns_all_visits and order.refunded_cents + refund.amount_cents == order.total_cents
+
+
+def _is_full_refund(order: Order, refund: Refund) -> bool:
+    """With a total of 0, any refund leaves no money to return, so only the returned quantities can tell."""
+    remaining_qty = sum(line.refundable_qty_thousandths for line in order.lines)
+    returns_all_lines = sum(line.qty_thousandths for line in refund.lines) == remaining_qty
+    return _is_final_refund(order, refund) and (order.total_cents > 0 or returns_all_lines)
 
 
 def _update_member(transaction: StoreTransaction, order: Order, member: Member, refund: Refund) -> None:

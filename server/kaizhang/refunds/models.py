@@ -31,7 +31,7 @@ class Refund(Base):
     status: Mapped[RefundStatus]
     # The sum of the parts. If one provider refuses its part and another does not, the sum of those that succeeded.
     amount_cents: Mapped[int]
-    # Returns the payment of a cancelled order. That order was never counted, so neither is this refund.
+    # Returns the payment of a cancelled order. That payment was never counted, so neither is its return.
     is_cancellation: Mapped[bool]
     restock: Mapped[bool]
     points_delta: Mapped[int] = mapped_column(default=0)

@@ -16,13 +16,15 @@ def record_succeeded_refund(transaction: StoreTransaction, order: Order, refund:
 
 def summarize_refund(order: Order, refund: Refund, succeeded_at: datetime) -> SummaryChanges:
     changes = SummaryChanges()
-    if refund.is_cancellation:
-        return changes
     for part in refund.active_parts:
+        # Cash beyond the debt returns a settlement, which was counted even if this order never was.
         if part.method is PaymentMethod.ON_ACCOUNT:
             changes.add_received(-part.cash_cents, PaymentMethod.CASH, part.staff_id)
-        elif part.method is not PaymentMethod.STORED_VALUE:
+        elif not part.method.needs_member and not refund.is_cancellation:
             changes.add_received(-part.amount_cents, part.method, part.staff_id)
+    if refund.is_cancellation:
+        return changes
+
     if order.kind is OrderKind.TOPUP:
         changes.add_total(Metric.TOPUP, -refund.amount_cents)
         changes.add_total(Metric.TOPUP_BONUS, -order.topup_bonus_cents if refund.balance_removed_cents else 0)

@@ -214,3 +214,15 @@ class TestAccess:
     def test_another_store_cannot_refund(self, other_owner, cash_order):
         assert get_error(post_refund(other_owner, cash_order)) == (404, "not_found")
         assert get_error(post_payment_refund(other_owner, cash_order["payments"][0], 1)) == (404, "not_found")
+
+
+@pytest.mark.parametrize(("refunded_qty", "coupon_status"), [("1", "redeemed"), ("2", "issued")])
+def test_coupon_that_covered_the_whole_total_returns_only_with_all_the_goods(
+    owner, member, refunded_qty, coupon_status
+):
+    line = build_line(create_product(owner, 1000), "2")
+    order = create_order(owner, line, member=member, memberCouponId=issue_coupon(owner, member, 2000))
+
+    refund_order(owner, order, lines=[select_line(order, 0, refunded_qty)])
+
+    assert get_member(owner, member)["coupons"][0]["status"] == coupon_status

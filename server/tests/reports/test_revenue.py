@@ -158,3 +158,13 @@ def test_reversed_or_too_long_range_is_refused(owner, last_date):
     response = owner.request("GET", f"/reports/summary?from=2027-01-01&to={last_date}")
 
     assert get_error(response) == (422, "invalid_input")
+
+
+def test_cash_returned_by_cancelling_a_settled_on_account_payment_leaves_the_drawer(owner):
+    member = create_member(owner)
+    order = create_sale(owner, 4500, member=member, paid={"on_account": 1000})
+    create_order(owner, kind="debt_settlement", member=member, amountCents=1000, paid={"cash": 1000})
+
+    owner.post(f"/orders/{order['id']}/cancel")
+
+    assert get_report(owner)["receivedCents"] == 0

@@ -130,7 +130,7 @@ class RefundModel(OrderModel):
         self.provider_balances[payment.method] -= amount
         if order.status != "failed":
             self.report_money(order, payment.method, -amount)
-            self.report[self.today, "received", "cash"] -= cash_excess
+        self.report[self.today, "received", "cash"] -= cash_excess
 
     def update_refunded_order(self, order, amount):
         if order.member:
@@ -140,5 +140,8 @@ class RefundModel(OrderModel):
             order.member.debt += amount
         has_visits = any(line.card and line.returned_qty < line.qty for line in order.lines)
         order.status = "partially_refunded" if has_visits or order.refunded < order.total else "refunded"
-        if order.status == "refunded" and order.coupon and self.today <= order.coupon.last_day:
+        is_full = order.status == "refunded" and (
+            order.total or all(line.returned_qty == line.qty for line in order.lines)
+        )
+        if is_full and order.coupon and self.today <= order.coupon.last_day:
             order.coupon.is_taken = False
