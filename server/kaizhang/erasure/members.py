@@ -7,8 +7,8 @@ from sqlalchemy import or_, select, update
 from kaizhang.access.transactions import StoreTransaction
 from kaizhang.erasure.errors import MemberHasOpenOrderError, MemberNotSettledError
 from kaizhang.members.lookup import get_member
-from kaizhang.members.models import Member
-from kaizhang.orders.models import Order, OrderStatus, Payment
+from kaizhang.members.models import LedgerEntry, Member
+from kaizhang.orders.models import Order, OrderLine, OrderStatus, Payment
 
 
 def erase_member(transaction: StoreTransaction, member_id: UUID) -> None:
@@ -20,7 +20,7 @@ def erase_member(transaction: StoreTransaction, member_id: UUID) -> None:
     member.phone = member.card_number = member.licence_plate = None
     member.birthday = None
     member.erased_at = transaction.now
-    transaction.session.execute(update(Order).where(Order.member_id == member.id).values(licence_plate=None))
+    clear_typed_text(transaction, member)
     transaction.publish("members", "orders")
 
 
@@ -34,3 +34,17 @@ def check_settled(transaction: StoreTransaction, member: Member) -> None:
     )
     if order_number is not None:
         raise MemberHasOpenOrderError(member, order_number)
+
+
+def clear_typed_text(transaction: StoreTransaction, member: Member) -> None:
+    """A plate, a note or a reason can name the member. This is the only update of a ledger entry."""
+    order_ids = select(Order.id).where(Order.member_id == member.id)
+    noted_line_ids = select(OrderLine.id).where(OrderLine.order_id.in_(order_ids), OrderLine.note.is_not(None))
+    # MariaDB 10 does not use an index for the subquery of an UPDATE.
+    line_ids = transaction.session.scalars(noted_line_ids).all()
+    for statement in (
+        update(Order).where(Order.member_id == member.id).values(licence_plate=None),
+        update(OrderLine).where(OrderLine.id.in_(line_ids)).values(note=None),
+        update(LedgerEntry).where(LedgerEntry.member_id == member.id).values(reason=None),
+    ):
+        transaction.session.execute(statement)

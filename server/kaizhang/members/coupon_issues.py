@@ -3,11 +3,10 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, func, insert, select
+from sqlalchemy import Select, insert, select
 from sqlalchemy.orm import joinedload
 
 from kaizhang.access.transactions import StoreTransaction
-from kaizhang.core.clock import get_day_start
 from kaizhang.core.errors import NotFoundError
 from kaizhang.core.models import generate_id
 from kaizhang.core.outputs import build_output
@@ -85,12 +84,3 @@ def list_issued_coupons(transaction: StoreTransaction, coupon_id: UUID, query: C
         for row in rows
     ]
     return IssuedCouponPage(items=items, next_cursor=next_cursor)
-
-
-def sum_month_sales_cents(transaction: StoreTransaction) -> int:
-    """Sum the totals of this month's orders that hold a coupon."""
-    month_start = get_day_start(transaction.today.replace(day=1))
-    statement = select(func.sum(MemberCoupon.redeemed_order_total_cents)).where(
-        MemberCoupon.store_id == transaction.store.id, MemberCoupon.redeemed_at >= month_start
-    )
-    return int(transaction.session.scalar(statement) or 0)

@@ -15,7 +15,6 @@ from kaizhang.members.schemas import (
     CouponIssueInput,
     CouponIssueOutput,
     CouponIssueQuery,
-    CouponSalesOutput,
     IssuedCouponPage,
     MemberFilter,
     MemberTotalsOutput,
@@ -52,12 +51,6 @@ def count_coupon_recipients(
     with access.read(OWNER) as transaction:
         recipients = coupon_issues.select_recipients(transaction, transaction.get_row(Coupon, coupon_id), member_filter)
         return RecipientCountOutput(recipient_count=count_rows(transaction, recipients))
-
-
-@router.get("/coupon-sales")
-def get_coupon_sales(access: ReadAccess) -> CouponSalesOutput:
-    with access.read(OWNER) as transaction:
-        return CouponSalesOutput(month_sales_cents=coupon_issues.sum_month_sales_cents(transaction))
 
 
 @router.post("/members/{member_id}/coupon-exchanges", status_code=201)

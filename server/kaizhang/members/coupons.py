@@ -67,11 +67,3 @@ def release_coupon(transaction: StoreTransaction, member_coupon_id: UUID) -> Non
 
 def is_coupon_returnable(transaction: StoreTransaction, member_coupon_id: UUID) -> bool:
     return transaction.today <= get_member_coupon(transaction, member_coupon_id).coupon.valid_to
-
-
-def return_coupon(transaction: StoreTransaction, member_coupon_id: UUID) -> bool:
-    """Release the coupon of a fully refunded order if it is still valid. Return whether it was released."""
-    if not is_coupon_returnable(transaction, member_coupon_id):
-        return False
-    release_coupon(transaction, member_coupon_id)
-    return True

@@ -266,7 +266,3 @@ class IssuedCouponOutput(OutputModel):
 
 class IssuedCouponPage(Page[IssuedCouponOutput]):
     pass
-
-
-class CouponSalesOutput(OutputModel):
-    month_sales_cents: int

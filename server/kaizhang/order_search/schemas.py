@@ -42,3 +42,7 @@ class OrderDayOutput(OutputModel):
 
 class OrderPage(Page[OrderOutput]):
     days: list[OrderDayOutput] = Field(description="One entry for each day that has an order in `items`.")
+
+
+class CouponSalesOutput(OutputModel):
+    month_sales_cents: int

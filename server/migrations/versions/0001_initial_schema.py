@@ -353,7 +353,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_staff_store_id")),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("active_phone", name=op.f("uq_staff_active_phone")),
-        sa.UniqueConstraint("store_id", "phone", name=op.f("uq_staff_store_id_phone")),
+        sa.UniqueConstraint("phone", "store_id", name=op.f("uq_staff_phone_store_id")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )

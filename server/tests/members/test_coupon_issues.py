@@ -5,7 +5,16 @@ import pytest
 from tests.support.api_client import get_error
 from tests.support.concurrency import run_concurrently
 from tests.support.members import add_member, create_coupon, get_coupon, post_issue, post_member_write, record_opening
-from tests.support.orders import create_sale, generate_client_ref, get_ledger, get_member, pick_fields, refund_order
+from tests.support.orders import (
+    create_sale,
+    generate_client_ref,
+    get_ledger,
+    get_member,
+    issue_coupon,
+    pick_fields,
+    refund_order,
+    refund_payment,
+)
 
 
 @pytest.fixture
@@ -167,3 +176,15 @@ def test_exchange_for_a_fully_issued_coupon_keeps_the_points(owner, member):
 
 def test_coupon_without_a_points_cost_is_not_exchanged(owner, coupon, member):
     assert get_error(post_exchange(owner, member, coupon)) == (409, "coupon_not_exchangeable")
+
+
+def test_coupon_sales_leave_out_a_pending_order(owner, member):
+    create_sale(owner, 6000, member=member, memberCouponId=issue_coupon(owner, member, 1000))
+
+    assert owner.get("/coupon-sales") == {"monthSalesCents": 0}
+
+
+def test_coupon_sales_deduct_a_partial_refund(owner, coupon, member):
+    refund_payment(owner, redeem_coupon(owner, coupon, member)["payments"][0], 1200)
+
+    assert owner.get("/coupon-sales") == {"monthSalesCents": 3800}

@@ -1,6 +1,16 @@
 from tests.support.api_client import get_error
-from tests.support.members import add_member, list_member_names, record_opening
-from tests.support.orders import create_sale, get_ledger, get_member, get_order, pick_fields, top_up
+from tests.support.members import add_member, list_member_names, post_member_write, record_opening
+from tests.support.orders import (
+    build_line,
+    create_order,
+    create_product,
+    create_sale,
+    get_ledger,
+    get_member,
+    get_order,
+    pick_fields,
+    top_up,
+)
 
 TODAY = {"from": "2027-01-10", "to": "2027-01-10"}
 
@@ -74,3 +84,20 @@ def test_erased_member_cannot_be_edited(owner, member):
     erase_member(owner, member)
 
     assert get_error(owner.request("PATCH", f"/members/{member['id']}", {"name": "王芳"})) == (409, "member_erased")
+
+
+def test_erasure_removes_typed_reasons_from_the_ledger(owner, member):
+    post_member_write(owner, member, "points-adjustments", pointsDelta=10, reason="王芳生日")
+
+    erase_member(owner, member)
+
+    assert pick_fields(get_ledger(owner, member)[0], "pointsDelta", "reason") == (10, None)
+
+
+def test_erasure_removes_line_notes_from_that_members_orders_only(owner, member):
+    line = build_line(create_product(owner, 3000), note="送到王芳家")
+    orders = [create_order(owner, line, member=each, paid={"cash": 3000}) for each in (member, add_member(owner))]
+
+    erase_member(owner, member)
+
+    assert [get_order(owner, order)["lines"][0]["note"] for order in orders] == [None, "送到王芳家"]
