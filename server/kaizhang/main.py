@@ -1,9 +1,13 @@
-"""The production entry: `uvicorn --factory kaizhang.main:create_production_app`."""
+"""The production application, which `python -m kaizhang` runs in each worker."""
 
+import os
+import tempfile
+import time
+from pathlib import Path
 from typing import Self
 
 from fastapi import FastAPI
-from pydantic import HttpUrl, SecretStr, field_validator, model_validator
+from pydantic import Field, HttpUrl, SecretStr, field_validator, model_validator
 
 from kaizhang.app import create_app
 from kaizhang.auth.sms_gateway import WebhookSmsGateway, decode_webhook_secret
@@ -16,9 +20,14 @@ from kaizhang.runtime import Services
 from kaizhang.settings import Settings
 
 LOOPBACK_HOSTS = ("127.0.0.1", "[::1]", "localhost")
+# UTC+8 in POSIX notation, which needs no time zone files on the host.
+CHINA_STANDARD_TIME = "CST-8"
 
 
 class ProductionSettings(Settings):
+    host: str = "127.0.0.1"
+    port: int = 8000
+    worker_count: int = Field(1, ge=1)
     sms_webhook_url: HttpUrl
     sms_webhook_secret: SecretStr
     redis_url: str | None = None
@@ -42,6 +51,22 @@ class ProductionSettings(Settings):
         decode_webhook_secret(secret.get_secret_value())
         return secret
 
+    @field_validator("upload_directory")
+    @classmethod
+    def check_directory_writable(cls, directory: Path) -> Path:
+        # It is not created here: a missing directory can be a shared volume that failed to mount.
+        try:
+            tempfile.TemporaryFile(dir=directory).close()
+        except OSError as error:
+            raise ValueError(f"must be an existing, writable directory: {error.strerror}") from error
+        return directory
+
+    @model_validator(mode="after")
+    def require_redis_for_workers(self) -> Self:
+        if self.worker_count > 1 and not self.redis_url:
+            raise ValueError("REDIS_URL is required when WORKER_COUNT is above 1, or phones miss live updates")
+        return self
+
     @model_validator(mode="after")
     def require_smtp_sender(self) -> Self:
         if self.smtp_host and not self.smtp_sender:
@@ -49,7 +74,14 @@ class ProductionSettings(Settings):
         return self
 
 
+def set_process_time_zone() -> None:
+    """Alipay reads a request's timestamp as Beijing time, and its SDK sends the local time without an offset."""
+    os.environ["TZ"] = CHINA_STANDARD_TIME
+    time.tzset()
+
+
 def create_production_app() -> FastAPI:
+    set_process_time_zone()
     configure_logging()
     settings = ProductionSettings()
     clock = SystemClock()

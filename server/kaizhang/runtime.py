@@ -37,7 +37,9 @@ class Runtime:
     def __init__(self, settings: Settings, services: Services) -> None:
         self.settings = settings
         self.services = services
-        self.engine = create_database_engine(settings.database_url, settings.database_pool_size)
+        self.engine = create_database_engine(
+            settings.database_url, settings.database_pool_size, settings.database_timeout_seconds
+        )
         self.session_factory = create_session_factory(self.engine)
         self._write_semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
 

@@ -80,7 +80,7 @@ async def get_token_claims(
 ) -> TokenClaims:
     if credentials is None:
         raise NotSignedInError("The Authorization header has no bearer token")
-    return decode_token(credentials.credentials, runtime.settings.token_secret, runtime.services.clock.now())
+    return decode_token(credentials.credentials, runtime.settings.accepted_token_secrets, runtime.services.clock.now())
 
 
 CurrentClaims = Annotated[TokenClaims, Depends(get_token_claims)]

@@ -1,7 +1,10 @@
 """Signed bearer tokens."""
 
+from collections.abc import Sequence
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 import jwt
@@ -32,12 +35,16 @@ def encode_token(claims: TokenClaims, secret: SecretStr, expires_at: datetime) -
     return jwt.encode(payload, load_key(secret), ALGORITHM)
 
 
-def decode_token(token: str, secret: SecretStr, now: datetime) -> TokenClaims:
-    try:
-        # PyJWT would compare `exp` with the system time instead of the injected clock.
-        payload = jwt.decode(token, load_key(secret), [ALGORITHM], {"verify_exp": False, "require": ["exp"]})
-    except jwt.InvalidTokenError as error:
-        raise NotSignedInError("The bearer token is not valid") from error
+def read_signed_payload(token: str, secrets: Sequence[SecretStr]) -> dict[str, Any]:
+    for secret in secrets:
+        with suppress(jwt.InvalidTokenError):
+            # PyJWT would compare `exp` with the system time instead of the injected clock.
+            return jwt.decode(token, load_key(secret), [ALGORITHM], {"verify_exp": False, "require": ["exp"]})
+    raise NotSignedInError("The bearer token is not valid")
+
+
+def decode_token(token: str, secrets: Sequence[SecretStr], now: datetime) -> TokenClaims:
+    payload = read_signed_payload(token, secrets)
     if payload["exp"] <= now.timestamp():
         raise NotSignedInError("The bearer token has expired")
     if "store" not in payload:

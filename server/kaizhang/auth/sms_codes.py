@@ -1,6 +1,7 @@
 """One-time codes: their rate limits, delivery and verification."""
 
 import hmac
+import ipaddress
 import math
 import secrets
 from datetime import datetime, timedelta
@@ -19,9 +20,11 @@ MAX_ATTEMPTS = 5
 RESEND_INTERVAL = timedelta(minutes=1)
 LONGEST_LIMIT_WINDOW = timedelta(days=1)
 PHONE_LIMITS = {LONGEST_LIMIT_WINDOW: 10, timedelta(hours=1): 5, RESEND_INTERVAL: 1}
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 
-def send_sms_code(runtime: Runtime, phone: str, client_address: str) -> None:
+def send_sms_code(runtime: Runtime, phone: str, client_host: str) -> None:
+    client_address = normalize_client_address(client_host)
     code = f"{secrets.randbelow(1_000_000):06d}"
     code_id = generate_id()
     address_limits = {timedelta(hours=1): runtime.settings.sms_hourly_limit_per_address}
@@ -40,6 +43,19 @@ def send_sms_code(runtime: Runtime, phone: str, client_address: str) -> None:
         with runtime.session_factory.begin() as session:
             session.execute(delete(SmsCode).where(SmsCode.id == code_id))
         raise
+
+
+def normalize_client_address(host: str) -> str:
+    """An IPv6 subscriber holds a whole network, which counts as one address. `host` can be any text of a proxy."""
+    try:
+        address = ipaddress.ip_address(host)
+    except ValueError:
+        return "unknown"
+    if isinstance(address, ipaddress.IPv4Address):
+        return str(address)
+    return str(
+        address.ipv4_mapped or ipaddress.IPv6Network((int(address), IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+    )
 
 
 def check_limits(

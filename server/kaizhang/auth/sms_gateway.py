@@ -43,6 +43,8 @@ class WebhookSmsGateway:
         }
         try:
             httpx2.post(self.url, content=body, headers=headers, timeout=WEBHOOK_TIMEOUT_SECONDS).raise_for_status()
+        except httpx2.HTTPStatusError as error:
+            raise SmsUnavailableError(f"The SMS webhook answered with status {error.response.status_code}") from error
         except httpx2.HTTPError as error:
             raise SmsUnavailableError(f"The SMS webhook failed with {type(error).__name__}") from error
 

@@ -2,6 +2,8 @@
 
 import base64
 from collections.abc import Sequence
+from datetime import datetime
+from functools import cache
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
@@ -10,7 +12,7 @@ from sqlalchemy import ColumnElement, Select, and_, or_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from kaizhang.core.errors import InvalidInputError
-from kaizhang.core.schemas import InputModel, OutputModel
+from kaizhang.core.schemas import InputModel, OutputModel, Timestamp
 
 MAX_PAGE_SIZE = 200
 
@@ -64,8 +66,14 @@ def decode_cursor(cursor: str, columns: SortColumns) -> list[object]:
     try:
         values = from_json(base64.urlsafe_b64decode(cursor))
         return [
-            TypeAdapter(column.type.python_type).validate_python(value)
+            get_sort_value_adapter(column.type.python_type).validate_python(value)
             for column, value in zip(columns, values, strict=True)
         ]
     except (TypeError, ValueError) as error:
         raise InvalidInputError("cursor is not a nextCursor of this list") from error
+
+
+@cache
+def get_sort_value_adapter(value_type: type) -> TypeAdapter[object]:
+    # A datetime at either end of Python's range overflows when it is converted to UTC.
+    return TypeAdapter(Timestamp if value_type is datetime else value_type)

@@ -3,6 +3,7 @@
 import asyncio
 import json
 import logging
+import time
 from collections.abc import AsyncIterator, Collection
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager, suppress
@@ -19,6 +20,8 @@ CHANNEL = "kaizhang:events"
 SOCKET_TIMEOUT_SECONDS = 1
 RECONNECT_DELAY_SECONDS = 1
 HEALTH_CHECK_INTERVAL_SECONDS = 30
+# Each send to an unresponsive Redis lasts until its timeout, so the queue would otherwise grow for the whole outage.
+MAX_QUEUE_SECONDS = 2
 
 
 class RedisEventBus(EventBus):
@@ -47,9 +50,11 @@ class RedisEventBus(EventBus):
     def publish(self, store_id: UUID, topics: Collection[Topic]) -> None:
         self.deliver(store_id, topics)
         message = json.dumps({"origin": self._origin, "storeId": store_id.hex, "topics": list(topics)})
-        self._sender.submit(self._send_message, message)
+        self._sender.submit(self._send_message, message, time.monotonic() + MAX_QUEUE_SECONDS)
 
-    def _send_message(self, message: str) -> None:
+    def _send_message(self, message: str, deadline: float) -> None:
+        if time.monotonic() > deadline:
+            return
         try:
             self._client.publish(CHANNEL, message)
         except redis.RedisError as error:

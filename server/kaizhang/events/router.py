@@ -43,7 +43,7 @@ async def authenticate_socket(websocket: WebSocket, runtime: Runtime) -> StoreAc
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect
     token = AuthenticationMessage.model_validate_json(message.get("text") or "").token
-    claims = decode_token(token, runtime.settings.token_secret, runtime.services.clock.now())
+    claims = decode_token(token, runtime.settings.accepted_token_secrets, runtime.services.clock.now())
     return create_store_access(runtime, claims)
 
 

@@ -1,3 +1,6 @@
+import secrets
+from ipaddress import IPv4Address
+
 import pytest
 from fastapi.testclient import TestClient
 
@@ -10,6 +13,6 @@ def phone():
 
 
 @pytest.fixture
-def http(shared_app, runtime, request):
+def http(shared_app, runtime):
     """Each test has its own client address, so that tests do not share the per-address limit."""
-    return TestClient(shared_app, client=(request.node.name[-64:], 50000))
+    return TestClient(shared_app, client=(str(IPv4Address("10.0.0.0") + secrets.randbits(24)), 50000))

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlalchemy import select
 
 from kaizhang.auth.errors import SmsUnavailableError
@@ -100,6 +101,30 @@ def test_address_limit_spans_phones(http, runtime, monkeypatch):
     monkeypatch.setattr(runtime.settings, "sms_hourly_limit_per_address", 2)
 
     assert [request_code(http, generate_phone()).status_code for _ in range(3)] == [200, 200, 429]
+
+
+@pytest.mark.parametrize(
+    ("first_host", "second_host", "expected_status"),
+    [
+        ("2001:db8:0:1::1", "2001:db8:0:1::2", 429),
+        ("2001:db8:0:2::1", "2001:db8:0:3::1", 200),
+        ("192.0.2.1", "::ffff:192.0.2.1", 429),
+        ("192.0.2.2", "192.0.2.3", 200),
+    ],
+)
+def test_address_limit_applies_per_subscriber(
+    shared_app, runtime, monkeypatch, first_host, second_host, expected_status
+):
+    monkeypatch.setattr(runtime.settings, "sms_hourly_limit_per_address", 1)
+    request_code(TestClient(shared_app, client=(first_host, 50000)), generate_phone())
+
+    response = request_code(TestClient(shared_app, client=(second_host, 50000)), generate_phone())
+
+    assert response.status_code == expected_status
+
+
+def test_forwarded_host_that_is_not_an_address_is_accepted(shared_app, runtime, phone):
+    assert request_code(TestClient(shared_app, client=("x" * 100, 50000)), phone).status_code == 200
 
 
 def test_failed_delivery_can_be_retried_at_once(http, phone, sms_gateway, monkeypatch):

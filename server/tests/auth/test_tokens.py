@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from pydantic import SecretStr
 
 from kaizhang.auth.jobs import delete_expired_auth_rows
 from tests.support.api_client import ApiClient, get_error
@@ -47,3 +48,13 @@ def test_token_with_another_tokens_signature_is_refused(owner, other_owner):
     owner.token = f"{owner.token.rpartition('.')[0]}.{other_owner.token.rpartition('.')[2]}"
 
     assert get_error(owner.request("GET", "/auth/session")) == (401, "not_signed_in")
+
+
+def test_renewal_carries_a_sign_in_across_a_secret_rotation(owner, other_owner, runtime, monkeypatch):
+    monkeypatch.setattr(runtime.settings, "secondary_token_secret", runtime.settings.token_secret)
+    monkeypatch.setattr(runtime.settings, "token_secret", SecretStr("replacement-token-secret-0123456789"))
+    owner.token = owner.post("/auth/renew")["token"]
+
+    monkeypatch.setattr(runtime.settings, "secondary_token_secret", None)
+
+    assert [client.request("GET", "/auth/session").status_code for client in (owner, other_owner)] == [200, 401]

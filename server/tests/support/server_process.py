@@ -33,8 +33,9 @@ def wait_for_port(port, process):
 
 
 @contextmanager
-def run_listening_process(command, port, environment=None):
-    with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env={**os.environ, **(environment or {})}) as process:
+def run_listening_process(command, port, environment=None, **options):
+    """`options` are passed to `subprocess.Popen`."""
+    with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=os.environ | (environment or {}), **options) as process:
         try:
             wait_for_port(port, process)
             yield process
