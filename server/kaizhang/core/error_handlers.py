@@ -7,10 +7,11 @@ from fastapi import FastAPI, Request
 from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from kaizhang.core.database import is_transient_error
 from kaizhang.core.errors import ApiError, InvalidInputError, ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
@@ -26,6 +27,8 @@ def build_error_response(error: ApiError) -> JSONResponse:
 def install_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        if isinstance(error, ServiceUnavailableError):
+            logger.warning("%s: %s", error.code, error.message)
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
@@ -46,9 +49,11 @@ def install_error_handlers(app: FastAPI) -> None:
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail, "details": {}}
         return JSONResponse(body, error.status_code, error.headers)
 
-    @app.exception_handler(OperationalError)
+    @app.exception_handler(DBAPIError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
         """A lost connection, lock timeout or deadlock. A retry is safe because writes carry a `clientRef`."""
-        logger.warning("Database unavailable: %s", error)
+        if isinstance(error, DBAPIError) and not is_transient_error(error):
+            raise error
+        logger.warning("Database unavailable: %s", error.orig if isinstance(error, DBAPIError) else error)
         return build_error_response(ServiceUnavailableError("The database did not complete the request; retry it"))

@@ -52,6 +52,14 @@ class InvalidInputError(ApiError):
     code = "invalid_input"
 
 
+class InternalError(ApiError):
+    status_code = 500
+    code = "internal_error"
+
+    def __init__(self, request_id: str) -> None:
+        super().__init__(f"Unexpected error; the server's log has it under {request_id}", {"requestId": request_id})
+
+
 class ServiceUnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"

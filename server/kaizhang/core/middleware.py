@@ -8,7 +8,8 @@ from contextvars import ContextVar
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from kaizhang.core.errors import TooLargeError
+from kaizhang.core.error_handlers import build_error_response
+from kaizhang.core.errors import InternalError, TooLargeError
 
 logger = logging.getLogger("kaizhang.requests")
 current_request_id: ContextVar[str] = ContextVar("current_request_id", default="-")
@@ -20,7 +21,10 @@ MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 
 class RequestIdMiddleware:
-    """Gives each request an id for its log lines and its `X-Request-Id` header, and logs its result."""
+    """Gives each request an id for its log lines and its `X-Request-Id` header, and logs its result.
+
+    It also answers an unexpected exception, because Starlette's own 500 response is sent outside every middleware.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -32,16 +36,25 @@ class RequestIdMiddleware:
         request_id = secrets.token_hex(8)
         current_request_id.set(request_id)
         start_time = time.perf_counter()
+        has_response_started = False
 
         async def send_with_request_id(message: Message) -> None:
+            nonlocal has_response_started
             if message["type"] == "http.response.start":
+                has_response_started = True
                 MutableHeaders(scope=message)["X-Request-Id"] = request_id
                 elapsed_ms = (time.perf_counter() - start_time) * 1000
                 # The query string is left out: a member search holds a phone number.
                 logger.info("%s %r %d %.0f ms", scope["method"], scope["path"], message["status"], elapsed_ms)
             await send(message)
 
-        await self.app(scope, receive, send_with_request_id)
+        try:
+            await self.app(scope, receive, send_with_request_id)
+        except Exception:
+            if has_response_started:
+                raise
+            logger.exception("%s %r raised an unexpected exception", scope["method"], scope["path"])
+            await build_error_response(InternalError(request_id))(scope, receive, send_with_request_id)
 
 
 class BodyLimitMiddleware:

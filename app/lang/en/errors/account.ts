@@ -2,6 +2,7 @@ export const accountErrors = {
   unknown: 'Something went wrong. Please try again.',
   network_error: 'Cannot reach the server. Check the connection and try again.',
   timeout: 'The server is taking too long. Please try again.',
+  internal_error: 'Something went wrong on the server. Please try again.',
   service_unavailable: 'The server is busy. Please try again in a moment.',
   not_signed_in: 'You were signed out. Please sign in again.',
   permission_denied: 'You do not have permission for this. Ask the owner.',

@@ -5,6 +5,7 @@ export const accountErrors: ChineseTranslation<typeof source> = {
   unknown: '出了点问题，请再试一次',
   network_error: '连不上服务器，请检查网络后重试',
   timeout: '网络太慢，服务器没有响应，请重试',
+  internal_error: '服务器出了点问题，请稍后再试',
   service_unavailable: '服务器正忙，请稍后再试',
   not_signed_in: '登录已失效，请重新登录',
   permission_denied: '你没有这项权限，请联系店主',
