@@ -2,8 +2,8 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import Protocol
 
+from kaizhang.core.clock import Clock
 from kaizhang.payments.provider import (
     CancelStatus,
     ChargeRequest,
@@ -26,10 +26,6 @@ UNREACHABLE_DIGIT = "4"
 PASSWORD_ENTRY_DURATION = timedelta(seconds=5)
 
 
-class TimeSource(Protocol):
-    def now(self) -> datetime: ...
-
-
 @dataclass
 class FakeTrade:
     outcome_digit: str
@@ -40,7 +36,7 @@ class FakeTrade:
 class FakeProvider:
     min_cancel_delay = timedelta(0)
 
-    def __init__(self, method: ProviderMethod, clock: TimeSource) -> None:
+    def __init__(self, method: ProviderMethod, clock: Clock) -> None:
         self.merchant_id = f"fake-{method}"
         self.trades: dict[str, FakeTrade] = {}
         self.refunds: dict[str, RefundRequest] = {}
@@ -100,7 +96,7 @@ class FakeProvider:
 class FakeProviderFactory:
     """Gives every store all three providers, with or without credentials."""
 
-    def __init__(self, clock: TimeSource) -> None:
+    def __init__(self, clock: Clock) -> None:
         self.providers = {method: FakeProvider(method, clock) for method in ProviderMethod}
 
     def is_available(self, method: ProviderMethod) -> bool:

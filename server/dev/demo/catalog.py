@@ -4,9 +4,9 @@ from pathlib import Path
 
 from dev.demo.client import DemoClient, Resource
 from dev.demo.stores import DemoProduct
+from kaizhang.catalog.models import WEIGHT_UNITS
 
 PICTURE_DIRECTORY = Path(__file__).parent / "pictures"
-WEIGHT_UNITS = ("kg", "斤")
 COST_PCT = 62
 
 

@@ -23,8 +23,10 @@ class DemoClient:
         self._headers = {"Authorization": f"Bearer {result.token}"}
         self.staff_id = str(result.staff.id) if result.staff else None
 
-    def send_request(self, method: str, path: str, **options: Any) -> Resource:  # noqa: ANN401 - passed on to httpx2.
-        response = self._http.request(method, path, headers=self._headers, **options)
+    def send_request(
+        self, method: str, path: str, json: object = None, files: dict[str, tuple[str, bytes]] | None = None
+    ) -> Resource:
+        response = self._http.request(method, path, headers=self._headers, json=json, files=files)
         if not response.is_success:
             raise RuntimeError(f"Demo request {method} {path} failed: {response.text}")
         resource: Resource = response.json()

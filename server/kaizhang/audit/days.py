@@ -2,15 +2,16 @@
 
 from collections import Counter, defaultdict
 from collections.abc import Iterator, Sequence
-from datetime import date, datetime, timedelta
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, union
-from sqlalchemy.orm import InstrumentedAttribute, Session, selectinload
+from sqlalchemy import and_, select, union
+from sqlalchemy.orm import Session, selectinload
 
 from kaizhang.audit.discrepancies import Discrepancy, compare_fields
 from kaizhang.audit.orders import audit_order
-from kaizhang.core.clock import get_business_date, get_day_start
+from kaizhang.core.clock import get_business_date
+from kaizhang.core.periods import build_period_condition
 from kaizhang.members.models import BalanceReturn
 from kaizhang.orders.models import Order, OrderLine
 from kaizhang.orders.order_summary import summarize_order
@@ -30,7 +31,7 @@ def list_active_days(session: Session, store_id: UUID) -> list[date]:
 
 
 def audit_day(session: Session, store_id: UUID, day: date) -> Iterator[Discrepancy]:
-    is_sold_on_day = and_(Order.store_id == store_id, _build_day_condition(Order.sold_at, day))
+    is_sold_on_day = and_(Order.store_id == store_id, build_period_condition(Order.sold_at, day, day))
     options = (selectinload(Order.lines).joinedload(OrderLine.product), selectinload(Order.payments))
     orders = session.scalars(select(Order).where(is_sold_on_day).options(*options)).all()
     refunds_by_order_id = defaultdict(list)
@@ -49,16 +50,14 @@ def audit_day(session: Session, store_id: UUID, day: date) -> Iterator[Discrepan
     )
 
 
-def _build_day_condition(column: InstrumentedAttribute[datetime], day: date) -> ColumnElement[bool]:
-    return and_(column >= get_day_start(day), column < get_day_start(day + timedelta(days=1)))
-
-
 def _summarize_day(session: Session, store_id: UUID, day: date, orders: Sequence[Order]) -> Iterator[SummaryChanges]:
     yield from (summarize_order(order) for order in orders if order.was_paid)
     for refund in session.scalars(SELECT_REFUNDS.where(Refund.store_id == store_id, Refund.business_date == day)):
         if refund.succeeded_at:
             yield summarize_refund(refund.order, refund, refund.succeeded_at)
-    is_returned_on_day = and_(BalanceReturn.store_id == store_id, _build_day_condition(BalanceReturn.created_at, day))
+    is_returned_on_day = and_(
+        BalanceReturn.store_id == store_id, build_period_condition(BalanceReturn.created_at, day, day)
+    )
     for balance_return in session.scalars(select(BalanceReturn).where(is_returned_on_day)):
         yield summarize_balance_return(balance_return.payout_cents, balance_return.method, balance_return.staff_id)
 

@@ -1,5 +1,5 @@
 from datetime import datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, String, UniqueConstraint
@@ -63,13 +63,13 @@ class Product(Base):
 
 
 class StockEntryType(StrEnum):
-    INITIAL = "initial"
-    SALE = "sale"
-    REFUND = "refund"
-    RECEIPT = "receipt"
-    COUNT = "count"
-    WASTE = "waste"
-    TRACKING_STOPPED = "tracking_stopped"
+    INITIAL = auto()
+    SALE = auto()
+    REFUND = auto()
+    RECEIPT = auto()
+    COUNT = auto()
+    WASTE = auto()
+    TRACKING_STOPPED = auto()
 
 
 class StockEntry(Base):

@@ -82,8 +82,6 @@ def create_product(body: ProductInput, access: WriteAccess) -> ProductOutput:
         def write() -> ProductOutput:
             return ProductOutput.model_validate(products.create_product(transaction, body))
 
-        if body.client_ref is None:
-            return write()
         return run_once(transaction, body.client_ref, hash_request(body), ProductOutput, write)
 
 

@@ -2,7 +2,7 @@
 
 import enum
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, ClassVar
 from uuid import UUID
 
 from sqlalchemy import BINARY, BigInteger, Dialect, Enum, ForeignKey, MetaData, Table, TypeDecorator, event
@@ -55,7 +55,7 @@ class Base(DeclarativeBase):
             "fk": "fk_%(table_name)s_%(column_0_name)s",
         }
     )
-    type_annotation_map = {  # noqa: RUF012 - SQLAlchemy reads this class attribute.
+    type_annotation_map: ClassVar = {
         UUID: BinaryUuid,
         datetime: UtcDateTime,
         int: BigInteger,

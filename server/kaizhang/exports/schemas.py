@@ -1,9 +1,9 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from pydantic import Field
 from sqlalchemy import ColumnElement, SQLColumnExpression
 
-from kaizhang.core.clock import get_day_start
+from kaizhang.core.periods import build_period_condition
 from kaizhang.core.schemas import CalendarDate, InputModel
 from kaizhang.exports.labels import Language
 
@@ -19,9 +19,4 @@ class PeriodExportQuery(ExportQuery):
     to_date: CalendarDate | None = Field(None, alias="to")
 
     def build_conditions(self, timestamp: SQLColumnExpression[datetime]) -> list[ColumnElement[bool]]:
-        conditions = []
-        if self.from_date is not None:
-            conditions.append(timestamp >= get_day_start(self.from_date))
-        if self.to_date is not None:
-            conditions.append(timestamp < get_day_start(self.to_date + timedelta(days=1)))
-        return conditions
+        return [build_period_condition(timestamp, self.from_date, self.to_date)]

@@ -4,7 +4,7 @@ import re
 import unicodedata
 from datetime import date
 from decimal import Decimal
-from enum import StrEnum
+from enum import StrEnum, auto
 
 from kaizhang.core.schemas import MAX_AMOUNT_CENTS, MAX_NAME_LENGTH, MAX_QUANTITY_THOUSANDTHS
 from kaizhang.core.text import normalize_phone
@@ -24,26 +24,26 @@ SPREADSHEET_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", 
 
 
 class RowErrorCode(StrEnum):
-    MISSING_VALUE = "missing_value"
-    INVALID_VALUE = "invalid_value"
-    TOO_LONG = "too_long"
-    INVALID_NUMBER = "invalid_number"
-    OUT_OF_RANGE = "out_of_range"
-    SCIENTIFIC_NOTATION = "scientific_notation"
-    FRACTION_OF_FEN = "fraction_of_fen"
-    TOO_MANY_DECIMALS = "too_many_decimals"
-    INVALID_DATE = "invalid_date"
-    INVALID_PHONE = "invalid_phone"
-    MASKED_PHONE = "masked_phone"
-    EXTRA_CELLS = "extra_cells"
-    INVALID_WEIGHT_UNIT = "invalid_weight_unit"
-    BALANCE_MISMATCH = "balance_mismatch"
-    DUPLICATE_BARCODE = "duplicate_barcode"
-    DUPLICATE_PLU = "duplicate_plu"
-    DUPLICATE_PHONE = "duplicate_phone"
-    DUPLICATE_CARD_NUMBER = "duplicate_card_number"
-    DUPLICATE_ROW = "duplicate_row"
-    ALREADY_EXISTS = "already_exists"
+    MISSING_VALUE = auto()
+    INVALID_VALUE = auto()
+    TOO_LONG = auto()
+    INVALID_NUMBER = auto()
+    OUT_OF_RANGE = auto()
+    SCIENTIFIC_NOTATION = auto()
+    FRACTION_OF_FEN = auto()
+    TOO_MANY_DECIMALS = auto()
+    INVALID_DATE = auto()
+    INVALID_PHONE = auto()
+    MASKED_PHONE = auto()
+    EXTRA_CELLS = auto()
+    INVALID_WEIGHT_UNIT = auto()
+    BALANCE_MISMATCH = auto()
+    DUPLICATE_BARCODE = auto()
+    DUPLICATE_PLU = auto()
+    DUPLICATE_PHONE = auto()
+    DUPLICATE_CARD_NUMBER = auto()
+    DUPLICATE_ROW = auto()
+    ALREADY_EXISTS = auto()
 
 
 class CellValueError(ValueError):

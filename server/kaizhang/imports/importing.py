@@ -82,10 +82,7 @@ def commit_import(
                 transaction.session.add(imported_file)
             return AcceptedRows(row_numbers=list(new_records))
 
-        if query.client_ref is None:
-            accepted = write()
-        else:
-            accepted = run_once(transaction, query.client_ref, hash_request(query, content_hash), AcceptedRows, write)
+        accepted = run_once(transaction, query.client_ref, hash_request(query, content_hash), AcceptedRows, write)
     # On a repeated clientRef, the rows that the first request wrote are found as conflicts.
     accepted_numbers = set(accepted.row_numbers)
     return build_result(parsed, {row: error for row, error in conflicts.items() if row not in accepted_numbers})

@@ -9,11 +9,11 @@ from kaizhang.imports import cells
 from kaizhang.imports.cells import RowErrorCode
 from kaizhang.imports.parsing import RecordFormat, UniqueKey
 from kaizhang.imports.rows import RowReader
+from kaizhang.marketing.schemas import MAX_POINTS
 from kaizhang.members.bulk_creation import ImportedMember
 from kaizhang.members.models import MAX_CARD_NUMBER_LENGTH, MAX_LICENCE_PLATE_LENGTH
 from kaizhang.members.schemas import normalize_identifier
 
-MAX_POINTS = 100_000_000
 CARD_NUMBER_PATTERN = re.compile(r"[A-Z]*[0-9][A-Z0-9]*")
 BALANCE_FIELDS = ("balance", "principal", "bonus")
 

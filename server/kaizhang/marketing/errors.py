@@ -12,8 +12,8 @@ class CardPlanRetiredError(RuleViolationError):
 
 
 class MissingPlanTermError(InvalidInputError):
-    def __init__(self, plan_type: str, field_name: str) -> None:
-        super().__init__(f"A card plan of type '{plan_type}' requires {field_name}")
+    def __init__(self, plan_type: str, term: str) -> None:
+        super().__init__(f"A card plan of type '{plan_type}' requires {term}")
 
 
 class CouponNotIssuingError(RuleViolationError):

@@ -1,34 +1,35 @@
 from datetime import date, datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 from typing import Any
 
 from sqlalchemy import JSON, CheckConstraint, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kaizhang.core.models import Base, PrimaryKey, StoreId
+from kaizhang.core.schemas import MAX_NAME_LENGTH
 
 
 class CardPlanType(StrEnum):
-    STORED_VALUE = "stored_value"
-    DISCOUNT = "discount"
-    VISIT = "visit"
+    STORED_VALUE = auto()
+    DISCOUNT = auto()
+    VISIT = auto()
 
 
 class CouponKind(StrEnum):
-    AMOUNT_OFF = "amount_off"
-    PERCENT_OFF = "percent_off"
+    AMOUNT_OFF = auto()
+    PERCENT_OFF = auto()
 
 
 class CouponState(StrEnum):
-    ISSUING = "issuing"
-    STOPPED = "stopped"
-    FULLY_ISSUED = "fully_issued"
-    EXPIRED = "expired"
+    ISSUING = auto()
+    STOPPED = auto()
+    FULLY_ISSUED = auto()
+    EXPIRED = auto()
 
 
 class CampaignKind(StrEnum):
-    TOPUP_BONUS = "topup_bonus"
-    DISCOUNT = "discount"
+    TOPUP_BONUS = auto()
+    DISCOUNT = auto()
 
 
 class CardPlan(Base):
@@ -37,7 +38,7 @@ class CardPlan(Base):
     id: Mapped[PrimaryKey]
     store_id: Mapped[StoreId]
     type: Mapped[CardPlanType]
-    name: Mapped[str] = mapped_column(String(100))
+    name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     price_cents: Mapped[int]
     bonus_cents: Mapped[int]
     discount_pct: Mapped[int | None]
@@ -53,7 +54,7 @@ class Coupon(Base):
 
     id: Mapped[PrimaryKey]
     store_id: Mapped[StoreId]
-    name: Mapped[str] = mapped_column(String(100))
+    name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     kind: Mapped[CouponKind]
     # Fen for `amount_off`; the percentage taken off for `percent_off`.
     value: Mapped[int]
@@ -80,7 +81,7 @@ class Campaign(Base):
 
     id: Mapped[PrimaryKey]
     store_id: Mapped[StoreId]
-    name: Mapped[str] = mapped_column(String(100))
+    name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     kind: Mapped[CampaignKind]
     # `DiscountParams` or `TopupBonusParams`, according to `kind`.
     params: Mapped[dict[str, Any]] = mapped_column(JSON)

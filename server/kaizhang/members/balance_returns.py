@@ -4,6 +4,7 @@ from uuid import UUID
 
 from kaizhang.access.transactions import StaffTransaction, StoreTransaction
 from kaizhang.core.outputs import build_output
+from kaizhang.core.text import format_receipt_number
 from kaizhang.members.errors import BalanceChangedError, PayoutExceedsPaidBalanceError
 from kaizhang.members.ledger import append_entry
 from kaizhang.members.lookup import get_member
@@ -33,7 +34,7 @@ def return_balance(transaction: StaffTransaction, member_id: UUID, body: Balance
         store_id=member.store_id,
         member_id=member.id,
         staff_id=transaction.staff.id,
-        number=body.client_ref.hex[:8].upper(),
+        number=format_receipt_number(body.client_ref),
         balance_cents=balance_cents,
         bonus_cents=bonus_cents,
         payout_cents=body.payout_cents,
@@ -42,11 +43,10 @@ def return_balance(transaction: StaffTransaction, member_id: UUID, body: Balance
     )
     transaction.session.add(balance_return)
     record_balance_return(transaction, body.payout_cents, body.method)
-    transaction.publish("reports", "shifts")
     return balance_return
 
 
-def get_return_output(transaction: StoreTransaction, balance_return_id: UUID) -> BalanceReturnOutput:
+def load_return_output(transaction: StoreTransaction, balance_return_id: UUID) -> BalanceReturnOutput:
     balance_return = transaction.get_row(BalanceReturn, balance_return_id)
     member = transaction.get_row(Member, balance_return.member_id)
     return build_output(

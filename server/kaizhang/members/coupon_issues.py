@@ -14,15 +14,10 @@ from kaizhang.core.paging import fetch_page
 from kaizhang.marketing.coupons import reserve_quantity
 from kaizhang.marketing.models import Coupon
 from kaizhang.members.adjustments import change_points
+from kaizhang.members.coupon_schemas import CouponIssueInput, CouponIssueQuery, IssuedCouponOutput, IssuedCouponPage
 from kaizhang.members.errors import CouponNotExchangeableError
 from kaizhang.members.models import Member, MemberCoupon
-from kaizhang.members.schemas import (
-    CouponIssueInput,
-    CouponIssueQuery,
-    IssuedCouponOutput,
-    IssuedCouponPage,
-    MemberFilter,
-)
+from kaizhang.members.schemas import MemberFilter
 from kaizhang.members.search import select_members
 
 

@@ -10,16 +10,15 @@ from kaizhang.access.idempotency import hash_request, run_once
 from kaizhang.access.transactions import OWNER
 from kaizhang.marketing.models import Coupon
 from kaizhang.members import coupon_issues
-from kaizhang.members.schemas import (
+from kaizhang.members.coupon_schemas import (
     CouponExchangeInput,
     CouponIssueInput,
     CouponIssueOutput,
     CouponIssueQuery,
     IssuedCouponPage,
-    MemberFilter,
-    MemberTotalsOutput,
     RecipientCountOutput,
 )
+from kaizhang.members.schemas import MemberFilter, MemberTotalsOutput
 from kaizhang.members.search import count_rows
 
 router = APIRouter()

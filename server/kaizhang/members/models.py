@@ -1,12 +1,14 @@
 from datetime import date, datetime
-from enum import StrEnum
+from enum import StrEnum, auto
+from types import MappingProxyType
 from uuid import UUID
 
 from sqlalchemy import JSON, CheckConstraint, Computed, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kaizhang.core.models import Base, PrimaryKey, StoreId
-from kaizhang.core.text import mask_phone
+from kaizhang.core.schemas import MAX_NAME_LENGTH
+from kaizhang.core.text import RECEIPT_NUMBER_LENGTH, mask_phone
 from kaizhang.marketing.models import CardPlanType, Coupon
 from kaizhang.staff.models import Staff
 
@@ -16,32 +18,32 @@ MAX_REASON_LENGTH = 200
 
 
 class CardStatus(StrEnum):
-    ACTIVE = "active"
-    USED_UP = "used_up"
-    EXPIRED = "expired"
-    CANCELLED = "cancelled"
+    ACTIVE = auto()
+    USED_UP = auto()
+    EXPIRED = auto()
+    CANCELLED = auto()
 
 
 class MemberCouponStatus(StrEnum):
-    ISSUED = "issued"
-    REDEEMED = "redeemed"
-    EXPIRED = "expired"
+    ISSUED = auto()
+    REDEEMED = auto()
+    EXPIRED = auto()
 
 
 class LedgerEntryType(StrEnum):
-    TOPUP = "topup"
-    SPEND = "spend"
-    REFUND = "refund"
-    DEBT = "debt"
-    DEBT_SETTLE = "debt_settle"
-    POINTS = "points"
-    OPENING = "opening"
-    BALANCE_RETURN = "balance_return"
+    TOPUP = auto()
+    SPEND = auto()
+    REFUND = auto()
+    DEBT = auto()
+    DEBT_SETTLE = auto()
+    POINTS = auto()
+    OPENING = auto()
+    BALANCE_RETURN = auto()
 
 
 class PayoutMethod(StrEnum):
-    CASH = "cash"
-    EXTERNAL = "external"
+    CASH = auto()
+    EXTERNAL = auto()
 
 
 class Member(Base):
@@ -63,13 +65,13 @@ class Member(Base):
         CheckConstraint("debt_cents >= 0", name="debt_not_negative"),
     )
     # The computed columns serve queries only, so an INSERT need not read them back.
-    __mapper_args__ = {"eager_defaults": False}  # noqa: RUF012 - SQLAlchemy reads this class attribute.
+    __mapper_args__ = MappingProxyType({"eager_defaults": False})
 
     id: Mapped[PrimaryKey]
     store_id: Mapped[StoreId]
     # Empty once the member is erased.
-    name: Mapped[str] = mapped_column(String(100))
-    pinyin_initials: Mapped[str] = mapped_column(String(100))
+    name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
+    pinyin_initials: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     phone: Mapped[str | None] = mapped_column(String(11))
     birthday: Mapped[date | None]
     code: Mapped[str] = mapped_column(String(8))
@@ -89,7 +91,7 @@ class Member(Base):
 
     # An index matches only prefixes, so searches by suffix use reversed copies. No code loads the deferred ones.
     reversed_name: Mapped[str | None] = mapped_column(
-        String(100), Computed("reverse(name)", persisted=True), deferred=True
+        String(MAX_NAME_LENGTH), Computed("reverse(name)", persisted=True), deferred=True
     )
     reversed_phone: Mapped[str | None] = mapped_column(
         String(11), Computed("reverse(phone)", persisted=True), deferred=True
@@ -122,7 +124,7 @@ class MemberCard(Base):
     # Null for a paper card that the owner entered.
     order_id: Mapped[UUID | None]
     type: Mapped[CardPlanType]
-    name: Mapped[str] = mapped_column(String(100))
+    name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     price_cents: Mapped[int]
     discount_pct: Mapped[int | None]
     visits: Mapped[int | None]
@@ -155,7 +157,7 @@ class MemberCoupon(Base):
     redeemed_at: Mapped[datetime | None]
     # Copies of the order's fields, because this package cannot import `orders`.
     redeemed_order_id: Mapped[UUID | None]
-    redeemed_order_number: Mapped[str | None] = mapped_column(String(8))
+    redeemed_order_number: Mapped[str | None] = mapped_column(String(RECEIPT_NUMBER_LENGTH))
     redeemed_order_total_cents: Mapped[int | None]
 
     coupon: Mapped[Coupon] = relationship(lazy="raise")
@@ -168,7 +170,7 @@ class MemberCoupon(Base):
 
 
 class LedgerEntry(Base):
-    """One change of a member's balance, debt or points, with the totals that it left. Never updated."""
+    """One change of a member's balance, debt or points, with the totals that it left. Only erasure updates it."""
 
     __tablename__ = "ledger_entries"
 
@@ -215,7 +217,7 @@ class BalanceReturn(Base):
     store_id: Mapped[StoreId]
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     staff_id: Mapped[UUID] = mapped_column(ForeignKey("staff.id"))
-    number: Mapped[str] = mapped_column(String(8))
+    number: Mapped[str] = mapped_column(String(RECEIPT_NUMBER_LENGTH))
     balance_cents: Mapped[int]
     bonus_cents: Mapped[int]
     payout_cents: Mapped[int]

@@ -101,13 +101,13 @@ def return_balance(member_id: UUID, body: BalanceReturnInput, access: WriteAcces
 
         # Only the id is stored, because the full output names the member.
         created = run_once(transaction, body.client_ref, hash_request(body, member_id), CreatedRowOutput, write)
-        return balance_returns.get_return_output(transaction, created.id)
+        return balance_returns.load_return_output(transaction, created.id)
 
 
 @router.get("/balance-returns/{balance_return_id}")
 def get_balance_return(balance_return_id: UUID, access: ReadAccess) -> BalanceReturnOutput:
     with access.read() as transaction:
-        return balance_returns.get_return_output(transaction, balance_return_id)
+        return balance_returns.load_return_output(transaction, balance_return_id)
 
 
 @router.patch("/member-cards/{card_id}")

@@ -1,15 +1,15 @@
 """The filtered order list, newest first. It has its own package because one filter reads refunds."""
 
 from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, case, func, or_, select
 from sqlalchemy.orm import selectinload
 
 from kaizhang.access.transactions import StaffTransaction
-from kaizhang.core.clock import get_day_start
 from kaizhang.core.paging import fetch_page
+from kaizhang.core.periods import build_period_condition
 from kaizhang.order_search.schemas import OrderDayOutput, OrderListQuery, OrderPage
 from kaizhang.orders.models import Order, OrderKind, OrderLine, OrderStatus, Payment, PaymentStatus
 from kaizhang.orders.schemas import build_order_output
@@ -31,7 +31,8 @@ def list_orders(transaction: StaffTransaction, query: OrderListQuery) -> OrderPa
     if query.has_refund:
         conditions.append(_build_refund_condition(transaction, query.from_date, query.to_date))
     else:
-        conditions += _build_date_conditions(query.from_date, query.to_date)
+        # The indexes hold `sold_at`, not `business_date`.
+        conditions.append(build_period_condition(Order.sold_at, query.from_date, query.to_date))
     statement = SELECT_ORDERS.where(*conditions)
     orders, next_cursor = fetch_page(transaction.session, statement, query, [Order.sold_at, Order.id])
     return OrderPage(
@@ -83,16 +84,6 @@ def _build_refund_condition(
     return Order.id.in_(refunded_order_ids)
 
 
-def _build_date_conditions(from_date: date | None, to_date: date | None) -> Conditions:
-    """Compare `sold_at`, which the indexes hold, rather than `business_date`."""
-    conditions: Conditions = []
-    if from_date:
-        conditions.append(Order.sold_at >= get_day_start(from_date))
-    if to_date:
-        conditions.append(Order.sold_at < get_day_start(to_date + timedelta(days=1)))
-    return conditions
-
-
 def _summarize_days(
     transaction: StaffTransaction, orders: Sequence[Order], conditions: Conditions, kind: OrderKind | None
 ) -> list[OrderDayOutput]:
@@ -104,7 +95,7 @@ def _summarize_days(
             func.count().label("order_count"),
             func.sum(case((is_counted, Order.total_cents - Order.refunded_cents), else_=0)).label("total_cents"),
         )
-        .where(*conditions, *_build_date_conditions(orders[-1].business_date, orders[0].business_date))
+        .where(*conditions, build_period_condition(Order.sold_at, orders[-1].business_date, orders[0].business_date))
         .group_by(Order.business_date)
         .order_by(Order.business_date.desc())
     )

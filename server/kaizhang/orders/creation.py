@@ -1,13 +1,14 @@
 from kaizhang.access.idempotency import hash_request
 from kaizhang.access.transactions import StaffTransaction
 from kaizhang.core.models import generate_id
+from kaizhang.core.text import format_receipt_number
 from kaizhang.members.lookup import get_member
 from kaizhang.orders.completion import complete_order_if_paid
 from kaizhang.orders.errors import PriceChangedError
 from kaizhang.orders.input_schemas import OrderInput
 from kaizhang.orders.local_payments import pay_locally
 from kaizhang.orders.member_orders import prepare_member_order
-from kaizhang.orders.models import ORDER_NUMBER_LENGTH, Order, OrderKind, OrderStatus
+from kaizhang.orders.models import Order, OrderKind, OrderStatus
 from kaizhang.orders.queries import find_repeated_order
 from kaizhang.orders.queued_sales import record_queued_sale
 from kaizhang.orders.sales import prepare_sale
@@ -36,7 +37,7 @@ def _build_order(transaction: StaffTransaction, body: OrderInput, request_hash: 
         store_id=transaction.store.id,
         client_ref=body.client_ref,
         request_hash=request_hash,
-        number=body.client_ref.hex[:ORDER_NUMBER_LENGTH].upper(),
+        number=format_receipt_number(body.client_ref),
         kind=body.kind,
         status=OrderStatus.PENDING,
         clerk=transaction.staff,

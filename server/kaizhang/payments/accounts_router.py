@@ -1,7 +1,6 @@
 from functools import partial
 
 from fastapi import APIRouter
-from fastapi.concurrency import run_in_threadpool
 
 from kaizhang.access.dependencies import ReadAccess, StoreAccess, WriteAccess
 from kaizhang.access.transactions import OWNER
@@ -40,11 +39,7 @@ def remove_payment_account(method: ProviderMethod, access: WriteAccess) -> None:
 async def _verify_and_save(
     access: StoreAccess, method: ProviderMethod, body: accounts.AccountInput
 ) -> PaymentAccountOutput:
-    def check_owner() -> None:
-        with access.read() as transaction:
-            transaction.require(OWNER)
-
-    await run_in_threadpool(check_owner)
+    await access.check_requirement(OWNER)
     credentials = await run_provider_task(method, partial(accounts.verify_credentials, access.runtime, method, body))
     if credentials is None:
         raise VerificationUnavailableError(method)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from kaizhang.access.idempotency import check_same_request, hash_request
+from kaizhang.access.idempotency import find_repeated_row, hash_request
 from kaizhang.access.transactions import StaffTransaction
 from kaizhang.orders.local_payments import pay_locally
 from kaizhang.orders.models import Order, Payment
@@ -34,8 +34,7 @@ def add_payment(
 ) -> tuple[Payment, UnsentCharge | None]:
     """Return the payment, and the charge to send after the commit. A repeated request has no charge to send."""
     request_hash = hash_request(body, order_id)
-    if body.client_ref and (stored_payment := _find_payment(transaction, body.client_ref)):
-        check_same_request(body.client_ref, stored_payment.request_hash or b"", request_hash)
+    if stored_payment := find_repeated_row(transaction, select(Payment), body.client_ref, request_hash):
         return stored_payment, None
 
     order = load_order(transaction, order_id)
@@ -53,11 +52,6 @@ def send_charge(runtime: Runtime, payment: Payment, unsent_charge: UnsentCharge)
     result = unsent_charge.provider.charge(unsent_charge.request)
     with open_charge(runtime, payment.store_id, payment.id) as (transaction, charge):
         record_charge_result(transaction, charge, result)
-
-
-def _find_payment(transaction: StaffTransaction, client_ref: UUID) -> Payment | None:
-    statement = select(Payment).where(Payment.client_ref == client_ref, Payment.store_id == transaction.store.id)
-    return transaction.session.scalar(statement)
 
 
 def _create_scan_payment(

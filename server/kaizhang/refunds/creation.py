@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from kaizhang.access.idempotency import hash_request
+from kaizhang.access.idempotency import find_repeated_row, hash_request
 from kaizhang.access.transactions import StaffTransaction
 from kaizhang.orders.models import Order, Payment
 from kaizhang.orders.queries import load_order
@@ -8,7 +8,7 @@ from kaizhang.payments.provider_lookup import get_payment_provider
 from kaizhang.refunds.lifecycle import list_provider_parts, start_refund
 from kaizhang.refunds.models import Refund
 from kaizhang.refunds.planning import plan_refund
-from kaizhang.refunds.queries import find_repeated_refund
+from kaizhang.refunds.queries import SELECT_REFUNDS
 from kaizhang.refunds.schemas import OrderRefundInput, PaymentRefundInput, RefundSelection
 from kaizhang.runtime import Runtime
 
@@ -36,7 +36,7 @@ def _refund_once(
     runtime: Runtime, transaction: StaffTransaction, order_id: UUID, selection: RefundSelection, client_ref: UUID | None
 ) -> Refund:
     request_hash = hash_request(selection, order_id)
-    if client_ref and (repeated_refund := find_repeated_refund(transaction, client_ref, request_hash)):
+    if repeated_refund := find_repeated_row(transaction, SELECT_REFUNDS, client_ref, request_hash):
         return repeated_refund
 
     order = load_order(transaction, order_id)

@@ -3,7 +3,6 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload, selectinload
 
-from kaizhang.access.idempotency import check_same_request
 from kaizhang.access.transactions import StoreTransaction
 from kaizhang.core.errors import NotFoundError
 from kaizhang.core.paging import PageQuery, fetch_page
@@ -23,14 +22,6 @@ def load_refund(transaction: StoreTransaction, refund_id: UUID) -> Refund:
     refund = transaction.session.scalar(statement)
     if refund is None:
         raise NotFoundError("Refund", refund_id)
-    return refund
-
-
-def find_repeated_refund(transaction: StoreTransaction, client_ref: UUID, request_hash: bytes) -> Refund | None:
-    statement = SELECT_REFUNDS.where(Refund.client_ref == client_ref, Refund.store_id == transaction.store.id)
-    refund = transaction.session.scalar(statement)
-    if refund:
-        check_same_request(client_ref, refund.request_hash or b"", request_hash)
     return refund
 
 

@@ -3,13 +3,16 @@
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from kaizhang.access.idempotency import check_same_request, hash_request
+from kaizhang.access.idempotency import find_repeated_row, hash_request
 from kaizhang.access.transactions import StaffTransaction
 from kaizhang.core.models import generate_id
+from kaizhang.core.paging import PageQuery, fetch_page
 from kaizhang.orders.models import PaymentMethod
 from kaizhang.shifts.models import Shift
 from kaizhang.shifts.schemas import HandoverInput, OpenShiftOutput
 from kaizhang.shifts.takings import load_takings
+
+SELECT_SHIFTS = select(Shift).options(joinedload(Shift.staff))
 
 
 def load_open_shift(transaction: StaffTransaction) -> OpenShiftOutput:
@@ -28,13 +31,7 @@ def load_open_shift(transaction: StaffTransaction) -> OpenShiftOutput:
 
 def hand_over_shift(transaction: StaffTransaction, body: HandoverInput) -> Shift:
     request_hash = hash_request(body, transaction.staff.id)
-    stored = transaction.session.scalar(
-        select(Shift)
-        .where(Shift.store_id == transaction.store.id, Shift.client_ref == body.client_ref)
-        .options(joinedload(Shift.staff))
-    )
-    if stored is not None:
-        check_same_request(body.client_ref, stored.request_hash, request_hash)
+    if stored := find_repeated_row(transaction, SELECT_SHIFTS, body.client_ref, request_hash):
         return stored
     open_shift = load_open_shift(transaction)
     shift = Shift(
@@ -55,3 +52,10 @@ def hand_over_shift(transaction: StaffTransaction, body: HandoverInput) -> Shift
     transaction.session.add(shift)
     transaction.publish("shifts")
     return shift
+
+
+def list_shifts(transaction: StaffTransaction, query: PageQuery) -> tuple[list[Shift], str | None]:
+    statement = SELECT_SHIFTS.where(Shift.store_id == transaction.store.id)
+    if not transaction.staff.is_owner:
+        statement = statement.where(Shift.staff_id == transaction.staff.id)
+    return fetch_page(transaction.session, statement, query, [Shift.id])

@@ -1,4 +1,4 @@
-"""Adding, changing and deactivating a store's staff."""
+"""Listing, adding, changing and deactivating a store's staff."""
 
 from uuid import UUID
 
@@ -10,9 +10,19 @@ from kaizhang.access.transactions import StoreTransaction
 from kaizhang.auth.sign_ins import revoke_staff_sign_ins
 from kaizhang.core.errors import NotFoundError
 from kaizhang.core.models import generate_id
+from kaizhang.core.paging import PageQuery, fetch_page
 from kaizhang.staff.errors import DuplicateStaffPhoneError, OwnerImmutableError, PhoneActiveElsewhereError
 from kaizhang.staff.models import Permission, Role, Staff
 from kaizhang.staff.schemas import StaffInput, StaffPatch
+
+
+def list_staff(
+    transaction: StoreTransaction, query: PageQuery, *, include_inactive: bool
+) -> tuple[list[Staff], str | None]:
+    """A clerk who deleted their account has neither phone column, and is never listed."""
+    phone = Staff.phone if include_inactive else Staff.active_phone
+    statement = select(Staff).where(Staff.store_id == transaction.store.id, phone.is_not(None))
+    return fetch_page(transaction.session, statement, query, [Staff.id], descending=False)
 
 
 def add_clerk(transaction: StoreTransaction, body: StaffInput) -> Staff:

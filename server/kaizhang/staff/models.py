@@ -1,15 +1,16 @@
 from datetime import datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 
 from sqlalchemy import JSON, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kaizhang.core.models import Base, PrimaryKey, StoreId
+from kaizhang.core.schemas import MAX_NAME_LENGTH
 
 
 class Role(StrEnum):
-    OWNER = "owner"
-    CLERK = "clerk"
+    OWNER = auto()
+    CLERK = auto()
 
 
 class Permission(StrEnum):
@@ -25,7 +26,7 @@ class Staff(Base):
 
     id: Mapped[PrimaryKey]
     store_id: Mapped[StoreId]
-    name: Mapped[str] = mapped_column(String(100))
+    name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     # Null once a clerk has deleted their account. The row stays, because orders refer to it.
     phone: Mapped[str | None] = mapped_column(String(11))
     # Equals `phone` while active and is null otherwise, so that a phone is active in one store at a time.

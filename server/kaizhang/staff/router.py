@@ -2,13 +2,11 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import select
 
 from kaizhang.access.dependencies import ReadAccess, WriteAccess
 from kaizhang.access.transactions import OWNER
-from kaizhang.core.paging import PageQuery, fetch_page
+from kaizhang.core.paging import PageQuery
 from kaizhang.staff import employment
-from kaizhang.staff.models import Staff
 from kaizhang.staff.schemas import StaffInput, StaffNamePage, StaffOutput, StaffPage, StaffPatch
 
 router = APIRouter(prefix="/staff", tags=["staff"])
@@ -17,8 +15,7 @@ router = APIRouter(prefix="/staff", tags=["staff"])
 @router.get("")
 def list_staff(query: Annotated[PageQuery, Query()], access: ReadAccess) -> StaffPage:
     with access.read(OWNER) as transaction:
-        statement = select(Staff).where(Staff.store_id == access.store_id, Staff.phone.is_not(None))
-        rows, next_cursor = fetch_page(transaction.session, statement, query, [Staff.id], descending=False)
+        rows, next_cursor = employment.list_staff(transaction, query, include_inactive=True)
         return StaffPage.model_validate({"items": rows, "next_cursor": next_cursor})
 
 
@@ -26,8 +23,7 @@ def list_staff(query: Annotated[PageQuery, Query()], access: ReadAccess) -> Staf
 def list_staff_names(query: Annotated[PageQuery, Query()], access: ReadAccess) -> StaffNamePage:
     """The active staff, for choosing who performed a service."""
     with access.read() as transaction:
-        statement = select(Staff).where(Staff.store_id == access.store_id, Staff.active_phone.is_not(None))
-        rows, next_cursor = fetch_page(transaction.session, statement, query, [Staff.id], descending=False)
+        rows, next_cursor = employment.list_staff(transaction, query, include_inactive=False)
         return StaffNamePage.model_validate({"items": rows, "next_cursor": next_cursor})
 
 

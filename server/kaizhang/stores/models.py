@@ -1,24 +1,25 @@
 from datetime import datetime
-from enum import StrEnum
+from enum import StrEnum, auto
 
 from sqlalchemy import String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kaizhang.core.models import Base, PrimaryKey
+from kaizhang.core.schemas import MAX_NAME_LENGTH
 
 
 class Industry(StrEnum):
-    RETAIL = "retail"
-    CONVENIENCE = "convenience"
-    RESTAURANT = "restaurant"
-    SALON = "salon"
-    PRODUCE = "produce"
-    AUTO = "auto"
+    RETAIL = auto()
+    CONVENIENCE = auto()
+    RESTAURANT = auto()
+    SALON = auto()
+    PRODUCE = auto()
+    AUTO = auto()
 
 
 class Edition(StrEnum):
-    STANDARD = "standard"
-    INDUSTRY = "industry"
+    STANDARD = auto()
+    INDUSTRY = auto()
 
 
 class ScaleLabelLayout(StrEnum):
@@ -38,7 +39,7 @@ class Store(Base):
     __tablename__ = "stores"
 
     id: Mapped[PrimaryKey]
-    name: Mapped[str] = mapped_column(String(100))
+    name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     industry: Mapped[Industry]
     edition: Mapped[Edition]
     points_per_yuan_thousandths: Mapped[int] = mapped_column(default=1000)
