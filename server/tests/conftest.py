@@ -16,6 +16,7 @@ from kaizhang.core.clock import STORE_TIME_ZONE
 from kaizhang.events.bus import EventBus
 from kaizhang.runtime import Services
 from tests.support.api_client import ApiClient
+from tests.support.members import create_member
 
 START_TIME = datetime(2027, 1, 10, 12, 0, tzinfo=STORE_TIME_ZONE)
 
@@ -93,3 +94,8 @@ def clerk(owner):
 @pytest.fixture
 def other_owner(http, runtime):
     return ApiClient.register(http, runtime, name="隔壁小店")
+
+
+@pytest.fixture
+def member(owner):
+    return create_member(owner)

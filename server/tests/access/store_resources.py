@@ -3,8 +3,8 @@
 from functools import cached_property
 
 from tests.support import orders
-from tests.support.catalog import create_category
-from tests.support.reports import return_balance_in_cash
+from tests.support.catalog import create_category, create_product
+from tests.support.members import create_member, issue_coupon, return_balance_in_cash
 
 
 class StoreResources:
@@ -20,7 +20,7 @@ class StoreResources:
 
     @cached_property
     def _member(self):
-        return orders.create_member(self._owner)
+        return create_member(self._owner)
 
     @cached_property
     def _order(self):
@@ -40,7 +40,7 @@ class StoreResources:
 
     @cached_property
     def product_id(self):
-        return orders.create_product(self._owner, 1000, stock="10")["id"]
+        return create_product(self._owner, 1000, stock="10")["id"]
 
     @cached_property
     def category_id(self):
@@ -60,7 +60,7 @@ class StoreResources:
 
     @cached_property
     def coupon_id(self):
-        orders.issue_coupon(self._owner, self._member, 100, pointsCost=1)
+        issue_coupon(self._owner, self._member, 100, pointsCost=1)
         return self._owner.get("/coupons")["items"][0]["id"]
 
     @cached_property

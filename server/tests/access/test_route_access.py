@@ -38,7 +38,7 @@ def test_table_lists_every_route():
 @pytest.mark.parametrize("name", ROUTES)
 def test_route_answers_each_kind_of_caller(name, http, owner, clerk, other_owner):
     requirement = ROUTES[name].requirement
-    names_a_row = "_id}" in f"{name} {ROUTES[name].body}"
+    has_row_id = "_id}" in f"{name} {ROUTES[name].body}"
     permitted_clerk = owner.create_clerk(*([requirement] if requirement in list(Permission) else Permission))
     callers = {
         "no token": http.request,
@@ -53,7 +53,7 @@ def test_route_answers_each_kind_of_caller(name, http, owner, clerk, other_owner
 
     assert outcomes == {
         "no token": "allowed" if requirement == PUBLIC else "not signed in",
-        "another store": "not found" if names_a_row else "allowed",
+        "another store": "not found" if has_row_id else "allowed",
         "clerk": "allowed" if requirement in (PUBLIC, STAFF) else "forbidden",
         "permitted clerk": "forbidden" if requirement == OWNER else "allowed",
         "owner": "allowed",

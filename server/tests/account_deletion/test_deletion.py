@@ -7,17 +7,15 @@ from sqlalchemy import func, select
 
 from kaizhang.features import METADATA
 from kaizhang.payments.provider import CancelStatus
-from tests.support.api_client import ApiClient, get_error
+from tests.support.api_client import ApiClient, get_error, pick_fields
+from tests.support.catalog import create_product
+from tests.support.members import create_member, issue_coupon
 from tests.support.orders import (
     build_line,
-    create_member,
     create_order,
-    create_product,
     create_sale,
     get_order,
-    issue_coupon,
     pay_order,
-    pick_fields,
     refund_order,
     sell_visit_card,
     top_up,
@@ -106,12 +104,17 @@ def test_deletion_waits_for_an_unresolved_payment(owner, sms_gateway):
     assert get_error(request_deletion(owner, sms_gateway)) == (409, "provider_money_unresolved")
 
 
-def test_clerks_deletion_removes_their_identity_and_keeps_their_sales(owner, clerk, sms_gateway):
+def test_clerks_deletion_keeps_their_sales_without_their_name(owner, clerk, sms_gateway):
     order = create_order(clerk, build_line(create_product(owner, 1000)), paid={"cash": 1000})
 
     request_deletion(clerk, sms_gateway)
 
     assert (get_order(owner, order)["clerkName"], get_report(owner)["revenueCents"]) == ("已注销", 1000)
+
+
+def test_clerks_deletion_removes_them_from_the_staff_list(owner, clerk, sms_gateway):
+    request_deletion(clerk, sms_gateway)
+
     assert [staff["name"] for staff in owner.get("/staff")["items"]] == ["店主"]
 
 

@@ -13,16 +13,9 @@ from kaizhang.members.models import Member
 from kaizhang.orders.models import Order, OrderKind, OrderLine, OrderStatus, Payment, PaymentStatus
 from kaizhang.refunds.models import RefundPart
 from kaizhang.summaries.models import DailyProductTotal, DailyTotal, Metric
-from tests.support.orders import (
-    build_line,
-    create_member,
-    create_order,
-    create_product,
-    generate_client_ref,
-    refund_order,
-    select_line,
-    top_up,
-)
+from tests.support.catalog import create_product
+from tests.support.members import create_member, return_balance_in_cash
+from tests.support.orders import build_line, create_order, refund_order, select_line, top_up
 
 IS_SALE = Order.kind == OrderKind.SALE
 IS_TOPUP_TOTAL = DailyTotal.metric == Metric.TOPUP
@@ -54,8 +47,7 @@ def trade_for_three_days(owner, clock):
     clock.advance(timedelta(days=1))
     refund_order(owner, order, lines=[select_line(order, 0)], restock=True)
     clock.advance(timedelta(days=1))
-    balance_return = {"clientRef": generate_client_ref(), "balanceCents": 10000, "payoutCents": 8000, "method": "cash"}
-    owner.post(f"/members/{member['id']}/balance-returns", balance_return)
+    return_balance_in_cash(owner, member, 10000, 8000)
 
 
 def corrupt_rows(runtime, owner, statement):

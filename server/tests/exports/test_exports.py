@@ -1,6 +1,5 @@
 import io
 from datetime import datetime
-from uuid import uuid4
 
 import pytest
 from openpyxl import load_workbook
@@ -11,16 +10,17 @@ from kaizhang.members.models import LedgerEntryType
 from kaizhang.orders.models import OrderKind, OrderStatus, PaymentMethod, PaymentStatus
 from tests.support.catalog import create_product
 from tests.support.imports import build_csv, import_file, read_fixture
+from tests.support.orders import build_line, create_order
 
 
-def download(owner, kind, **params):
+def download_export(owner, kind, **params):
     response = owner.request("GET", f"/exports/{kind}", params=params)
     assert response.status_code == 200, response.text
     return response.content
 
 
 def open_workbook(owner, kind, **params):
-    return load_workbook(io.BytesIO(download(owner, kind, language="en", **params)))
+    return load_workbook(io.BytesIO(download_export(owner, kind, language="en", **params)))
 
 
 def read_columns(sheet, *headers):
@@ -29,9 +29,7 @@ def read_columns(sheet, *headers):
 
 
 def sell_for_cash(owner, product, amount_cents, qty="1"):
-    lines = [{"productId": product["id"], "qty": qty}]
-    payments = [{"method": "cash", "amountCents": amount_cents}]
-    return owner.post("/orders", {"clientRef": str(uuid4()), "lines": lines, "payments": payments})
+    return create_order(owner, build_line(product, qty), paid={"cash": amount_cents})
 
 
 def list_products(owner):
@@ -45,7 +43,7 @@ def test_exported_products_import_into_another_store_unchanged(owner, other_owne
     create_product(owner, name="大米", unit="kg", plu=12, stock="0.5", lowStockThreshold="2")
     owner.patch(f"/products/{create_product(owner, name='=剪发', isService=True)['id']}", {"archived": True})
 
-    import_file(other_owner, "products", download(owner, "products", language=language))
+    import_file(other_owner, "products", download_export(owner, "products", language=language))
 
     assert list_products(other_owner) == list_products(owner)
 
@@ -55,7 +53,7 @@ def test_exported_members_import_into_another_store_with_equal_totals(owner, oth
     import_file(owner, "members", read_fixture("members.xlsx"))
     import_file(owner, "members", build_csv("姓名,欠款,积分", "老李,12.50,-5"))
 
-    result = import_file(other_owner, "members", download(owner, "members", language=language))
+    result = import_file(other_owner, "members", download_export(owner, "members", language=language))
 
     fields = ["acceptedRowCount", "totalBalanceCents", "totalBonusCents", "totalDebtCents", "totalPoints"]
     assert [result[field] for field in fields] == [4, 141_057, 6000, 1250, 130]
@@ -64,7 +62,7 @@ def test_exported_members_import_into_another_store_with_equal_totals(owner, oth
 def test_exported_members_add_nothing_to_their_own_store(owner):
     import_file(owner, "members", build_csv("姓名,余额", "老李,50"))
 
-    assert import_file(owner, "members", download(owner, "members"))["acceptedRowCount"] == 0
+    assert import_file(owner, "members", download_export(owner, "members"))["acceptedRowCount"] == 0
 
 
 def test_barcode_keeps_its_leading_zeros(owner):
@@ -91,7 +89,7 @@ def test_ledger_export_lists_entries_in_store_time(owner):
 
 
 def test_order_export_lists_orders_lines_and_payments(owner):
-    order = sell_for_cash(owner, create_product(owner, priceCents=1000, weighed=True), 456, qty="0.456")
+    order = sell_for_cash(owner, create_product(owner, price_cents=1000, weighed=True), 456, qty="0.456")
 
     workbook = open_workbook(owner, "orders")
 
@@ -101,7 +99,7 @@ def test_order_export_lists_orders_lines_and_payments(owner):
 
 
 def test_order_export_period_includes_its_last_day_in_store_time(owner, clock):
-    product = create_product(owner, priceCents=100)
+    product = create_product(owner, price_cents=100)
     for day, hour, quantity in [(10, 23, 1), (11, 0, 2), (11, 23, 3), (12, 0, 4)]:
         clock.set_time(datetime(2027, 1, day, hour, tzinfo=STORE_TIME_ZONE))
         sell_for_cash(owner, product, 100 * quantity, qty=str(quantity))

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.api_client import get_error
-from tests.support.orders import create_campaign, create_member, create_sale, get_member, top_up
+from tests.support.members import create_member, get_member
+from tests.support.orders import create_campaign, create_sale, top_up
 
 # The clock of these tests reads this time.
 NOW = "2027-01-10T12:00:00+08:00"

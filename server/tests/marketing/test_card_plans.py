@@ -1,15 +1,9 @@
 import pytest
 
-from tests.support.api_client import get_error
-from tests.support.orders import (
-    create_member,
-    create_plan,
-    create_product,
-    get_member,
-    pick_fields,
-    post_order,
-    sell_card,
-)
+from tests.support.api_client import get_error, pick_fields
+from tests.support.catalog import create_product
+from tests.support.members import create_member, get_member
+from tests.support.orders import create_plan, post_order, sell_card
 
 
 def post_plan(client, **fields):

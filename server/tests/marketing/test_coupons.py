@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.api_client import get_error
-from tests.support.members import COUPON_TERMS, add_member, create_coupon, get_coupon, post_issue
+from tests.support.members import COUPON_TERMS, create_coupon, create_member, get_coupon, post_issue
 
 
 @pytest.mark.parametrize(
@@ -20,7 +20,7 @@ def test_current_coupons_include_the_last_day(owner):
 
 def test_raising_the_total_resumes_a_fully_issued_coupon(owner):
     coupon = create_coupon(owner, totalQty=1)
-    post_issue(owner, coupon, add_member(owner))
+    post_issue(owner, coupon, create_member(owner))
     assert get_coupon(owner, coupon)["state"] == "fully_issued"
 
     assert owner.patch(f"/coupons/{coupon['id']}", {"totalQty": 2})["state"] == "issuing"
@@ -28,7 +28,7 @@ def test_raising_the_total_resumes_a_fully_issued_coupon(owner):
 
 def test_total_cannot_fall_below_the_issued_count(owner):
     coupon = create_coupon(owner)
-    post_issue(owner, coupon, add_member(owner), add_member(owner))
+    post_issue(owner, coupon, create_member(owner), create_member(owner))
 
     response = owner.request("PATCH", f"/coupons/{coupon['id']}", {"totalQty": 1})
 

@@ -2,19 +2,12 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.api_client import get_error
+from tests.support.api_client import generate_client_ref, get_error, pick_fields
+from tests.support.catalog import create_product
 from tests.support.concurrency import run_concurrently
-from tests.support.members import post_member_write, record_opening
-from tests.support.orders import (
-    create_plan,
-    create_product,
-    generate_client_ref,
-    get_ledger,
-    get_member,
-    pick_fields,
-    refund_order,
-    sell_card,
-)
+from tests.support.members import get_ledger, get_member, post_member_write, record_opening
+from tests.support.orders import create_plan, refund_order, sell_card
+from tests.support.reports import get_report
 
 
 def post_points(client, member, points_delta, reason="生日赠送", **fields):
@@ -77,7 +70,7 @@ def test_opening_is_one_ledger_entry_of_its_own_type(owner, member):
 def test_opening_is_not_takings(owner, member):
     record_opening(owner, member, balanceCents=36000)
 
-    report = owner.get("/reports/summary", **{"from": "2027-01-10", "to": "2027-01-10"})
+    report = get_report(owner, "2027-01-10")
 
     assert pick_fields(report, "revenueCents", "topupCents") == (0, 0)
 

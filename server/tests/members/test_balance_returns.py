@@ -1,10 +1,10 @@
 import pytest
 
 from kaizhang.audit.stores import audit_store
-from tests.support.api_client import get_error
+from tests.support.api_client import generate_client_ref, get_error, pick_fields
 from tests.support.concurrency import run_concurrently
-from tests.support.members import post_member_write
-from tests.support.orders import create_sale, generate_client_ref, get_ledger, get_member, pick_fields, top_up
+from tests.support.members import get_ledger, get_member, post_member_write
+from tests.support.orders import create_sale, top_up
 
 
 @pytest.fixture(autouse=True)

@@ -7,8 +7,8 @@ from kaizhang.access.transactions import StaffTransaction, open_store_transactio
 from kaizhang.members import codes
 from kaizhang.members.bulk_creation import ImportedMember, create_imported_members
 from kaizhang.staff.models import Staff
-from tests.support.members import add_member
-from tests.support.orders import get_ledger, pick_fields
+from tests.support.api_client import pick_fields
+from tests.support.members import create_member, get_ledger
 from tests.support.statements import record_statements
 
 
@@ -49,4 +49,4 @@ def test_code_that_the_store_already_uses_is_drawn_again(owner, monkeypatch):
     random_values = iter([5, 5, 6])
     monkeypatch.setattr(codes, "randbelow", lambda _limit: next(random_values))
 
-    assert [add_member(owner)["code"] for _ in range(2)] == ["10000005", "10000006"]
+    assert [create_member(owner)["code"] for _ in range(2)] == ["10000005", "10000006"]

@@ -2,19 +2,20 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.api_client import get_error
+from tests.support.api_client import generate_client_ref, get_error, pick_fields
 from tests.support.concurrency import run_concurrently
-from tests.support.members import add_member, create_coupon, get_coupon, post_issue, post_member_write, record_opening
-from tests.support.orders import (
-    create_sale,
-    generate_client_ref,
+from tests.support.members import (
+    create_coupon,
+    create_member,
+    get_coupon,
     get_ledger,
     get_member,
     issue_coupon,
-    pick_fields,
-    refund_order,
-    refund_payment,
+    post_issue,
+    post_member_write,
+    record_opening,
 )
+from tests.support.orders import create_sale, refund_order, refund_payment
 
 
 @pytest.fixture
@@ -59,8 +60,8 @@ def test_repeated_issue_gives_one_coupon(owner, coupon, member):
 
 
 def test_issue_to_a_filter_skips_other_members_and_holders(owner, coupon):
-    holder, recipient = (add_member(owner, birthday="1990-01-02") for _ in range(2))
-    other_member = add_member(owner)
+    holder, recipient = (create_member(owner, birthday="1990-01-02") for _ in range(2))
+    other_member = create_member(owner)
     post_issue(owner, coupon, holder)
     count = owner.get(f"/coupons/{coupon['id']}/recipient-count", filter="birthday_this_month")
 
@@ -77,7 +78,7 @@ def test_issue_to_an_empty_filter_issues_nothing(owner, coupon):
 def test_issue_past_the_total_gives_nobody_a_coupon(owner, member):
     coupon = create_coupon(owner, totalQty=1)
 
-    response = post_issue(owner, coupon, member, add_member(owner))
+    response = post_issue(owner, coupon, member, create_member(owner))
 
     assert get_error(response) == (409, "coupon_quantity_exceeded")
     assert get_coupon(owner, coupon)["issuedCount"] == 0
@@ -92,18 +93,24 @@ def test_concurrent_issues_stay_within_the_total(owner, member):
 
 
 def test_issue_to_a_member_of_another_store_is_not_found(owner, other_owner, coupon, member):
-    assert get_error(post_issue(owner, coupon, member, add_member(other_owner))) == (404, "not_found")
+    assert get_error(post_issue(owner, coupon, member, create_member(other_owner))) == (404, "not_found")
 
 
 def test_issue_needs_recipients(owner, coupon):
     assert get_error(post_issue(owner, coupon)) == (422, "invalid_input")
 
 
-def test_stopped_coupon_is_not_issued_but_stays_valid_for_holders(owner, coupon, member):
-    post_issue(owner, coupon, member)
+def test_stopped_coupon_is_not_issued(owner, coupon, member):
     owner.patch(f"/coupons/{coupon['id']}", {"stopped": True})
 
     assert get_error(post_issue(owner, coupon, member)) == (409, "coupon_not_issuing")
+
+
+def test_stopped_coupon_stays_valid_for_its_holders(owner, coupon, member):
+    post_issue(owner, coupon, member)
+
+    owner.patch(f"/coupons/{coupon['id']}", {"stopped": True})
+
     assert list_coupon_statuses(owner, member) == ["issued"]
 
 
@@ -115,7 +122,7 @@ def test_expired_coupon_is_not_issued(owner, member):
 
 def test_redemptions_name_the_member_and_the_order(owner, coupon, member):
     order = redeem_coupon(owner, coupon, member)
-    post_issue(owner, coupon, add_member(owner, "李建国"))
+    post_issue(owner, coupon, create_member(owner, "李建国"))
 
     [redeemed] = owner.get(f"/coupons/{coupon['id']}/issues", redeemed=True)["items"]
     [unused] = owner.get(f"/coupons/{coupon['id']}/issues")["items"]
@@ -128,7 +135,7 @@ def test_redemptions_name_the_member_and_the_order(owner, coupon, member):
 def test_full_refund_removes_the_redemption_from_the_figures(owner, coupon, member):
     redeem_coupon(owner, coupon, member)
 
-    refund_order(owner, redeem_coupon(owner, coupon, add_member(owner)))
+    refund_order(owner, redeem_coupon(owner, coupon, create_member(owner)))
 
     assert pick_fields(get_coupon(owner, coupon), "issuedCount", "redeemedCount") == (2, 1)
     assert owner.get("/coupon-sales") == {"monthSalesCents": 5000}
@@ -168,7 +175,7 @@ def test_two_tills_cannot_spend_the_same_points(owner, member):
 def test_exchange_for_a_fully_issued_coupon_keeps_the_points(owner, member):
     record_opening(owner, member, points=500)
     coupon = create_coupon(owner, pointsCost=300, totalQty=1)
-    post_issue(owner, coupon, add_member(owner))
+    post_issue(owner, coupon, create_member(owner))
 
     assert get_error(post_exchange(owner, member, coupon)) == (409, "coupon_quantity_exceeded")
     assert get_member(owner, member)["points"] == 500

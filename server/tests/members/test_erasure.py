@@ -1,18 +1,15 @@
-from tests.support.api_client import get_error
-from tests.support.members import add_member, list_member_names, post_member_write, record_opening
-from tests.support.orders import (
-    build_line,
-    create_order,
-    create_product,
-    create_sale,
+from tests.support.api_client import get_error, pick_fields
+from tests.support.catalog import create_product
+from tests.support.members import (
+    create_member,
     get_ledger,
     get_member,
-    get_order,
-    pick_fields,
-    top_up,
+    list_member_names,
+    post_member_write,
+    record_opening,
 )
-
-TODAY = {"from": "2027-01-10", "to": "2027-01-10"}
+from tests.support.orders import build_line, create_order, create_sale, get_order, top_up
+from tests.support.reports import get_report
 
 
 def erase_member(client, member):
@@ -20,7 +17,7 @@ def erase_member(client, member):
 
 
 def test_erasure_removes_the_identity(owner):
-    member = add_member(owner, birthday="1990-01-02", cardNumber="0012", licencePlate="沪A12345")
+    member = create_member(owner, birthday="1990-01-02", cardNumber="0012", licencePlate="沪A12345")
 
     erase_member(owner, member)
 
@@ -45,17 +42,17 @@ def test_erasure_removes_the_licence_plate_from_orders(owner, member):
 def test_erasure_leaves_the_ledger_and_the_report_unchanged(owner, member):
     top_up(owner, member, 3000)
     create_sale(owner, 3000, member=member, paid={"stored_value": 3000})
-    ledger, report = get_ledger(owner, member), owner.get("/reports/summary", **TODAY)
+    ledger, report = get_ledger(owner, member), get_report(owner)
 
     assert erase_member(owner, member).status_code == 204
 
-    assert (get_ledger(owner, member), owner.get("/reports/summary", **TODAY)) == (ledger, report)
+    assert (get_ledger(owner, member), get_report(owner)) == (ledger, report)
 
 
 def test_phone_of_an_erased_member_can_join_again(owner, member):
     erase_member(owner, member)
 
-    assert add_member(owner, phone=member["phone"])["id"] != member["id"]
+    assert create_member(owner, phone=member["phone"])["id"] != member["id"]
 
 
 def test_repeated_erasure_succeeds(owner, member):
@@ -96,7 +93,7 @@ def test_erasure_removes_typed_reasons_from_the_ledger(owner, member):
 
 def test_erasure_removes_line_notes_from_that_members_orders_only(owner, member):
     line = build_line(create_product(owner, 3000), note="送到王芳家")
-    orders = [create_order(owner, line, member=each, paid={"cash": 3000}) for each in (member, add_member(owner))]
+    orders = [create_order(owner, line, member=each, paid={"cash": 3000}) for each in (member, create_member(owner))]
 
     erase_member(owner, member)
 

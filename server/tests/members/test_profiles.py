@@ -2,10 +2,10 @@ import re
 
 import pytest
 
-from tests.support.api_client import get_error
+from tests.support.api_client import get_error, pick_fields
 from tests.support.concurrency import run_concurrently
-from tests.support.members import add_member, list_member_names, record_opening
-from tests.support.orders import get_member, pick_fields, sell_card
+from tests.support.members import create_member, get_member, list_member_names, record_opening
+from tests.support.orders import sell_card
 
 
 def patch_member(client, member, **fields):
@@ -13,14 +13,14 @@ def patch_member(client, member, **fields):
 
 
 def test_new_member_has_an_eight_digit_code_and_no_totals(clerk):
-    member = add_member(clerk)
+    member = create_member(clerk)
 
     assert re.fullmatch("[0-9]{8}", member["code"])
     assert pick_fields(member, "balanceCents", "points", "debtCents", "cards", "coupons") == (0, 0, 0, [], [])
 
 
 def test_typed_identifiers_are_normalized(owner):
-    member = add_member(owner, phone="+86 １３８-0013-6621", licencePlate="沪a·12345", cardNumber="vip 001")
+    member = create_member(owner, phone="+86 １３８-0013-6621", licencePlate="沪a·12345", cardNumber="vip 001")
 
     assert pick_fields(member, "phone", "licencePlate", "cardNumber") == ("13800136621", "沪A12345", "VIP001")
     assert member["maskedPhone"] == "138****6621"
@@ -44,13 +44,13 @@ def test_duplicate_phone_names_the_existing_member(owner, member):
 
 
 def test_duplicate_card_number_is_refused(owner, member):
-    add_member(owner, cardNumber="0012")
+    create_member(owner, cardNumber="0012")
 
     assert get_error(patch_member(owner, member, cardNumber="0012")) == (409, "duplicate_card_number")
 
 
 def test_two_stores_can_have_the_same_phone(member, other_owner):
-    assert add_member(other_owner, phone=member["phone"])["phone"] == member["phone"]
+    assert create_member(other_owner, phone=member["phone"])["phone"] == member["phone"]
 
 
 def test_concurrent_additions_of_one_phone_create_one_member(owner):
@@ -68,7 +68,7 @@ def test_renamed_member_is_found_by_the_new_initials(owner, member):
 
 
 def test_null_clears_a_birthday_but_not_a_phone(owner):
-    member = add_member(owner, phone="13800136621", birthday="1990-01-02")
+    member = create_member(owner, phone="13800136621", birthday="1990-01-02")
 
     patch_member(owner, member, birthday=None, phone=None)
 

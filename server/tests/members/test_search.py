@@ -2,15 +2,17 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.members import add_member, list_member_names, record_opening
-from tests.support.orders import create_product, create_sale, pick_fields, sell_card, sell_visit_card
+from tests.support.api_client import pick_fields
+from tests.support.catalog import create_product
+from tests.support.members import create_member, list_member_names, record_opening
+from tests.support.orders import create_sale, sell_card, sell_visit_card
 from tests.support.statements import record_statements
 
 
 @pytest.fixture
 def searched_member(owner):
-    add_member(owner, "李建国", phone="13900130472")
-    return add_member(owner, "陈思雨", phone="18600133358", cardNumber="VIP0012", licencePlate="沪A88K21")
+    create_member(owner, "李建国", phone="13900130472")
+    return create_member(owner, "陈思雨", phone="18600133358", cardNumber="VIP0012", licencePlate="沪A88K21")
 
 
 @pytest.mark.parametrize(
@@ -48,43 +50,43 @@ def test_search_leaves_out_other_stores(other_owner, searched_member):
     assert list_member_names(other_owner, search="3358") == []
 
 
-def test_filters_select_members_with_a_balance_or_a_debt(owner):
-    record_opening(owner, add_member(owner, "王芳"), balanceCents=3000)
-    create_sale(owner, 8600, member=add_member(owner, "李建国"), paid={"on_account": 8600})
-    add_member(owner, "赵磊")
+@pytest.mark.parametrize(("member_filter", "expected_name"), [("has_balance", "王芳"), ("has_debt", "李建国")])
+def test_amount_filter_selects_its_members(owner, member_filter, expected_name):
+    record_opening(owner, create_member(owner, "王芳"), balanceCents=3000)
+    create_sale(owner, 8600, member=create_member(owner, "李建国"), paid={"on_account": 8600})
+    create_member(owner, "赵磊")
 
-    assert list_member_names(owner, filter="has_balance") == ["王芳"]
-    assert list_member_names(owner, filter="has_debt") == ["李建国"]
+    assert list_member_names(owner, filter=member_filter) == [expected_name]
 
 
 def test_birthday_filter_selects_the_current_month_of_any_year(owner):
-    add_member(owner, "王芳", birthday="1985-01-31")
-    add_member(owner, "李建国", birthday="1985-02-01")
+    create_member(owner, "王芳", birthday="1985-01-31")
+    create_member(owner, "李建国", birthday="1985-02-01")
 
     assert list_member_names(owner, filter="birthday_this_month") == ["王芳"]
 
 
 def test_inactive_filter_counts_30_days_from_the_last_visit_or_from_joining(owner, clock):
     clock.advance(timedelta(days=-31))
-    add_member(owner, "王芳")
-    returning_member = add_member(owner, "李建国")
+    create_member(owner, "王芳")
+    returning_member = create_member(owner, "李建国")
     clock.advance(timedelta(days=31))
     create_sale(owner, 100, member=returning_member, paid={"cash": 100})
-    add_member(owner, "赵磊")
+    create_member(owner, "赵磊")
 
     assert list_member_names(owner, filter="inactive") == ["王芳"]
 
 
 def test_joined_dates_are_inclusive(owner, clock):
     for name in ("王芳", "李建国", "赵磊"):
-        add_member(owner, name)
+        create_member(owner, name)
         clock.advance(timedelta(days=1))
 
     assert list_member_names(owner, joinedFrom="2027-01-11", joinedTo="2027-01-11") == ["李建国"]
 
 
 def test_most_recent_visitor_comes_first(owner, clock, member):
-    add_member(owner, "李建国")
+    create_member(owner, "李建国")
     clock.advance(timedelta(hours=1))
     create_sale(owner, 100, member=member, paid={"cash": 100})
 
@@ -93,7 +95,7 @@ def test_most_recent_visitor_comes_first(owner, clock, member):
 
 def test_cursor_continues_a_search(owner):
     for name in ("王一", "王二", "王三"):
-        add_member(owner, name)
+        create_member(owner, name)
 
     first_page = owner.get("/members", search="王", limit=2)
 
@@ -111,7 +113,7 @@ def test_list_shows_the_best_discount_and_all_remaining_visits(owner, member):
 
 def test_list_takes_four_statements_for_any_number_of_members(owner, runtime):
     for _ in range(5):
-        add_member(owner)
+        create_member(owner)
 
     with record_statements(runtime) as statements:
         owner.get("/members")
@@ -121,14 +123,14 @@ def test_list_takes_four_statements_for_any_number_of_members(owner, runtime):
 
 def test_counts_separate_the_members_who_joined_today(owner, clock, member):
     clock.advance(timedelta(days=1))
-    add_member(owner)
+    create_member(owner)
 
     assert owner.get("/members/counts") == {"totalCount": 2, "joinedTodayCount": 1}
 
 
 @pytest.mark.parametrize("search", ["王", "𠮷"])
 def test_search_finds_a_name_with_a_four_byte_character(owner, search):
-    add_member(owner, "王𠮷")
-    add_member(owner, "王芳𠮷")
+    create_member(owner, "王𠮷")
+    create_member(owner, "王芳𠮷")
 
     assert list_member_names(owner, search=search) == ["王芳𠮷", "王𠮷"]

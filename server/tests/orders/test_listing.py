@@ -3,16 +3,9 @@ from datetime import timedelta
 import pytest
 
 from tests.support.api_client import get_error
-from tests.support.orders import (
-    build_line,
-    create_order,
-    create_product,
-    create_sale,
-    issue_coupon,
-    pay_order,
-    refund_payment,
-    top_up,
-)
+from tests.support.catalog import create_product
+from tests.support.members import issue_coupon
+from tests.support.orders import build_line, create_order, create_sale, pay_order, refund_payment, top_up
 from tests.support.statements import record_statements
 
 
@@ -55,12 +48,18 @@ def test_each_filter_selects_its_orders(owner, clerk, member):
     assert list_totals(owner, method="wechat") == [400]
 
 
-def test_discount_and_service_staff_filters_select_their_orders(owner, clerk):
+@pytest.mark.parametrize(("has_discount", "expected_totals"), [(True, [100]), (False, [200])])
+def test_discount_filter_selects_its_orders(owner, has_discount, expected_totals):
     create_sale(owner, 110, manualReductionCents=10)
+    create_sale(owner, 200)
+
+    assert list_totals(owner, hasDiscount=has_discount) == expected_totals
+
+
+def test_service_staff_filter_selects_the_orders_with_their_lines(owner, clerk):
+    create_sale(owner, 100)
     create_order(owner, build_line(create_product(owner, 200), staffId=clerk.staff["id"]))
 
-    assert list_totals(owner, hasDiscount=True) == [100]
-    assert list_totals(owner, hasDiscount=False) == [200]
     assert list_totals(owner, serviceStaffId=clerk.staff["id"]) == [200]
 
 

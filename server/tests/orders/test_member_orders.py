@@ -1,15 +1,13 @@
 import pytest
 
-from tests.support.api_client import get_error
+from tests.support.api_client import get_error, pick_fields
+from tests.support.members import get_ledger, get_member
 from tests.support.orders import (
     create_campaign,
     create_order,
     create_plan,
     create_sale,
-    get_ledger,
-    get_member,
     pay_order,
-    pick_fields,
     post_order,
     post_payment,
     top_up,

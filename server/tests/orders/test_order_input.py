@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.api_client import get_error
-from tests.support.orders import build_payments, create_order, generate_client_ref, post_order
+from tests.support.api_client import generate_client_ref, get_error
+from tests.support.orders import build_payments, create_order, post_order
 
 ANY_ID = generate_client_ref()
 TYPED_LINE = {"qty": "1", "unitPriceCents": 100}

@@ -2,18 +2,15 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.api_client import get_error
-from tests.support.catalog import get_stock
+from tests.support.api_client import get_error, pick_fields
+from tests.support.catalog import create_product, get_stock
+from tests.support.members import get_ledger, get_member
 from tests.support.orders import (
     build_line,
     create_order,
-    create_product,
     create_sale,
-    get_ledger,
-    get_member,
     get_order,
     pay_order,
-    pick_fields,
     post_order,
     post_payment,
     top_up,

@@ -1,18 +1,8 @@
 import pytest
 
-from tests.support.api_client import get_error
-from tests.support.catalog import get_stock
-from tests.support.orders import (
-    build_line,
-    build_order,
-    create_campaign,
-    create_order,
-    create_product,
-    generate_client_ref,
-    get_order,
-    pick_fields,
-    post_order,
-)
+from tests.support.api_client import generate_client_ref, get_error, pick_fields
+from tests.support.catalog import create_product, get_stock
+from tests.support.orders import build_line, build_order, create_campaign, create_order, get_order, post_order
 
 SOLD_AT = "2027-01-10T07:30:00+08:00"
 

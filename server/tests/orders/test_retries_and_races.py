@@ -8,18 +8,10 @@ import pytest
 from kaizhang.access import transactions
 from kaizhang.orders import local_payments
 from tests.support.api_client import get_error
-from tests.support.catalog import get_stock
+from tests.support.catalog import create_product, get_stock
 from tests.support.concurrency import run_concurrently
-from tests.support.orders import (
-    build_line,
-    build_order,
-    create_product,
-    get_member,
-    issue_coupon,
-    post_order,
-    sell_visit_card,
-    top_up,
-)
+from tests.support.members import get_member, issue_coupon
+from tests.support.orders import build_line, build_order, post_order, sell_visit_card, top_up
 
 BARRIER_TIMEOUT_SECONDS = 10
 
@@ -34,15 +26,20 @@ def post_from_two_tills(owner, clerk, *lines, **fields):
     return sorted(map(get_error, responses))
 
 
-def test_retry_returns_the_stored_order_and_an_identical_cart_makes_another(owner, product):
+def test_retry_returns_the_stored_order_and_sells_once(owner, product):
     body = build_order(build_line(product), paid={"cash": 4000})
 
     first, retried = owner.post("/orders", body), owner.post("/orders", body)
-    owner.post("/orders", build_order(build_line(product), paid={"cash": 4000}))
 
     assert retried == first
-    assert len(owner.get("/orders")["items"]) == 2
-    assert get_stock(owner, product) == "8"
+    assert (len(owner.get("/orders")["items"]), get_stock(owner, product)) == (1, "9")
+
+
+def test_identical_cart_with_another_client_ref_is_another_sale(owner, product):
+    for _ in range(2):
+        owner.post("/orders", build_order(build_line(product), paid={"cash": 4000}))
+
+    assert (len(owner.get("/orders")["items"]), get_stock(owner, product)) == (2, "8")
 
 
 def test_retry_succeeds_after_the_price_has_changed(owner, product):

@@ -3,20 +3,16 @@ from datetime import datetime, timedelta
 import pytest
 
 from kaizhang.core.clock import STORE_TIME_ZONE
-from tests.support.api_client import get_error
-from tests.support.catalog import get_stock
+from tests.support.api_client import get_error, pick_fields
+from tests.support.catalog import create_product, get_stock
+from tests.support.members import create_member, get_member, issue_coupon
 from tests.support.orders import (
     build_line,
     build_order,
     create_campaign,
-    create_member,
     create_order,
-    create_product,
     create_sale,
-    get_member,
     get_order,
-    issue_coupon,
-    pick_fields,
     post_order,
     sell_card,
     sell_visit_card,
@@ -55,9 +51,15 @@ def test_line_keeps_the_name_and_price_at_the_time_of_sale(owner):
 
 def test_stored_order_equals_the_reply_to_its_creation(owner, clerk, member):
     line = build_line(create_product(owner, 1000), staffId=clerk.staff["id"], note="少辣")
+
     order = create_order(owner, line, member=member, paid={"cash": 1000}, tableNo="A3", licencePlate="沪A12345")
 
     assert get_order(owner, order) == order
+
+
+def test_line_has_its_performer_and_note(owner, clerk):
+    order = create_order(owner, build_line(create_product(owner, 1000), staffId=clerk.staff["id"], note="少辣"))
+
     assert pick_fields(order["lines"][0], "staffName", "note") == ("小林", "少辣")
 
 

@@ -22,7 +22,7 @@ from tests.support.payments import (
 ONE_MINUTE = timedelta(seconds=60)
 
 
-def test_b1_http_202_is_polled_until_it_succeeds(owner, wechat_merchant):
+def test_http_202_is_polled_until_it_succeeds(owner, wechat_merchant):
     payment = wechat_merchant.scan_code(trade_state="paying")
     wechat_merchant.gateway.enter_password()
 
@@ -30,7 +30,7 @@ def test_b1_http_202_is_polled_until_it_succeeds(owner, wechat_merchant):
     assert poll_payment(owner, payment)["status"] == "succeeded"
 
 
-def test_b2_refused_reverse_is_repeated_until_it_is_accepted(owner, run_job_after, wechat_merchant, wechat_gateway):
+def test_refused_reverse_is_repeated_until_it_is_accepted(owner, run_job_after, wechat_merchant, wechat_gateway):
     payment = wechat_merchant.scan_code(trade_state="paying")
     wechat_gateway.script_reply("cancel", wechat.build_error("USERPAYING", 403))
 
@@ -41,7 +41,7 @@ def test_b2_refused_reverse_is_repeated_until_it_is_accepted(owner, run_job_afte
     assert (earlier_status, get_stored_payment(owner, payment)["status"]) == ("pending", "failed")
 
 
-def test_b2_payment_after_a_refused_reverse_is_returned(owner, run_job_after, wechat_merchant, wechat_gateway):
+def test_payment_after_a_refused_reverse_is_returned(owner, run_job_after, wechat_merchant, wechat_gateway):
     payment = wechat_merchant.scan_code(trade_state="paying")
     wechat_gateway.script_reply("cancel", wechat.build_error("USERPAYING", 403))
     run_job_after(seconds=60)
@@ -53,7 +53,7 @@ def test_b2_payment_after_a_refused_reverse_is_returned(owner, run_job_after, we
     assert (get_order(owner, payment)["status"], wechat_gateway.retained_cents) == ("pending", 0)
 
 
-def test_b3_payerror_fails_only_after_a_reverse(owner, clock, wechat_merchant, wechat_gateway):
+def test_payerror_fails_only_after_a_reverse(owner, clock, wechat_merchant, wechat_gateway):
     payment = wechat_merchant.scan_code(trade_state="paying")
     wechat_gateway.enter_password()
     for _ in range(2):
@@ -67,7 +67,7 @@ def test_b3_payerror_fails_only_after_a_reverse(owner, clock, wechat_merchant, w
     assert wechat_gateway.retained_cents == 0
 
 
-def test_b4_payment_between_the_last_query_and_the_cancel_leaves_the_order_unpaid(owner, clock, merchant, gateway):
+def test_payment_between_the_last_query_and_the_cancel_leaves_the_order_unpaid(owner, clock, merchant, gateway):
     payment = merchant.scan_code(trade_state="paying")
     barrier = gateway.delay_request("cancel")
     clock.advance(ONE_MINUTE)
@@ -82,7 +82,7 @@ def test_b4_payment_between_the_last_query_and_the_cancel_leaves_the_order_unpai
     assert (get_order(owner, payment)["status"], gateway.retained_cents) == ("pending", 0)
 
 
-def test_b4_success_reply_that_arrives_after_the_cancel_does_not_pay_the_order(owner, clock, merchant, gateway):
+def test_success_reply_that_arrives_after_the_cancel_does_not_pay_the_order(owner, clock, merchant, gateway):
     order = create_pending_order(owner)
     barrier = gateway.delay_reply("charge")
 
@@ -97,7 +97,7 @@ def test_b4_success_reply_that_arrives_after_the_cancel_does_not_pay_the_order(o
     assert (owner.get(f"/orders/{order['id']}")["status"], gateway.retained_cents) == ("pending", 0)
 
 
-def test_b5_concurrent_scans_of_two_codes_charge_once(owner, alipay_merchant, alipay_gateway):
+def test_concurrent_scans_of_two_codes_charge_once(owner, alipay_merchant, alipay_gateway):
     order = create_pending_order(owner)
     scans = [build_scan(order, code, method="alipay") for code in ("28763443825664394", "28763443825664395")]
 
@@ -107,7 +107,7 @@ def test_b5_concurrent_scans_of_two_codes_charge_once(owner, alipay_merchant, al
     assert alipay_gateway.operations == ["charge"]
 
 
-def test_b6_merchant_cannot_change_during_a_pending_payment(owner, wechat_merchant, wechat_gateway):
+def test_merchant_cannot_change_during_a_pending_payment(owner, wechat_merchant, wechat_gateway):
     wechat_merchant.scan_code(trade_state="paying")
     wechat_gateway.merchant_ids.add("1900000110")
 
@@ -116,7 +116,7 @@ def test_b6_merchant_cannot_change_during_a_pending_payment(owner, wechat_mercha
     assert get_error(response) == (409, "payment_account_in_use")
 
 
-def test_b7_charge_that_arrives_after_its_cancel_is_returned(owner, run_job_after, alipay_merchant, alipay_gateway):
+def test_charge_that_arrives_after_its_cancel_is_returned(owner, run_job_after, alipay_merchant, alipay_gateway):
     order = create_pending_order(owner)
     barrier = alipay_gateway.delay_request("charge")
     alipay_gateway.script_reply("charge", 504, is_processed=True)
@@ -142,7 +142,7 @@ def test_b7_charge_that_arrives_after_its_cancel_is_returned(owner, run_job_afte
         ("alipay_merchant", alipay.build_error("isp.unknow-error", "20000")),
     ],
 )
-def test_b8_charge_that_succeeded_despite_an_error_reply_pays_the_order(request, owner, merchant_fixture, reply):
+def test_charge_that_succeeded_despite_an_error_reply_pays_the_order(request, owner, merchant_fixture, reply):
     merchant = request.getfixturevalue(merchant_fixture)
     merchant.gateway.script_reply("charge", reply, is_processed=True)
 
@@ -152,7 +152,7 @@ def test_b8_charge_that_succeeded_despite_an_error_reply_pays_the_order(request,
     assert merchant.gateway.operations == ["charge", "query"]
 
 
-def test_b9_scan_after_a_cancel_uses_a_new_order_number(owner, clock, merchant):
+def test_scan_after_a_cancel_uses_a_new_order_number(owner, clock, merchant):
     order = create_pending_order(owner)
     first = merchant.scan_code(order, trade_state="paying")
     clock.advance(ONE_MINUTE)

@@ -4,13 +4,7 @@ import pytest
 
 from kaizhang.payments.provider import ProviderMethod
 from kaizhang.refunds.jobs import resume_pending_refunds
-from tests.support.orders import create_member
 from tests.support.refund_faults import FaultyRefundProvider
-
-
-@pytest.fixture
-def member(owner):
-    return create_member(owner)
 
 
 @pytest.fixture

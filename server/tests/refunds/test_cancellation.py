@@ -4,18 +4,16 @@ from functools import partial
 import pytest
 
 from kaizhang.refunds.jobs import cancel_abandoned_orders
-from tests.support.api_client import get_error, read_body
+from tests.support.api_client import get_error, pick_fields, read_body
+from tests.support.catalog import create_product
 from tests.support.concurrency import run_concurrently
+from tests.support.members import get_member, issue_coupon
 from tests.support.orders import (
     build_line,
     create_order,
-    create_product,
     create_sale,
-    get_member,
     get_order,
-    issue_coupon,
     pay_order,
-    pick_fields,
     post_payment,
     sell_visit_card,
     top_up,

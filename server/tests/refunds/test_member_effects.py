@@ -1,15 +1,13 @@
 import pytest
 
-from tests.support.api_client import get_error
+from tests.support.api_client import get_error, pick_fields
+from tests.support.catalog import create_product
+from tests.support.members import get_ledger, get_member
 from tests.support.orders import (
     build_line,
     create_order,
-    create_product,
     create_sale,
-    get_ledger,
-    get_member,
     get_order,
-    pick_fields,
     post_payment_refund,
     post_refund,
     refund_order,
@@ -157,9 +155,11 @@ class TestCards:
 
         assert get_error(post_refund(owner, used_card_order)) == (409, "nothing_to_refund")
 
-    def test_another_amount_up_to_the_price_can_be_chosen(self, owner, used_card_order):
-        assert get_error(post_refund(owner, used_card_order, amountCents=10001)) == (409, "refund_exceeds_paid")
+    def test_amount_above_the_proposal_can_be_chosen(self, owner, used_card_order):
         assert refund_order(owner, used_card_order, amountCents=8000)["amountCents"] == 8000
+
+    def test_amount_above_the_price_is_refused(self, owner, used_card_order):
+        assert get_error(post_refund(owner, used_card_order, amountCents=10001)) == (409, "refund_exceeds_paid")
 
     def test_refund_by_payment_cancels_the_card_too(self, owner, member, used_card_order):
         refund_payment(owner, used_card_order["payments"][0], 1)

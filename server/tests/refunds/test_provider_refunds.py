@@ -4,26 +4,24 @@ from functools import partial
 import pytest
 
 from kaizhang.refunds.jobs import resume_pending_refunds
-from tests.support.api_client import get_error
-from tests.support.catalog import get_stock
+from tests.support.api_client import generate_client_ref, get_error, pick_fields
+from tests.support.catalog import create_product, get_stock
 from tests.support.concurrency import run_concurrently
+from tests.support.members import get_member
 from tests.support.orders import (
     build_line,
     create_order,
     create_plan,
-    create_product,
     create_sale,
-    generate_client_ref,
-    get_member,
     get_order,
     pay_order,
-    pick_fields,
     post_payment_refund,
     refund_order,
     refund_payment,
     top_up,
 )
 from tests.support.refund_faults import RefundFault
+from tests.support.reports import get_report
 
 
 class ProcessKilledError(Exception):
@@ -157,7 +155,7 @@ def test_refund_counts_on_the_day_that_it_succeeds(owner, order, wechat, clock, 
 
     run_refund_job()
 
-    assert owner.get("/reports/summary", **{"from": "2027-01-11", "to": "2027-01-11"})["revenueCents"] == -4500
+    assert get_report(owner, "2027-01-11")["revenueCents"] == -4500
 
 
 def test_top_up_credit_is_removed_at_once_and_restored_if_the_refund_fails(owner, member, wechat, run_refund_job):

@@ -3,19 +3,15 @@ from functools import partial
 
 import pytest
 
-from tests.support.api_client import get_error
-from tests.support.catalog import get_stock
+from tests.support.api_client import generate_client_ref, get_error, pick_fields
+from tests.support.catalog import create_product, get_stock
 from tests.support.concurrency import run_concurrently
+from tests.support.members import get_member, issue_coupon
 from tests.support.orders import (
     build_line,
     create_order,
-    create_product,
     create_sale,
-    generate_client_ref,
-    get_member,
     get_order,
-    issue_coupon,
-    pick_fields,
     post_payment_refund,
     post_refund,
     refund_order,
@@ -85,15 +81,19 @@ def test_amount_is_capped_cumulatively_by_what_was_paid(owner, cash_order):
     assert get_error(post_payment_refund(owner, cash_order["payments"][0], 2001)) == (409, "refund_exceeds_paid")
 
 
-def test_status_becomes_partially_refunded_then_refunded_and_then_refuses(owner, cash_order):
-    payment = cash_order["payments"][0]
+def test_status_becomes_partially_refunded_and_then_refunded(owner, cash_order):
     statuses = []
     for amount_cents in (1000, 2000):
-        refund_payment(owner, payment, amount_cents)
+        refund_payment(owner, cash_order["payments"][0], amount_cents)
         statuses.append(get_order(owner, cash_order)["status"])
 
     assert statuses == ["partially_refunded", "refunded"]
-    assert get_error(post_payment_refund(owner, payment, 1)) == (409, "order_not_refundable")
+
+
+def test_refunded_order_is_not_refunded_again(owner, cash_order):
+    refund_order(owner, cash_order)
+
+    assert get_error(post_payment_refund(owner, cash_order["payments"][0], 1)) == (409, "order_not_refundable")
 
 
 def test_pending_order_is_not_refunded(owner):

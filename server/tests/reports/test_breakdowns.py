@@ -2,14 +2,13 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.api_client import pick_fields
+from tests.support.catalog import create_product
+from tests.support.members import create_member, issue_coupon
 from tests.support.orders import (
     build_line,
-    create_member,
     create_order,
-    create_product,
     create_sale,
-    issue_coupon,
-    pick_fields,
     refund_order,
     select_line,
     sell_visit_card,

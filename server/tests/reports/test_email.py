@@ -1,6 +1,7 @@
 from dataclasses import replace
 from datetime import datetime
 from email import message_from_bytes, policy
+from types import SimpleNamespace
 
 import pytest
 from aiosmtpd.controller import Controller
@@ -18,7 +19,7 @@ class Inbox:
         self.reply = "250 OK"
         self.messages = []
 
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 - aiosmtpd dictates the name.
+    async def receive_message(self, _server, _session, envelope):
         if self.reply.startswith("250"):
             self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return self.reply
@@ -31,7 +32,12 @@ def inbox():
 
 @pytest.fixture
 def mailer(inbox):
-    server = Controller(inbox, hostname="127.0.0.1", port=find_free_port(), server_hostname="localhost")
+    server = Controller(
+        SimpleNamespace(handle_DATA=inbox.receive_message),
+        hostname="127.0.0.1",
+        port=find_free_port(),
+        server_hostname="localhost",
+    )
     server.start()
     yield SmtpMailer("127.0.0.1", server.port, "none", "reports@example.com")
     server.stop()

@@ -2,21 +2,20 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from tests.support.api_client import get_error
+from tests.support.api_client import get_error, pick_fields
+from tests.support.catalog import create_product
+from tests.support.members import create_member, return_balance_in_cash
 from tests.support.orders import (
     build_line,
-    create_member,
     create_order,
-    create_product,
     create_sale,
     pay_order,
-    pick_fields,
     refund_order,
     refund_payment,
     sell_card,
     top_up,
 )
-from tests.support.reports import get_report, index_by_method, return_balance_in_cash
+from tests.support.reports import get_report, index_by_method
 
 
 def test_three_sales_give_revenue_count_and_average(owner):

@@ -2,25 +2,15 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.api_client import get_error
-from tests.support.orders import (
-    build_line,
-    create_member,
-    create_order,
-    create_product,
-    create_sale,
-    generate_client_ref,
-    pay_order,
-    pick_fields,
-    refund_order,
-    refund_payment,
-    top_up,
-)
-from tests.support.reports import index_by_method, return_balance_in_cash
+from tests.support.api_client import generate_client_ref, get_error, pick_fields
+from tests.support.catalog import create_product
+from tests.support.members import create_member, return_balance_in_cash
+from tests.support.orders import build_line, create_order, create_sale, pay_order, refund_order, refund_payment, top_up
+from tests.support.reports import index_by_method
 
 
 @pytest.fixture(autouse=True)
-def _start_shift(owner, clerk, clock):
+def start_shift(owner, clerk, clock):
     """A shift counts what happens after its start, and the test clock stands still."""
     clock.advance(timedelta(minutes=1))
 

@@ -5,7 +5,7 @@ from fractions import Fraction
 
 from kaizhang.audit.stores import audit_store
 from tests.simulation.entities import PROVIDER_METHODS
-from tests.support.orders import pick_fields
+from tests.support.api_client import pick_fields
 
 
 def assert_equal(subject, actual, expected):

@@ -160,6 +160,6 @@ def issue_coupon(store):
     member.coupons.append(coupon)
 
 
-def add_member(store):
+def create_member(store):
     """The new member replaces the oldest active one, which bounds the cards and coupons of any one member."""
     store.members.append(Member(api.create_member(store.owner)["id"]))

@@ -140,8 +140,7 @@ class RefundModel(OrderModel):
             order.member.debt += amount
         has_visits = any(line.card and line.returned_qty < line.qty for line in order.lines)
         order.status = "partially_refunded" if has_visits or order.refunded < order.total else "refunded"
-        is_full = order.status == "refunded" and (
-            order.total or all(line.returned_qty == line.qty for line in order.lines)
-        )
+        has_goods = any(line.returned_qty < line.qty for line in order.lines)
+        is_full = order.status == "refunded" and (order.total or not has_goods)
         if is_full and order.coupon and self.today <= order.coupon.last_day:
             order.coupon.is_taken = False

@@ -9,8 +9,7 @@ from tests.simulation.checks import check_order, check_report, check_stock
 from tests.simulation.entities import PROVIDER_METHODS
 from tests.simulation.order_operations import choose_pending_order, format_qty
 from tests.simulation.providers import RefundScript
-from tests.support.api_client import ApiClient
-from tests.support.orders import generate_client_ref
+from tests.support.api_client import ApiClient, generate_client_ref
 
 # The shortest step exceeds every retry delay, so each job run finds every open payment and refund due.
 TIME_STEPS_MINUTES = (11, 11, 45, 300)

@@ -28,7 +28,7 @@ OPERATION_WEIGHTS = {
     order_operations.cancel_payment: 2,
     order_operations.repeat_request: 4,
     order_operations.issue_coupon: 4,
-    order_operations.add_member: 1,
+    order_operations.create_member: 1,
     refund_operations.refund_lines: 14,
     refund_operations.refund_amount: 7,
     refund_operations.cancel_order: 5,

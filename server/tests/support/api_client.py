@@ -1,7 +1,7 @@
 """A signed-in client of the API."""
 
 import secrets
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from kaizhang.auth.sign_ins import create_sign_in
 
@@ -66,3 +66,11 @@ def read_body(response):
 def get_error(response):
     """Return `(status, code)`, for `assert get_error(response) == (409, "duplicate_barcode")`."""
     return response.status_code, response.json().get("code")
+
+
+def generate_client_ref():
+    return str(uuid4())
+
+
+def pick_fields(resource, *names):
+    return tuple(resource[name] for name in names)

@@ -1,8 +1,8 @@
-from uuid import uuid4
+from tests.support.api_client import generate_client_ref
 
 
-def create_product(owner, **fields):
-    return owner.post("/products", {"name": "红富士苹果", "priceCents": 1250, **fields})
+def create_product(owner, price_cents=1250, **fields):
+    return owner.post("/products", {"name": "红富士苹果", "priceCents": price_cents, **fields})
 
 
 def create_category(owner, name="水果"):
@@ -15,4 +15,4 @@ def get_stock(client, product):
 
 def build_adjustment(adjustment_type, product, qty, **line_fields):
     line = {"productId": product["id"], "qty": qty, **line_fields}
-    return {"clientRef": str(uuid4()), "type": adjustment_type, "lines": [line]}
+    return {"clientRef": generate_client_ref(), "type": adjustment_type, "lines": [line]}

@@ -1,7 +1,6 @@
 """Builds members and coupons through the API."""
 
-from tests.support.api_client import generate_phone, read_body
-from tests.support.orders import generate_client_ref
+from tests.support.api_client import generate_client_ref, generate_phone, read_body
 
 COUPON_TERMS = {
     "name": "新年满减券",
@@ -14,7 +13,7 @@ COUPON_TERMS = {
 }
 
 
-def add_member(client, name="王芳", **fields):
+def create_member(client, name="王芳", **fields):
     return client.post("/members", {"name": name, "phone": generate_phone(), **fields})
 
 
@@ -43,3 +42,24 @@ def post_issue(client, coupon, *members, **fields):
 
 def get_coupon(client, coupon):
     return client.get(f"/coupons/{coupon['id']}")
+
+
+def get_member(client, member):
+    return client.get(f"/members/{member['id']}")
+
+
+def get_ledger(client, member):
+    """Return the member's entries, oldest first."""
+    return client.get(f"/members/{member['id']}/ledger")["items"][::-1]
+
+
+def issue_coupon(owner, member, value, **fields):
+    """Give `member` a new coupon, by default without a minimum spend, and return the id of the member's coupon."""
+    coupon = create_coupon(owner, **{"value": value, "minSpendCents": 0, **fields})
+    read_body(post_issue(owner, coupon, member))
+    return next(each["id"] for each in get_member(owner, member)["coupons"] if each["couponId"] == coupon["id"])
+
+
+def return_balance_in_cash(owner, member, balance_cents, payout_cents):
+    body = {"balanceCents": balance_cents, "payoutCents": payout_cents, "method": "cash"}
+    return read_body(post_member_write(owner, member, "balance-returns", **body))

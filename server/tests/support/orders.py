@@ -2,22 +2,11 @@
 
 from uuid import uuid4
 
-from tests.support import catalog
-from tests.support.api_client import generate_phone, read_body
+from tests.support.api_client import generate_client_ref, read_body
+from tests.support.catalog import create_product
+from tests.support.members import get_member
 
 PAYMENT_CODE_PREFIXES = {"wechat": "13", "alipay": "28", "bestpay": "51"}
-
-
-def generate_client_ref():
-    return str(uuid4())
-
-
-def create_product(owner, price_cents, **fields):
-    return catalog.create_product(owner, priceCents=price_cents, **fields)
-
-
-def create_member(client):
-    return client.post("/members", {"name": "王芳", "phone": generate_phone()})
 
 
 def create_plan(owner, plan_type, price_cents, **terms):
@@ -27,14 +16,6 @@ def create_plan(owner, plan_type, price_cents, **terms):
 def create_campaign(owner, kind, **params):
     period = {"startsAt": "2027-01-01T00:00:00+08:00", "endsAt": "2100-01-01T00:00:00+08:00"}
     return owner.post("/campaigns", {"name": "新年活动", "kind": kind, "params": params, **period})
-
-
-def issue_coupon(owner, member, value, **fields):
-    """Return the id of the member's coupon."""
-    terms = {"kind": "amount_off", "minSpendCents": 0, "validFrom": "2027-01-01", "validTo": "2027-01-31", **fields}
-    coupon = owner.post("/coupons", {"name": "满减券", "value": value, "totalQty": 10, **terms})
-    owner.post(f"/coupons/{coupon['id']}/issues", {"clientRef": generate_client_ref(), "memberIds": [member["id"]]})
-    return next(each["id"] for each in get_member(owner, member)["coupons"] if each["couponId"] == coupon["id"])
 
 
 def build_line(product, qty="1", **fields):
@@ -124,16 +105,3 @@ def refund_payment(client, payment, amount_cents, **fields):
 
 def get_order(client, order):
     return client.get(f"/orders/{order['id']}")
-
-
-def get_member(client, member):
-    return client.get(f"/members/{member['id']}")
-
-
-def get_ledger(client, member):
-    """Return the member's entries, oldest first."""
-    return client.get(f"/members/{member['id']}/ledger")["items"][::-1]
-
-
-def pick_fields(resource, *names):
-    return tuple(resource[name] for name in names)

@@ -1,6 +1,6 @@
 """Scan-to-pay through the API. With the fake providers, a code's last digit selects the outcome."""
 
-from uuid import uuid4
+from tests.support.orders import build_payment, create_order
 
 SUCCEEDING_CODE = "130061098828009400"
 FAILING_CODE = "130061098828009401"
@@ -11,11 +11,11 @@ UNREACHABLE_CODE = "130061098828009404"
 
 def create_pending_order(client, total_cents=1250):
     line = {"name": "苹果", "qty": "1", "unitPriceCents": total_cents}
-    return client.post("/orders", {"clientRef": str(uuid4()), "lines": [line]})
+    return create_order(client, line)
 
 
 def build_scan(order, code=SUCCEEDING_CODE, **fields):
-    return {"clientRef": str(uuid4()), "method": "wechat", "amountCents": order["totalCents"], "code": code, **fields}
+    return {**build_payment("wechat", order["totalCents"]), "code": code, **fields}
 
 
 def request_payment(client, order, body):
