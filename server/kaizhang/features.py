@@ -5,12 +5,12 @@ from kaizhang.auth.jobs import JOBS as AUTH_JOBS
 from kaizhang.auth.router import router as auth_router
 from kaizhang.catalog.router import router as catalog_router
 from kaizhang.core.models import Base
-from kaizhang.erasure.router import router as erasure_router
 from kaizhang.events.router import router as events_router
 from kaizhang.exports.router import router as exports_router
 from kaizhang.health.router import router as health_router
 from kaizhang.imports.router import router as imports_router
 from kaizhang.marketing.router import router as marketing_router
+from kaizhang.member_identity.router import router as member_identity_router
 from kaizhang.members.router import router as members_router
 from kaizhang.order_search.router import router as order_search_router
 from kaizhang.orders.router import router as orders_router
@@ -29,12 +29,12 @@ ROUTERS = [
     account_deletion_router,
     auth_router,
     catalog_router,
-    erasure_router,
     events_router,
     exports_router,
     health_router,
     imports_router,
     marketing_router,
+    member_identity_router,
     members_router,
     order_search_router,
     orders_router,

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from kaizhang.core.errors import PermissionDeniedError, RuleViolationError
+from kaizhang.core.errors import RuleViolationError
 from kaizhang.members.models import Member, MemberCard
 
 
@@ -17,13 +17,6 @@ class DuplicateCardNumberError(RuleViolationError):
 
     def __init__(self, member: Member) -> None:
         super().__init__(f"cardNumber belongs to member {member.id}", {"memberId": member.id, "name": member.name})
-
-
-class PhoneChangeDeniedError(PermissionDeniedError):
-    code = "member_phone_change_denied"
-
-    def __init__(self, member_id: UUID) -> None:
-        super().__init__(f"Member {member_id} has a balance or a card, so only the owner changes phone or cardNumber")
 
 
 class MemberErasedError(RuleViolationError):

@@ -4,18 +4,16 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement
 
-from kaizhang.access.transactions import StaffTransaction, StoreTransaction
+from kaizhang.access.transactions import StoreTransaction
 from kaizhang.core.models import generate_id
 from kaizhang.core.text import get_pinyin_initials
-from kaizhang.members.cards import list_active_cards
 from kaizhang.members.codes import generate_codes
-from kaizhang.members.errors import DuplicateCardNumberError, DuplicatePhoneError, PhoneChangeDeniedError
-from kaizhang.members.lookup import get_member
+from kaizhang.members.errors import DuplicateCardNumberError, DuplicatePhoneError
 from kaizhang.members.models import Member
 from kaizhang.members.schemas import MemberInput, MemberPatch
 from kaizhang.members.search import select_members
 
-OPTIONAL_FIELDS = frozenset({"birthday", "card_number", "licence_plate"})
+NULLABLE_FIELDS = frozenset({"birthday", "card_number", "licence_plate"})
 
 
 def create_member(transaction: StoreTransaction, body: MemberInput) -> Member:
@@ -40,20 +38,12 @@ def create_member(transaction: StoreTransaction, body: MemberInput) -> Member:
     return member
 
 
-def update_member(transaction: StaffTransaction, member_id: UUID, body: MemberPatch) -> Member:
-    member = get_member(transaction, member_id)
-    changes = body.get_changes(OPTIONAL_FIELDS)
-    # Whoever gives this phone number or shows this card at the counter can spend the member's money.
-    changes_identifier = any(changes[name] != getattr(member, name) for name in {"phone", "card_number"} & {*changes})
-    has_value = member.balance_cents > 0 or bool(list_active_cards(member, transaction.today))
-    if changes_identifier and has_value and not transaction.staff.is_owner:
-        raise PhoneChangeDeniedError(member_id)
-    check_unique_fields(transaction, member_id, body)
-    for name, value in changes.items():
+def update_member(transaction: StoreTransaction, member: Member, body: MemberPatch) -> None:
+    check_unique_fields(transaction, member.id, body)
+    for name, value in body.get_changes(NULLABLE_FIELDS).items():
         setattr(member, name, value)
     member.pinyin_initials = get_pinyin_initials(member.name)
     transaction.publish("members")
-    return member
 
 
 def check_unique_fields(transaction: StoreTransaction, member_id: UUID, body: MemberInput | MemberPatch) -> None:

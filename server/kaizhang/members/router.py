@@ -20,7 +20,6 @@ from kaizhang.members.schemas import (
     MemberDetailOutput,
     MemberInput,
     MemberPage,
-    MemberPatch,
     MemberQuery,
     MemberTotalsOutput,
     OpeningInput,
@@ -55,12 +54,6 @@ def create_member(body: MemberInput, access: WriteAccess) -> MemberDetailOutput:
 def get_member(member_id: UUID, access: ReadAccess) -> MemberDetailOutput:
     with access.read() as transaction:
         return build_detail_output(transaction, lookup.get_member(transaction, member_id, include_erased=True))
-
-
-@router.patch("/members/{member_id}")
-def update_member(member_id: UUID, body: MemberPatch, access: WriteAccess) -> MemberDetailOutput:
-    with access.write() as transaction:
-        return build_detail_output(transaction, profiles.update_member(transaction, member_id, body))
 
 
 @router.get("/members/{member_id}/ledger")

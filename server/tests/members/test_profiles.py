@@ -3,9 +3,10 @@ import re
 import pytest
 
 from tests.support.api_client import get_error, pick_fields
+from tests.support.catalog import create_product
 from tests.support.concurrency import run_concurrently
 from tests.support.members import create_member, get_member, list_member_names, record_opening
-from tests.support.orders import sell_card
+from tests.support.orders import build_line, create_order, create_sale, sell_card, sell_visit_card
 
 
 def patch_member(client, member, **fields):
@@ -102,3 +103,18 @@ def test_owner_changes_the_phone_of_a_member_with_a_balance(owner, member):
     record_opening(owner, member, balanceCents=100)
 
     assert patch_member(owner, member, phone="13900139000").json()["phone"] == "13900139000"
+
+
+def test_clerk_cannot_change_the_phone_while_a_pending_order_holds_the_balance(owner, clerk, member):
+    record_opening(owner, member, balanceCents=3000)
+    create_sale(owner, 4500, member=member, paid={"stored_value": 3000})
+
+    assert get_error(patch_member(clerk, member, phone="13900139000")) == (403, "member_phone_change_denied")
+
+
+def test_clerk_cannot_change_the_phone_while_a_pending_order_holds_the_last_visit(owner, clerk, member):
+    haircut = create_product(owner, 3800)
+    _, card_id = sell_visit_card(owner, member, haircut, visits=1)
+    create_order(owner, build_line(haircut, "2", memberCardId=card_id), member=member)
+
+    assert get_error(patch_member(clerk, member, phone="13900139000")) == (403, "member_phone_change_denied")

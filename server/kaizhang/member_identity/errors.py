@@ -1,4 +1,6 @@
-from kaizhang.core.errors import RuleViolationError
+from uuid import UUID
+
+from kaizhang.core.errors import PermissionDeniedError, RuleViolationError
 from kaizhang.members.models import Member
 
 
@@ -19,3 +21,10 @@ class MemberHasOpenOrderError(RuleViolationError):
         super().__init__(
             f"Order {order_number} of member {member.id} is pending or has a pending refund", {"number": order_number}
         )
+
+
+class PhoneChangeDeniedError(PermissionDeniedError):
+    code = "member_phone_change_denied"
+
+    def __init__(self, member_id: UUID) -> None:
+        super().__init__(f"Member {member_id} has a balance or a card, so only the owner changes phone or cardNumber")

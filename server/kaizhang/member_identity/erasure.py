@@ -1,11 +1,11 @@
-"""Removes a member's identity and keeps their amounts. Orders hold part of that identity, so this is above `orders`."""
+"""Removes a member's identity and keeps their amounts."""
 
 from uuid import UUID
 
 from sqlalchemy import or_, select, update
 
 from kaizhang.access.transactions import StoreTransaction
-from kaizhang.erasure.errors import MemberHasOpenOrderError, MemberNotSettledError
+from kaizhang.member_identity.errors import MemberHasOpenOrderError, MemberNotSettledError
 from kaizhang.members.lookup import get_member
 from kaizhang.members.models import LedgerEntry, Member
 from kaizhang.orders.models import Order, OrderLine, OrderStatus, Payment

@@ -1,0 +1,1 @@
+"""Editing and erasing a member. Both depend on the member's orders, which `members` cannot import."""
