@@ -4,7 +4,7 @@ import { deleteItem, getItem, setItem, type SensitiveInfoOptions } from 'react-n
 import type { KeyValueStorage, SecureStorage } from '@/context';
 
 const SECURE_OPTIONS: SensitiveInfoOptions = {
-  // AppDelegate.swift excludes the Keychain items of this service from backups.
+  // SceneDelegate.swift excludes the Keychain items of this service from backups.
   service: 'com.kaizhang.pos.session',
   // The library's default asks for a fingerprint or face on every read.
   accessControl: 'none',
