@@ -51,6 +51,7 @@ export async function renderCheckout({ session, member, pairedDevice, ...catalog
     },
     async scanWithGun(text: string): Promise<void> {
       const input = screen.getByTestId('wedge-input', { includeHiddenElements: true });
+      fireEvent.changeText(input, text);
       fireEvent(input, 'submitEditing', { nativeEvent: { text } });
       await advanceTime(50);
     },

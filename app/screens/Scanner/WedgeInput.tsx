@@ -12,6 +12,8 @@ interface WedgeInputProps {
 /** An invisible input for barcode guns, which pair as keyboards and type the code followed by Enter. */
 export function WedgeInput({ isEnabled, focusKey, onCode }: WedgeInputProps) {
   const inputRef = useRef<TextInput>(null);
+  // The native view ignores `clear` while keystrokes are in flight, and the next code then follows this text.
+  const submittedText = useRef('');
 
   useEffect(() => {
     const input = inputRef.current;
@@ -21,6 +23,21 @@ export function WedgeInput({ isEnabled, focusKey, onCode }: WedgeInputProps) {
     input?.focus();
     return () => input?.blur();
   }, [isEnabled, focusKey]);
+
+  function detectClearing(text: string) {
+    if (text.length <= submittedText.current.length || !text.startsWith(submittedText.current)) {
+      submittedText.current = '';
+    }
+  }
+
+  function submitCode(text: string) {
+    const code = text.slice(submittedText.current.length).trim();
+    submittedText.current = text;
+    inputRef.current?.clear();
+    if (code !== '' && isEnabled) {
+      onCode(code);
+    }
+  }
 
   // The input is uncontrolled, because a gun types faster than state updates return to the native view.
   return (
@@ -36,18 +53,13 @@ export function WedgeInput({ isEnabled, focusKey, onCode }: WedgeInputProps) {
       caretHidden
       submitBehavior="submit"
       blurOnSubmit={false}
-      onSubmitEditing={({ nativeEvent }) => {
-        const code = nativeEvent.text.trim();
-        inputRef.current?.clear();
-        if (code !== '' && isEnabled) {
-          onCode(code);
-        }
-      }}
+      onChangeText={detectClearing}
+      onSubmitEditing={({ nativeEvent }) => submitCode(nativeEvent.text)}
       style={styles.input}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: { position: 'absolute', top: 0, left: 0, width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+  input: { position: 'absolute', top: 0, left: 0, width: 1, height: 1, opacity: 0 },
 });
