@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, sizes, spacing, useTheme, type ColorName } from '@/config/theme';
@@ -29,9 +29,16 @@ export function ErrorText({ message }: { message?: string | null }) {
 }
 
 /** Puts a label above a control, and its error or hint below. */
-export function FieldFrame({ label, hint, error, style, children }: FieldFrameProps & { children: ReactNode }) {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  style,
+  ref,
+  children,
+}: FieldFrameProps & { ref?: Ref<View>; children: ReactNode }) {
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={ref} style={[styles.frame, style]}>
       <Text variant="small" color="muted" style={styles.note}>
         {label}
       </Text>

@@ -1,14 +1,12 @@
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/config/theme';
 
 import { FieldFrame, useFieldBoxStyle, type FieldFrameProps } from './FieldFrame';
+import { FocusedFieldContext } from './FormScrollView';
 import { TextInput, type TextInputProps } from './TextInput';
-import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
-import { Touchable } from '../primitives/Touchable';
 
 export interface LabeledInputProps extends FieldFrameProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   prefix?: string;
@@ -21,8 +19,25 @@ export function LabeledInput({ label, hint, error, style, prefix, suffix, onBlur
   const [isFocused, setIsFocused] = useState(false);
   const focusColor = isFocused ? 'muted' : undefined;
   const boxStyle = useFieldBoxStyle(error ? 'danger' : focusColor);
+  const frameRef = useRef<View>(null);
+  const focusedFieldRef = useContext(FocusedFieldContext);
+
+  useEffect(() => {
+    if (!isFocused || !focusedFieldRef) {
+      return undefined;
+    }
+    const frame = frameRef.current;
+    focusedFieldRef.current = frame;
+    return () => {
+      // The next field's focus event can arrive before this one's blur event.
+      if (focusedFieldRef.current === frame) {
+        focusedFieldRef.current = null;
+      }
+    };
+  }, [isFocused, focusedFieldRef]);
+
   return (
-    <FieldFrame label={label} hint={hint} error={error} style={style}>
+    <FieldFrame ref={frameRef} label={label} hint={hint} error={error} style={style}>
       <View style={boxStyle}>
         {!!prefix && <Text color="muted">{prefix}</Text>}
         <TextInput
@@ -41,44 +56,6 @@ export function LabeledInput({ label, hint, error, style, prefix, suffix, onBlur
   );
 }
 
-interface PickerInputProps extends FieldFrameProps {
-  valueLabel?: string;
-  placeholder?: string;
-  icon?: IconName;
-  isDisabled?: boolean;
-  onPress: () => void;
-}
-
-/** Looks like an input and opens a picker. */
-export function PickerInput({
-  valueLabel,
-  placeholder,
-  icon = 'chevron-down',
-  isDisabled,
-  onPress,
-  ...frameProps
-}: PickerInputProps) {
-  const { t } = useTranslation();
-  const boxStyle = useFieldBoxStyle(frameProps.error ? 'danger' : undefined);
-  return (
-    <FieldFrame {...frameProps}>
-      <Touchable
-        aria-label={frameProps.label}
-        aria-valuetext={valueLabel}
-        isDisabled={isDisabled}
-        onPress={onPress}
-        style={boxStyle}
-      >
-        <Text color={valueLabel ? 'text' : 'muted'} style={styles.value}>
-          {valueLabel || (placeholder ?? t('common.select'))}
-        </Text>
-        <Icon name={icon} size={20} color="muted" />
-      </Touchable>
-    </FieldFrame>
-  );
-}
-
 const styles = StyleSheet.create({
   multiline: { minHeight: 96, paddingVertical: spacing.md, textAlignVertical: 'top' },
-  value: { flex: 1, paddingVertical: spacing.gap },
 });

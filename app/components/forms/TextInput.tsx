@@ -19,7 +19,9 @@ export function TextInput({ value, onChangeText, style, ...props }: TextInputPro
   return (
     <NativeTextInput
       value={value === undefined ? undefined : typedText ?? value}
-      onChangeText={(text) => {
+      onChangeText={(rawText) => {
+        // In a region with a decimal comma, the decimal pad has no point.
+        const text = props.keyboardType === 'decimal-pad' ? rawText.replace(/,$/, '.') : rawText;
         setTypedText(text);
         onChangeText?.(text);
       }}

@@ -6,7 +6,8 @@ import type { TranslationKey } from '@/lang';
 import { formatDate } from '@/utils/dates';
 
 import type { FieldFrameProps } from './FieldFrame';
-import { LabeledInput, PickerInput, type LabeledInputProps } from './LabeledInput';
+import { LabeledInput, type LabeledInputProps } from './LabeledInput';
+import { PickerInput } from './PickerInput';
 import { DateSheet } from '../dates/DateSheet';
 import type { DateLimits } from '../dates/MonthCalendar';
 import { SwitchRow } from '../lists/ListRow';

@@ -1,12 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles, spacing } from '@/config/theme';
 
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { usePullToRefresh } from './usePullToRefresh';
 import { OfflineBanner } from '../feedback/connection';
+import { FormScrollView } from '../forms/FormScrollView';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -35,27 +37,25 @@ export function Screen({
   const refreshProps = usePullToRefresh(onRefresh);
 
   return (
-    // The keyboard covers the bottom inset, so the offset takes that padding back.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
+    <KeyboardAvoider bottomInset={bottomInset} style={styles.screen}>
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
         <View style={styles.header}>
           {header}
           {hasOfflineBanner && <OfflineBanner />}
         </View>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FormScrollView
             refreshControl={refreshProps && <RefreshControl {...refreshProps} />}
             contentContainerStyle={[styles.content, styles.scrollContent, !footer && styles.scrollEnd]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.content, styles.fill]}>{children}</View>
         )}
         {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles, radius, spacing } from '@/config/theme';
@@ -8,6 +8,7 @@ import { makeStyles, radius, spacing } from '@/config/theme';
 import { Overlay } from './Overlay';
 import { useConfirmDiscard } from './useConfirm';
 import { IconButton } from '../controls/Button';
+import { FormScrollView } from '../forms/FormScrollView';
 import { Text } from '../primitives/Text';
 
 const SWIPE_CLOSE_DISTANCE = 40;
@@ -83,9 +84,7 @@ export function BottomSheet({
         {hasList ? (
           <View style={[styles.content, styles.list]}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         )}
         {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </View>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { makeStyles, radius, spacing } from '@/config/theme';
 
+import { FormScrollView } from '../forms/FormScrollView';
 import { Text } from '../primitives/Text';
 
 export interface DialogPanelProps {
@@ -17,13 +18,13 @@ export function DialogPanel({ title, message, actions, children }: DialogPanelPr
   const styles = useStyles();
   return (
     <View role="alertdialog" aria-label={title} style={styles.panel}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stack}>
+      <FormScrollView contentContainerStyle={styles.stack}>
         <Text role="heading" variant="heading">
           {title}
         </Text>
         {!!message && <Text color="muted">{message}</Text>}
         {children}
-      </ScrollView>
+      </FormScrollView>
       <View style={styles.stack}>{actions}</View>
     </View>
   );

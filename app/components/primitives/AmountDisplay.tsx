@@ -1,3 +1,5 @@
+import { Text as NativeText } from 'react-native';
+
 import type { ColorName } from '@/config/theme';
 import { typography } from '@/config/typography';
 import { groupThousands } from '@/utils/fixedPoint';
@@ -21,15 +23,9 @@ export function AmountDisplay({ size = typography.amount.fontSize, color, ...amo
       color={color}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={{ fontSize, lineHeight: size * 1.2 }}
+      style={{ fontSize, minHeight: size * 1.2 }}
     >
-      <Text
-        variant="amount"
-        color={color}
-        style={{ fontSize: fontSize * 0.55, lineHeight: size * 1.2, letterSpacing: size / 16 }}
-      >
-        {sign}¥
-      </Text>
+      <NativeText style={{ fontSize: fontSize * 0.55, letterSpacing: size / 16 }}>{sign}¥</NativeText>
       {digits}
     </Text>
   );

@@ -24,12 +24,15 @@ export const ContentColorContext = createContext<ColorName>('text');
 export function Text({ variant = 'body', weight, color, align, style, ...props }: TextProps) {
   const { colors } = useTheme();
   const contentColor = useContext(ContentColorContext);
+  const { lineHeight, ...font } = typography[variant];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.text,
-        typography[variant],
+        font,
+        // iOS does not scale a fixed line height, so a rounding error in the frame would shrink the text to its minimum.
+        props.adjustsFontSizeToFit ? { minHeight: lineHeight } : { lineHeight },
         { color: colors[color ?? contentColor], textAlign: align },
         weight && { fontWeight: fontWeights[weight] },
         style,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { IconButton, Row, TextInput } from '@/components';
 import { makeStyles, radius, sizes, spacing } from '@/config/theme';
@@ -20,6 +20,8 @@ export function CodeEntry({ placeholder, onCode, onFocusChange }: CodeEntryProps
   const [text, setText] = useState('');
 
   function submitCode() {
+    // The number pad of iOS has no key that closes it, and it covers the camera's view.
+    Keyboard.dismiss();
     const code = normalizeDigits(text);
     if (code !== '') {
       setText('');

@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StatusBar, StyleSheet, Vibration, View } from 'react-native';
+import { StatusBar, StyleSheet, Vibration, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Row, Text } from '@/components';
+import { IconButton, KeyboardAvoider, Row, Text } from '@/components';
 import { radius, spacing, ThemeContext, themes } from '@/config/theme';
 import { useServices } from '@/context';
 
@@ -65,7 +65,7 @@ export function ScannerView({
 
   return (
     <ThemeContext value={themes.dark}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
+      <KeyboardAvoider bottomInset={insets.bottom} style={styles.screen}>
         {isFocused && <StatusBar barStyle="light-content" />}
         {hasCamera && (
           <camera.View
@@ -113,7 +113,7 @@ export function ScannerView({
             onFocusChange={setIsTyping}
           />
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </ThemeContext>
   );
 }
