@@ -9,7 +9,7 @@ declare module 'i18next' {
   }
 }
 
-export const LANGUAGES = ['zh-CN', 'en'] as const;
+const LANGUAGES = ['zh-CN', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 export type TranslationKey = ParseKeys;
 

@@ -4,6 +4,7 @@ import { parseFixedPoint } from './fixedPoint';
 import { parseMoney } from './money';
 
 const MAX_NAME_LENGTH = 100;
+const MAX_NOTE_LENGTH = 200;
 
 /** Converts a field's text with `parse`, and reports the translation key `message` when that returns null. */
 export function buildParsedSchema<Value>(parse: (text: string) => Value | null, message: string) {
@@ -32,11 +33,16 @@ export function allowBlank<Value>(schema: z.ZodType<Value, string>) {
     .pipe(schema.nullable());
 }
 
-export const nameSchema = z
-  .string()
-  .trim()
-  .min(1, 'common.validation.required')
-  .max(MAX_NAME_LENGTH, 'common.validation.tooLong');
+export function buildTextSchema(maxLength: number) {
+  return z.string().trim().max(maxLength, 'common.validation.tooLong');
+}
+
+export const nameSchema = buildTextSchema(MAX_NAME_LENGTH).min(1, 'common.validation.required');
+
+export const noteSchema = buildTextSchema(MAX_NOTE_LENGTH);
+
+/** A note that is required. */
+export const reasonSchema = noteSchema.min(1, 'common.validation.required');
 
 /** Converts typed yuan to fen. */
 export const amountSchema = buildParsedSchema(parseMoney, 'common.validation.amount');

@@ -6,7 +6,6 @@ import { spacing, type Tone } from '@/config/theme';
 
 import { ConnectionContext } from './connection';
 import { Notice } from './Notice';
-import { ListSkeleton } from './Skeleton';
 import { Button } from '../controls/Button';
 import type { IconName } from '../primitives/Icon';
 import { IconCircle } from '../primitives/pictures';
@@ -92,21 +91,6 @@ export function ErrorNotice({ error, onRetry }: ErrorProps) {
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}
     />
   ) : null;
-}
-
-interface QueryViewProps<Data> {
-  query: { data?: Data; currentData?: Data; error?: unknown; isFetching?: boolean; refetch: () => unknown };
-  skeleton?: ReactNode;
-  children: (data: Data) => ReactNode;
-}
-
-/** Renders a query's data, its skeleton or its error. Data of previous query arguments is never shown. */
-export function QueryView<Data>({ query, skeleton = <ListSkeleton />, children }: QueryViewProps<Data>) {
-  const data = 'currentData' in query ? query.currentData : query.data;
-  if (data !== undefined) {
-    return children(data);
-  }
-  return query.error && !query.isFetching ? <ErrorView error={query.error} onRetry={query.refetch} /> : skeleton;
 }
 
 const styles = StyleSheet.create({

@@ -13,20 +13,21 @@ import type { DateLimits } from '../dates/MonthCalendar';
 import { SwitchRow } from '../lists/ListRow';
 import { OptionSheet, type Option } from '../overlays/OptionSheet';
 
-interface Binding<Values extends FieldValues, Output> {
+/** Connects a field to one value of a react-hook-form form. */
+export interface FieldBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
 
 /** A validation message that is a translation key is translated; any other text is shown as it is. */
-function useBoundField<Values extends FieldValues, Output>(binding: Binding<Values, Output>) {
+function useBoundField<Values extends FieldValues, Output>(binding: FieldBinding<Values, Output>) {
   const { t, i18n } = useTranslation();
   const { field, fieldState } = useController(binding);
   const message = fieldState.error?.message;
   return { field, error: message && i18n.exists(message) ? t(message as TranslationKey) : message };
 }
 
-type TextFieldProps<Values extends FieldValues, Output> = Binding<Values, Output> & LabeledInputProps;
+type TextFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> & LabeledInputProps;
 
 export function TextField<Values extends FieldValues, Output>({
   control,
@@ -62,7 +63,7 @@ export function SwitchField<Values extends FieldValues, Output>({
   control,
   name,
   ...props
-}: Binding<Values, Output> & SwitchFieldProps) {
+}: FieldBinding<Values, Output> & SwitchFieldProps) {
   const { field } = useBoundField({ control, name });
   return <SwitchRow value={Boolean(field.value)} onChange={field.onChange} {...props} />;
 }
@@ -77,7 +78,7 @@ export function SelectField<Values extends FieldValues, Output>({
   name,
   options,
   ...props
-}: Binding<Values, Output> & PickerFieldProps & { options: readonly Option<unknown>[] }) {
+}: FieldBinding<Values, Output> & PickerFieldProps & { options: readonly Option<unknown>[] }) {
   const { field, error } = useBoundField({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = options.find((option) => option.value === field.value)?.label;
@@ -104,7 +105,7 @@ export function DateField<Values extends FieldValues, Output>({
   maxDate,
   isClearable = false,
   ...props
-}: Binding<Values, Output> & PickerFieldProps & DateLimits & { isClearable?: boolean }) {
+}: FieldBinding<Values, Output> & PickerFieldProps & DateLimits & { isClearable?: boolean }) {
   const { i18n } = useTranslation();
   const { field, error } = useBoundField({ control, name });
   const [isOpen, setIsOpen] = useState(false);

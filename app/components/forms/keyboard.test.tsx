@@ -17,9 +17,9 @@ describe('KeyboardAvoider', () => {
   async function renderAboveOpenKeyboard() {
     const buildView = (key: string) => (
       <SafeAreaFrameContext value={WINDOW_FRAME}>
-        <KeyboardAvoider key={key} bottomInset={24}>
+        <View><KeyboardAvoider key={key} bottomInset={24}>
           {null}
-        </KeyboardAvoider>
+        </KeyboardAvoider></View>
       </SafeAreaFrameContext>
     );
     render(buildView('screen'));

@@ -12,7 +12,7 @@ import { Text } from '../primitives/Text';
 
 const IsInGroupContext = createContext(false);
 
-export interface ListRowProps extends Omit<CardProps, 'children'> {
+interface ListRowProps extends Omit<CardProps, 'children'> {
   title: string;
   subtitle?: string;
   /** Shown in a square at the left. For anything else use `leading`. */

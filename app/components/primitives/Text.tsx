@@ -11,7 +11,7 @@ import {
   type TextVariant,
 } from '@/config/typography';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;

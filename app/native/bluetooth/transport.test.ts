@@ -161,16 +161,18 @@ describe('link', () => {
     );
   });
 
-  it('decodes notifications and skips one without a value', async () => {
+  it.each([
+    ['decodes a notification', '5Aw=', [[Uint8Array.of(0xe4, 0x0c)]]],
+    ['skips a notification without a value', null, []],
+  ])('%s', async (_behavior, value, expectedCalls) => {
     const { link, characteristic } = await connectDevice();
     const listener = jest.fn();
     link.subscribe(characteristic, listener);
     const transactionId = nativeModule.monitorCharacteristicForDevice.mock.calls[0][3];
 
-    DeviceEventEmitter.emit('ReadEvent', [null, { ...CHARACTERISTIC, value: null }, transactionId]);
-    DeviceEventEmitter.emit('ReadEvent', [null, { ...CHARACTERISTIC, value: '5Aw=' }, transactionId]);
+    DeviceEventEmitter.emit('ReadEvent', [null, { ...CHARACTERISTIC, value }, transactionId]);
 
-    expect(listener.mock.calls).toEqual([[Uint8Array.of(0xe4, 0x0c)]]);
+    expect(listener.mock.calls).toEqual(expectedCalls);
   });
 
   it('reports a disconnection once', async () => {

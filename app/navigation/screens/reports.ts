@@ -1,6 +1,6 @@
-import { ReportsScreen } from '@/screens/Reports/ReportsScreen';
-import { ShiftScreen } from '@/screens/Shift/ShiftScreen';
-import { ShiftHistoryScreen } from '@/screens/ShiftHistory/ShiftHistoryScreen';
+import { ReportsScreen } from '@/screens/Reports';
+import { ShiftScreen } from '@/screens/Shift';
+import { ShiftHistoryScreen } from '@/screens/ShiftHistory';
 
 import type { StackScreenTable, TabScreenTable } from '../types';
 

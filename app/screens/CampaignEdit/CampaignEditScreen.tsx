@@ -14,11 +14,11 @@ import {
   SubmitButton,
   SwitchField,
   TextField,
+  useFinishEditing,
 } from '@/components';
 import type { StackScreenProps } from '@/navigation';
 import { DiscountField } from '@/screens/Marketing/DiscountField';
 import { MultiSelectInput } from '@/screens/Marketing/MultiSelectInput';
-import { useFinishEditing } from '@/screens/Marketing/useFinishEditing';
 import { useAppSelector } from '@/store';
 import { selectCategories } from '@/store/catalog';
 import { getStoreDate } from '@/utils/dates';

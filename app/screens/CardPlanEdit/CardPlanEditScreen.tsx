@@ -4,12 +4,21 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateCardPlanMutation, useUpdateCardPlanMutation } from '@/api';
-import { AmountField, Grid, PillSelect, Screen, StackHeader, SubmitButton, SwitchField, TextField } from '@/components';
+import {
+  AmountField,
+  Grid,
+  PillSelect,
+  Screen,
+  StackHeader,
+  SubmitButton,
+  SwitchField,
+  TextField,
+  useFinishEditing,
+} from '@/components';
 import type { StackScreenProps } from '@/navigation';
 import { PLAN_TYPES } from '@/screens/CardPlans/planTypes';
 import { DiscountField } from '@/screens/Marketing/DiscountField';
 import { MultiSelectInput } from '@/screens/Marketing/MultiSelectInput';
-import { useFinishEditing } from '@/screens/Marketing/useFinishEditing';
 import { useAppSelector } from '@/store';
 import { selectSellableProducts } from '@/store/catalog';
 

@@ -35,7 +35,7 @@ export function buildPlanSchema(type: CardPlanType, language: string) {
   });
 }
 
-export type PlanFormValues = z.input<ReturnType<typeof buildPlanSchema>>;
+type PlanFormValues = z.input<ReturnType<typeof buildPlanSchema>>;
 
 /** Returns null while a term is missing or invalid. */
 export function parsePlanTerms(type: CardPlanType, values: PlanFormValues, language: string): PlanTerms | null {

@@ -14,10 +14,10 @@ import {
   StackHeader,
   SubmitButton,
   TextField,
+  useFinishEditing,
 } from '@/components';
 import type { StackScreenProps } from '@/navigation';
 import { DiscountField } from '@/screens/Marketing/DiscountField';
-import { useFinishEditing } from '@/screens/Marketing/useFinishEditing';
 import { addDays, getStoreDate } from '@/utils/dates';
 
 import { buildCouponSchema } from './couponSchema';
@@ -50,7 +50,7 @@ export function CouponCreateScreen({ navigation }: StackScreenProps<'CouponCreat
   const submit = handleSubmit(async (couponInput) => {
     const { data } = await createCoupon({ couponInput });
     if (data) {
-      finishEditing(() => navigation.replace('CouponDetail', { couponId: data.id }));
+      finishEditing({ leave: () => navigation.replace('CouponDetail', { couponId: data.id }) });
     }
   });
 

@@ -9,6 +9,7 @@ import {
   PillSelect,
   QueryView,
   Screen,
+  SectionNote,
   StackHeader,
   SubmitButton,
   TextButton,
@@ -16,7 +17,6 @@ import {
 import { spacing } from '@/config/theme';
 import type { StackScreenProps } from '@/navigation';
 import { CouponUsageTicket } from '@/screens/Coupons/CouponUsageTicket';
-import { SectionNote } from '@/screens/Marketing/SectionNote';
 import { groupThousands } from '@/utils/fixedPoint';
 
 import { CouponEditSheet } from './CouponEditSheet';

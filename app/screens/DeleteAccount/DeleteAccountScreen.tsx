@@ -1,11 +1,12 @@
-import { type ReactElement, useContext, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useGetDeletionPreviewQuery } from '@/api';
-import { Button, ConnectionContext, IconCircle, Notice, QueryView, Screen, StackHeader, Text } from '@/components';
+import { Button, IconCircle, Notice, QueryView, Screen, StackHeader, Text } from '@/components';
 import { spacing } from '@/config/theme';
-import { useSession } from '@/store';
+import { useAppSelector, useIsOnline, useSession } from '@/store';
+import { selectUploadCount } from '@/store/orderQueue';
 
 import { DeletionCodeSheet } from './DeletionCodeSheet';
 import { StoreObligations } from './StoreObligations';
@@ -13,7 +14,8 @@ import { StoreObligations } from './StoreObligations';
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'account.deletion' });
   const { staff, store } = useSession();
-  const { isOnline, uploadCount } = useContext(ConnectionContext);
+  const isOnline = useIsOnline();
+  const uploadCount = useAppSelector(selectUploadCount);
   const previewQuery = useGetDeletionPreviewQuery(undefined, { refetchOnMountOrArgChange: true });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

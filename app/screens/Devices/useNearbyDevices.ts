@@ -13,7 +13,7 @@ export interface NearbyDevice {
   kind: DeviceKind | null;
 }
 
-export type ScanStatus = 'scanning' | 'finished' | ScanFailure;
+type ScanStatus = 'scanning' | 'finished' | ScanFailure;
 
 /** Keeps the first sighting of each named device, so that rows do not move as signal strengths change. */
 function addDevice(devices: NearbyDevice[], advertisement: Advertisement): NearbyDevice[] {

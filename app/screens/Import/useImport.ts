@@ -19,7 +19,7 @@ interface Selection {
   clientRef: string;
 }
 
-export interface Preview {
+interface Preview {
   layout: ImportLayout;
   missingFields: string[];
   /** Undefined while a required field has no column. */

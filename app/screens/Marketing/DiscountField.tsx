@@ -1,13 +1,10 @@
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '@/components';
+import { type FieldBinding, TextField } from '@/components';
 
 /** Holds the typed text. The form's schema converts it with `buildDiscountSchema`. */
-export function DiscountField<Values extends FieldValues, Output>(binding: {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-}) {
+export function DiscountField<Values extends FieldValues, Output>(binding: FieldBinding<Values, Output>) {
   const { t } = useTranslation();
   return (
     <TextField

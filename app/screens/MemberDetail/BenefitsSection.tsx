@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MemberCardOutput, MemberDetailOutput } from '@/api';
-import { Badge, SectionHeader, TextButton } from '@/components';
+import { Badge, SectionHeader, SectionNote, TextButton } from '@/components';
 import { CouponTicket } from '@/screens/Marketing/CouponTicket';
-import { SectionNote } from '@/screens/Marketing/SectionNote';
 
 import { ExtendCardSheet } from './ExtendCardSheet';
 import { MemberCardTile } from './MemberCardTile';

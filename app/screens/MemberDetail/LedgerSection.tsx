@@ -2,9 +2,8 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LedgerEntryPage } from '@/api';
-import { ListGroup, ListSkeleton, QueryView, SectionHeader, TextButton } from '@/components';
+import { ListGroup, ListSkeleton, QueryView, SectionHeader, SectionNote, TextButton } from '@/components';
 import { useAppNavigation } from '@/navigation';
-import { SectionNote } from '@/screens/Marketing/SectionNote';
 import { LedgerRow } from '@/screens/MemberLedger/LedgerRow';
 
 interface LedgerSectionProps {

@@ -2,14 +2,12 @@ import { z } from 'zod';
 
 import type { CardPlanOutput } from '@/api';
 import { MAX_POINTS, visitCountSchema } from '@/screens/Marketing/schemas';
-import { allowBlank, amountSchema, buildIntegerSchema } from '@/utils/formSchemas';
-
-const MAX_REASON_LENGTH = 200;
+import { allowBlank, amountSchema, buildIntegerSchema, reasonSchema } from '@/utils/formSchemas';
 
 export const pointsAdjustmentSchema = z.object({
   sign: z.number(),
   points: buildIntegerSchema(1, MAX_POINTS, 'members.points.invalid'),
-  reason: z.string().trim().min(1, 'common.validation.required').max(MAX_REASON_LENGTH, 'common.validation.tooLong'),
+  reason: reasonSchema,
 });
 
 export function buildOpeningSchema(plans: readonly CardPlanOutput[]) {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { MemberOutput } from '@/api';
 import { getStoreDate, isValidDate, type StoreDate } from '@/utils/dates';
-import { allowBlank, buildParsedSchema, nameSchema } from '@/utils/formSchemas';
+import { allowBlank, buildParsedSchema, buildTextSchema, nameSchema } from '@/utils/formSchemas';
 import { isMobilePhone, normalizeDigits, normalizeLicencePlate, normalizePhone } from '@/utils/text';
 
 const EARLIEST_BIRTHDAY = '1900-01-01';
@@ -34,12 +34,12 @@ export function buildMemberSchema(member?: MemberOutput) {
     licencePlate: z
       .string()
       .transform(normalizeLicencePlate)
-      .pipe(allowBlank(z.string().max(MAX_LICENCE_PLATE_LENGTH, 'common.validation.tooLong'))),
-    cardNumber: allowBlank(z.string().max(MAX_CARD_NUMBER_LENGTH, 'common.validation.tooLong')),
+      .pipe(allowBlank(buildTextSchema(MAX_LICENCE_PLATE_LENGTH))),
+    cardNumber: allowBlank(buildTextSchema(MAX_CARD_NUMBER_LENGTH)),
   });
 }
 
-export type MemberFormValues = z.input<ReturnType<typeof buildMemberSchema>>;
+type MemberFormValues = z.input<ReturnType<typeof buildMemberSchema>>;
 
 /** A new member starts from the `search` that found nobody, if that was a name or the start of a phone number. */
 export function getDefaultValues(member: MemberOutput | undefined, search = ''): MemberFormValues {

@@ -20,7 +20,7 @@ export function formatEntryTitle(entry: LedgerEntryOutput, t: TFunction): string
   return t(`members.ledger.types.${entry.type}`);
 }
 
-export interface EntryChange {
+interface EntryChange {
   value: string;
   valueColor: ColorName;
   /** The total that the change left. */

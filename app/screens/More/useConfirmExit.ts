@@ -1,7 +1,8 @@
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConnectionContext, useConfirm } from '@/components';
+import { useConfirm } from '@/components';
+import { useAppSelector } from '@/store';
+import { selectUploadCount } from '@/store/orderQueue';
 
 interface ExitConfirmation {
   title: string;
@@ -13,7 +14,7 @@ interface ExitConfirmation {
 export function useConfirmExit(): (confirmation: ExitConfirmation) => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { uploadCount } = useContext(ConnectionContext);
+  const uploadCount = useAppSelector(selectUploadCount);
   const queueWarning = uploadCount > 0 ? `\n${t('account.signOut.queuedSales', { count: uploadCount })}` : '';
   return (confirmation) =>
     confirm({ ...confirmation, message: confirmation.message + queueWarning, isDestructive: true });

@@ -9,7 +9,7 @@ import {
   SubmitButton,
   Text,
   useConfirm,
-  useDiscardGuard,
+  useFinishEditing,
   useToast,
 } from '@/components';
 import type { StackScreenProps } from '@/navigation';
@@ -20,7 +20,7 @@ import { AccountFields } from './AccountFields';
 import { RequirementsCard } from './RequirementsCard';
 import { useAccountForm } from './useAccountForm';
 
-export function PaymentAccountEditScreen({ navigation, route }: StackScreenProps<'PaymentAccountEdit'>) {
+export function PaymentAccountEditScreen({ route }: StackScreenProps<'PaymentAccountEdit'>) {
   const { method } = route.params;
   const { t } = useTranslation();
   const showToast = useToast();
@@ -29,16 +29,12 @@ export function PaymentAccountEditScreen({ navigation, route }: StackScreenProps
   const isOnline = useIsOnline();
   const { data: accounts } = useListPaymentAccountsQuery();
   const [removeAccount, removal] = useRemovePaymentAccountMutation();
-  const { form, save, isSaving, error } = useAccountForm(method, () => leaveWithToast(t('orders.accounts.saved')));
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { form, save, isSaving, error } = useAccountForm(method, () =>
+    finishEditing({ message: t('orders.accounts.saved') })
+  );
+  const finishEditing = useFinishEditing(form.formState.isDirty);
   const savedAccount = accounts?.items.find((account) => account.method === method && account.verifiedAt);
   const methodName = t(`common.methods.${method}`);
-
-  function leaveWithToast(message: string) {
-    showToast(message, 'success');
-    allowLeaving();
-    navigation.goBack();
-  }
 
   async function confirmRemoval() {
     const isConfirmed = await confirm({
@@ -54,7 +50,7 @@ export function PaymentAccountEditScreen({ navigation, route }: StackScreenProps
     if (result.error) {
       showToast(getErrorMessage(result.error), 'danger');
     } else {
-      leaveWithToast(t('orders.accounts.removed'));
+      finishEditing({ message: t('orders.accounts.removed') });
     }
   }
 

@@ -7,11 +7,10 @@ import { type PaymentOutput, useClosePaymentMutation } from '@/api';
 import { BottomSheet, Card, ListRow, Notice, SubmitButton, Text, TextField, useToast } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { formatDateTime } from '@/utils/dates';
+import { reasonSchema } from '@/utils/formSchemas';
 import { formatMoney } from '@/utils/money';
 
-const closureSchema = z.object({
-  reason: z.string().trim().min(1, 'common.validation.required').max(200, 'common.validation.tooLong'),
-});
+const closureSchema = z.object({ reason: reasonSchema });
 
 export function ClosePaymentSheet({ payment, onClose }: { payment: PaymentOutput; onClose: () => void }) {
   const { t } = useTranslation();

@@ -62,13 +62,20 @@ describe('the account list', () => {
 describe('an unresolved payment', () => {
   const payment = buildPayment({ method: 'alipay', status: 'pending', providerOrderNumber: 'A1B2C3' });
 
-  it('shows its provider order number and needs a reason to close', async () => {
+  it('shows its provider order number', async () => {
+    const { press } = await renderAccounts([payment]);
+
+    await press(/¥12\.50/);
+
+    expect(screen.getByText('A1B2C3')).toBeOnTheScreen();
+  });
+
+  it('needs a reason to close', async () => {
     const { press } = await renderAccounts([payment]);
 
     await press(/¥12\.50/);
     await press('Close payment');
 
-    expect(screen.getByText('A1B2C3')).toBeOnTheScreen();
     expect(screen.getByText('Fill in this field')).toBeOnTheScreen();
   });
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useListPaymentAccountsQuery, useListUnresolvedPaymentsQuery, useUpdateStoreMutation } from '@/api';
-import { ErrorNotice, ListGroup, QueryView, Screen, SectionHeader, StackHeader, SwitchRow, Text } from '@/components';
-import { useIsOnline, useSession } from '@/store';
+import { useListPaymentAccountsQuery, useListUnresolvedPaymentsQuery } from '@/api';
+import { ErrorNotice, ListGroup, QueryView, Screen, SectionHeader, StackHeader, Text } from '@/components';
+import { StoreSwitchRow } from '@/screens/Settings/StoreSwitchRow';
 
 import { AccountRow } from './AccountRow';
 import { UnresolvedPayments } from './UnresolvedPayments';
@@ -11,15 +11,12 @@ const MAX_LISTED_PAYMENTS = 50;
 
 export function PaymentAccountsScreen() {
   const { t } = useTranslation();
-  const { store } = useSession();
-  const isOnline = useIsOnline();
   const accounts = useListPaymentAccountsQuery();
   // A payment becomes overdue with time alone, which no live event announces.
   const unresolvedPayments = useListUnresolvedPaymentsQuery(
     { limit: MAX_LISTED_PAYMENTS },
     { refetchOnMountOrArgChange: true }
   );
-  const [updateStore, update] = useUpdateStoreMutation();
 
   return (
     <Screen
@@ -41,14 +38,11 @@ export function PaymentAccountsScreen() {
               {t('orders.accounts.introduction')}
             </Text>
             <SectionHeader title={t('orders.accounts.ownCode')} />
-            <SwitchRow
+            <StoreSwitchRow
+              setting="externalPaymentsEnabled"
               label={t('orders.accounts.external')}
               hint={t('orders.accounts.externalHint')}
-              value={store.externalPaymentsEnabled}
-              isDisabled={!isOnline || update.isLoading}
-              onChange={(externalPaymentsEnabled) => updateStore({ storePatch: { externalPaymentsEnabled } })}
             />
-            <ErrorNotice error={update.error} />
           </>
         )}
       </QueryView>

@@ -12,14 +12,14 @@ import {
   QueryView,
   Screen,
   SectionHeader,
+  SectionNote,
   StackHeader,
   SubmitButton,
   TextField,
+  useFinishEditing,
 } from '@/components';
 import { CouponUsageTicket } from '@/screens/Coupons/CouponUsageTicket';
 import { useCurrentCoupons } from '@/screens/Marketing/queries';
-import { SectionNote } from '@/screens/Marketing/SectionNote';
-import { useFinishEditing } from '@/screens/Marketing/useFinishEditing';
 import { formatPoints } from '@/screens/Members/memberText';
 import { useSession } from '@/store';
 import { formatFixedPoint, parseFixedPoint, trimTrailingZeros } from '@/utils/fixedPoint';

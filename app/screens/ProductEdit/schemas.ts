@@ -3,7 +3,14 @@ import { z } from 'zod';
 
 import type { ProductInput, ProductOutput } from '@/api';
 import { normalizeBarcode } from '@/utils/barcodes';
-import { allowBlank, amountSchema, buildIntegerSchema, buildParsedSchema, nameSchema } from '@/utils/formSchemas';
+import {
+  allowBlank,
+  amountSchema,
+  buildIntegerSchema,
+  buildParsedSchema,
+  buildTextSchema,
+  nameSchema,
+} from '@/utils/formSchemas';
 import { formatYuan } from '@/utils/money';
 import { formatQuantity, JIN_UNIT, KILOGRAM_UNIT, parseQuantity } from '@/utils/quantity';
 
@@ -28,7 +35,7 @@ const fieldsSchema = z.object({
   costCents: allowBlank(amountSchema),
   barcode: allowBlank(barcodeSchema),
   saleType: z.enum(SALE_TYPES),
-  unit: z.string().trim().max(MAX_UNIT_LENGTH, 'common.validation.tooLong'),
+  unit: buildTextSchema(MAX_UNIT_LENGTH),
   weightUnit: z.string(),
   plu: allowBlank(buildIntegerSchema(1, MAX_PLU, 'catalog.validation.plu')),
   tracksStock: z.boolean(),
@@ -99,7 +106,15 @@ export function buildProductInput(form: ParsedProductForm, unit: string, wasTrac
   const { name, photoUrl, categoryId, priceCents, costCents, barcode, plu, lowStockThreshold } = form;
   const stock = form.tracksStock ? form.initialStock ?? '0' : null;
   return {
-    ...{ name, photoUrl, categoryId, priceCents, costCents, barcode, plu, lowStockThreshold, unit },
+    name,
+    photoUrl,
+    categoryId,
+    priceCents,
+    costCents,
+    barcode,
+    plu,
+    lowStockThreshold,
+    unit,
     weighed: form.saleType === 'weighed',
     isService: form.saleType === 'service',
     ...(form.tracksStock !== wasTracked && { stock }),

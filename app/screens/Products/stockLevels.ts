@@ -2,7 +2,7 @@ import type { ColorName } from '@/config/theme';
 import type { CatalogProduct } from '@/store/catalog';
 import { decodeQuantity } from '@/utils/quantity';
 
-export type StockLevel = 'untracked' | 'sufficient' | 'low' | 'depleted';
+type StockLevel = 'untracked' | 'sufficient' | 'low' | 'depleted';
 
 export const STOCK_LEVEL_COLORS: Record<StockLevel, ColorName> = {
   untracked: 'muted',

@@ -1,27 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGetReportQuery, type ReportOutput } from '@/api';
-import {
-  DateRangePicker,
-  formatDateRange,
-  Grid,
-  Notice,
-  PageHeader,
-  Pill,
-  QueryView,
-  Screen,
-  Skeleton,
-  useToast,
-} from '@/components';
-import { useServices } from '@/context';
-import { useAppSelector, useSession } from '@/store';
+import { useGetReportQuery } from '@/api';
+import { DateRangePicker, formatDateRange, Grid, Notice, PageHeader, QueryView, Screen, Skeleton } from '@/components';
+import { useAppSelector } from '@/store';
 import { selectQueuedOrders } from '@/store/orderQueue';
 
+import { ExportActions } from './ExportActions';
 import { ReportContent } from './ReportContent';
-import { buildAllSections } from './reportSections';
-import { formatSummaryText, type Summary } from './summaryText';
 import { useReportRange } from './useReportRange';
-import { useSummaryPrinter } from './useSummaryPrinter';
 
 export function ReportsScreen() {
   const { t, i18n } = useTranslation();
@@ -47,32 +33,6 @@ export function ReportsScreen() {
         {(report) => <ReportContent report={report} range={range} />}
       </QueryView>
     </Screen>
-  );
-}
-
-function ExportActions({ report, rangeLabel }: { report: ReportOutput; rangeLabel: string }) {
-  const { t } = useTranslation();
-  const { store } = useSession();
-  const { sharing } = useServices();
-  const { printSummary } = useSummaryPrinter();
-  const showToast = useToast();
-  const summary: Summary = {
-    title: t('reports.summaryTitle'),
-    subtitle: rangeLabel,
-    sections: buildAllSections(report, t),
-  };
-
-  function shareSummary() {
-    sharing
-      .shareText(formatSummaryText(store.name, summary), summary.title)
-      .catch(() => showToast(t('reports.shareFailed'), 'danger'));
-  }
-
-  return (
-    <>
-      <Pill isIconOnly icon="printer" label={t('common.print')} onPress={() => printSummary(summary)} />
-      <Pill isIconOnly icon="share-variant" label={t('common.share')} onPress={shareSummary} />
-    </>
   );
 }
 

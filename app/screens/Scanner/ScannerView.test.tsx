@@ -71,9 +71,14 @@ describe('ScannerView', () => {
     expect(services.camera.activeListener.get()).toBeNull();
   });
 
+  it('says when the camera is denied', async () => {
+    await renderScanner(createDeniedServices());
+
+    expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+  });
+
   it('accepts a typed code when the camera is denied', async () => {
     const { user, onCode } = await renderScanner(createDeniedServices());
-    expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
 
     await user.type(screen.getByLabelText('Type the code'), '１３45 67');
     await user.press(screen.getByRole('button', { name: 'Use this code' }));

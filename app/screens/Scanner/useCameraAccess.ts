@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/context';
 
-export type CameraStatus = 'requesting' | 'granted' | 'denied' | 'failed';
+type CameraStatus = 'requesting' | 'granted' | 'denied' | 'failed';
 
 export interface CameraAccess {
   status: CameraStatus;

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { useAppNavigation } from '@/navigation';
 
-export interface ScanPrompt {
+interface ScanPrompt {
   title: string;
   hint: string;
 }

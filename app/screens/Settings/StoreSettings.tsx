@@ -15,7 +15,7 @@ interface SheetRowProps {
   setting: 'profile' | 'receipt' | 'prepaymentTerms' | 'scaleLabels' | 'reportEmail';
   icon: IconName;
   summary: string;
-  Sheet: ComponentType<SettingSheetProps>;
+  Editor: ComponentType<SettingSheetProps>;
 }
 
 function truncateSummary(summary: string): string {
@@ -23,7 +23,7 @@ function truncateSummary(summary: string): string {
   return characters.slice(0, MAX_SUMMARY_LENGTH).join('') + (characters.length > MAX_SUMMARY_LENGTH ? '…' : '');
 }
 
-function SheetRow({ setting, icon, summary, Sheet }: SheetRowProps): ReactElement {
+function SheetRow({ setting, icon, summary, Editor }: SheetRowProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -35,7 +35,7 @@ function SheetRow({ setting, icon, summary, Sheet }: SheetRowProps): ReactElemen
         hasChevron
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <Sheet onClose={() => setIsOpen(false)} />}
+      {isOpen && <Editor onClose={() => setIsOpen(false)} />}
     </>
   );
 }
@@ -48,30 +48,40 @@ export function StoreSettings(): ReactElement {
     <>
       <SectionHeader title={t('account.settings.storeSection')} />
       <ListGroup>
-        <SheetRow setting="profile" icon="store" summary={profile.join(' · ')} Sheet={ProfileSheet} />
-        <StoreSwitchRow setting="externalPaymentsEnabled" icon="qrcode" />
+        <SheetRow setting="profile" icon="store" summary={profile.join(' · ')} Editor={ProfileSheet} />
+        <StoreSwitchRow
+          setting="externalPaymentsEnabled"
+          icon="qrcode"
+          label={t('account.settings.externalPaymentsEnabled.title')}
+          hint={t('account.settings.externalPaymentsEnabled.hint')}
+        />
         <SheetRow
           setting="scaleLabels"
           icon="barcode"
           summary={describeScaleLabelLayout(store.scaleLabelLayout, t)}
-          Sheet={ScaleLabelSheet}
+          Editor={ScaleLabelSheet}
         />
-        <SheetRow setting="reportEmail" icon="email" summary={store.reportEmail ?? ''} Sheet={ReportEmailSheet} />
+        <SheetRow setting="reportEmail" icon="email" summary={store.reportEmail ?? ''} Editor={ReportEmailSheet} />
       </ListGroup>
       <SectionHeader title={t('account.settings.receiptSection')} />
       <ListGroup>
-        <StoreSwitchRow setting="autoPrint" icon="printer" />
+        <StoreSwitchRow
+          setting="autoPrint"
+          icon="printer"
+          label={t('account.settings.autoPrint.title')}
+          hint={t('account.settings.autoPrint.hint')}
+        />
         <SheetRow
           setting="receipt"
           icon="receipt-text"
           summary={truncateSummary(store.receiptHeader || store.receiptFooter)}
-          Sheet={ReceiptSheet}
+          Editor={ReceiptSheet}
         />
         <SheetRow
           setting="prepaymentTerms"
           icon="file-document"
           summary={truncateSummary(store.prepaymentTerms)}
-          Sheet={PrepaymentTermsSheet}
+          Editor={PrepaymentTermsSheet}
         />
       </ListGroup>
     </>

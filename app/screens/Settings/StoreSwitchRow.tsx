@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage, useUpdateStoreMutation } from '@/api';
 import { type IconName, SwitchRow, useToast } from '@/components';
@@ -7,12 +6,13 @@ import { useIsOnline, useSession } from '@/store';
 
 interface StoreSwitchRowProps {
   setting: 'autoPrint' | 'externalPaymentsEnabled';
-  icon: IconName;
+  label: string;
+  hint: string;
+  icon?: IconName;
 }
 
 /** Saves at once. The switch moves while the request runs, and moves back if it fails. */
-export function StoreSwitchRow({ setting, icon }: StoreSwitchRowProps): ReactElement {
-  const { t } = useTranslation();
+export function StoreSwitchRow({ setting, ...rowProps }: StoreSwitchRowProps): ReactElement {
   const { store } = useSession();
   const isOnline = useIsOnline();
   const showToast = useToast();
@@ -28,9 +28,7 @@ export function StoreSwitchRow({ setting, icon }: StoreSwitchRowProps): ReactEle
 
   return (
     <SwitchRow
-      icon={icon}
-      label={t(`account.settings.${setting}.title`)}
-      hint={t(`account.settings.${setting}.hint`)}
+      {...rowProps}
       value={isLoading ? Boolean(originalArgs?.storePatch[setting]) : store[setting]}
       isDisabled={!isOnline}
       onChange={(value) => !isLoading && save(value)}

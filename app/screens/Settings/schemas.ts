@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Edition, ScaleLabelLayout } from '@/api';
+import { buildTextSchema } from '@/utils/formSchemas';
 import { normalizeDigits } from '@/utils/text';
 
 import { storeSetupSchema } from '../StoreSetup/schemas';
@@ -20,10 +21,6 @@ export const SCALE_LABEL_LAYOUTS = [
   'FWWWWWWEEEEENNNNNC',
   'FWWWWWWNNNNNEEEEEC',
 ] as const satisfies ScaleLabelLayout[];
-
-function buildTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, 'common.validation.tooLong');
-}
 
 export const profileSchema = storeSetupSchema.extend({ edition: z.enum(EDITIONS) });
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { hasErrorCode } from '@/api';
-import { ErrorNotice, Text, TextButton, TextField } from '@/components';
+import { ErrorNotice, type FieldBinding, Text, TextButton, TextField } from '@/components';
 import { useTheme } from '@/config/theme';
 
 import type { SmsCodeRequest } from './useSmsCodeRequest';
@@ -16,9 +16,7 @@ interface SendButtonProps {
   onSend(): void;
 }
 
-interface SmsCodeFieldProps<Values extends FieldValues, Output> extends SendButtonProps {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
+interface SmsCodeFieldProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output>, SendButtonProps {
   onSubmit?(): void;
 }
 

@@ -4,7 +4,7 @@ import { isMobilePhone, normalizeDigits, normalizePhone } from '@/utils/text';
 
 export const phoneSchema = z.string().transform(normalizePhone).refine(isMobilePhone, 'common.validation.phone');
 
-export const smsCodeSchema = z
+const smsCodeSchema = z
   .string()
   .transform(normalizeDigits)
   .refine((code) => /^\d{6}$/.test(code), 'account.signIn.codeFormat');

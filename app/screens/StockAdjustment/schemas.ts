@@ -1,17 +1,16 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import { allowBlank, amountSchema, buildParsedSchema } from '@/utils/formSchemas';
+import { allowBlank, amountSchema, buildParsedSchema, noteSchema } from '@/utils/formSchemas';
 import { formatQuantity, parseQuantity } from '@/utils/quantity';
 
 import type { AdjustmentType } from './adjustmentTypes';
 
 export const MAX_LINE_COUNT = 500;
-const MAX_REASON_LENGTH = 200;
 
 function buildSchema(parseLineQuantity: (text: string) => number | null) {
   return z.object({
-    reason: z.string().trim().max(MAX_REASON_LENGTH, 'common.validation.tooLong'),
+    reason: noteSchema,
     lines: z.array(
       z.object({
         productId: z.string(),

@@ -1,4 +1,5 @@
-import { Card, Text } from '@/components';
+import { Card } from '../layout/Card';
+import { Text } from '../primitives/Text';
 
 /** Stands in for the content of an empty section. */
 export function SectionNote({ text }: { text: string }) {

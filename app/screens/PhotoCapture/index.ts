@@ -1,0 +1,1 @@
+export { PhotoCaptureSheet } from './PhotoCaptureSheet';

@@ -1,0 +1,1 @@
+export { ShiftHistoryScreen } from './ShiftHistoryScreen';
