@@ -9,8 +9,7 @@ declare module 'i18next' {
   }
 }
 
-const LANGUAGES = ['zh-CN', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
+export type Language = 'zh-CN' | 'en';
 export type TranslationKey = ParseKeys;
 
 /** Chooses the app's language for a BCP 47 `languageTag` such as `zh-Hans-CN`. */

@@ -17,9 +17,11 @@ describe('KeyboardAvoider', () => {
   async function renderAboveOpenKeyboard() {
     const buildView = (key: string) => (
       <SafeAreaFrameContext value={WINDOW_FRAME}>
-        <View><KeyboardAvoider key={key} bottomInset={24}>
-          {null}
-        </KeyboardAvoider></View>
+        <View>
+          <KeyboardAvoider key={key} bottomInset={24}>
+            {null}
+          </KeyboardAvoider>
+        </View>
       </SafeAreaFrameContext>
     );
     render(buildView('screen'));
