@@ -28,5 +28,7 @@ const sendRequest: ApiBaseQuery = async ({ body, ...config }, { extra }) => {
 
 export const baseApi = createApi({
   baseQuery: sendRequest,
+  // By default RTK Query waits until no request is pending, so a long import would hold back every live update.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

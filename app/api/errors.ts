@@ -19,6 +19,8 @@ const PROXY_ERROR_CODES: Record<number, string> = {
   504: 'timeout',
 };
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+/** Unauthorized, Request Timeout and Too Many Requests say nothing about the request's content. */
+const TRANSIENT_STATUSES = [401, 408, 429];
 
 function isRecord(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
@@ -35,6 +37,18 @@ export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiEr
 /** True when the API server's answer did not arrive, so the request may or may not have been applied. */
 export function isUnansweredError(error: unknown): boolean {
   return hasErrorCode(error, 'network_error', 'timeout');
+}
+
+/** True for a 4xx of the API server. A reply without an error code came from a proxy or a captive portal. */
+export function isClientError(error: unknown): error is ApiError & { status: number } {
+  return (
+    isApiError(error) && error.code !== 'unknown' && error.status !== null && error.status >= 400 && error.status < 500
+  );
+}
+
+/** True when the server examined the request's content and stored nothing. */
+export function isRefusal(error: unknown): error is ApiError {
+  return isClientError(error) && !TRANSIENT_STATUSES.includes(error.status);
 }
 
 export function toApiError(error: unknown): ApiError {

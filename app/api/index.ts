@@ -1,10 +1,18 @@
 export { announceChanges, api } from './api';
 export type { ApiDependencies, ApiRequest } from './baseApi';
-export { type ApiError, hasErrorCode, isApiError, isUnansweredError, toApiError } from './errors';
+export {
+  type ApiError,
+  hasErrorCode,
+  isApiError,
+  isClientError,
+  isRefusal,
+  isUnansweredError,
+  toApiError,
+} from './errors';
 export * from './generated';
 export type { SessionOutput as Session } from './generated';
 export { createHttpClient, REQUEST_TIMEOUT_MS } from './httpClient';
-export { isTopic, type Topic, TOPICS, topicsChanged } from './topics';
+export { getAffectedTopics, isTopic, type Topic, TOPICS, topicsChanged } from './topics';
 export { buildUploadRequest, type UploadInput, useSendPhotoMutation } from './uploads';
 export { useErrorMessage } from './useErrorMessage';
 export { type PagedListResult, usePagedList } from './usePagedList';

@@ -18,7 +18,7 @@ import { addOrderQueueListeners } from './orderQueue/uploader';
 import { addPaymentSessionListeners } from './paymentSession/watcher';
 import { createRootReducer } from './rootReducer';
 import { selectSettings } from './settings/slice';
-import { addSoldCartListeners } from './soldCartListeners';
+import { addSoldCartListeners } from './soldCarts';
 import type { AppDispatch, RootState, ThunkDependencies } from './types';
 
 const LISTENER_GROUPS = [

@@ -8,3 +8,4 @@ export { selectIsOnline } from './network/slice';
 export { persistSlice } from './persistence';
 export { selectSettings, settingsChanged } from './settings/slice';
 export type { AppDispatch, AppStartListening, AppThunk, RootState } from './types';
+export { useClientRef } from './useClientRef';

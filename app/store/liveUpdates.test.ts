@@ -34,6 +34,29 @@ it("refetches members after this phone's own sale", async () => {
   expect(server.getRequests('GET /members')).toHaveLength(2);
 });
 
+it('refetches after an event while an unrelated request is pending', async () => {
+  const { server, services, store } = await startWithMemberList();
+  server.on('GET /staff', () => new Promise(() => undefined));
+  void store.dispatch(api.endpoints.listStaff.initiate({}));
+
+  services.notifier.emitTopic('members');
+  await jest.advanceTimersByTimeAsync(50);
+
+  expect(server.getRequests('GET /members')).toHaveLength(2);
+});
+
+it('repeats a request that was pending when its topic changed', async () => {
+  const { server, services, store } = await startAppStore();
+  server.on('GET /members', () => new Promise((resolve) => setTimeout(resolve, 100, { items: [], nextCursor: null })));
+  void store.dispatch(api.endpoints.listMembers.initiate({}));
+  await jest.advanceTimersByTimeAsync(50);
+
+  services.notifier.emitTopic('members');
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(server.getRequests('GET /members')).toHaveLength(2);
+});
+
 it('refetches when the app returns to the foreground', async () => {
   const { server, store } = await startWithMemberList();
 

@@ -1,16 +1,19 @@
-import { type Cart, cartCleared, selectCart } from './cart';
-import type { AppThunk } from './types';
+import { isAnyOf } from '@reduxjs/toolkit';
 
-/** Identifies a cart by its id and lines. The id alone is reused. */
-export function getCartFingerprint({ id, lines }: Cart): string {
-  return JSON.stringify([id, lines.map((line) => [line.id, line.name, line.qtyThousandths, line.customPriceCents])]);
-}
+import { cartsRestored, cartsSold } from './cart';
+import { queueLoaded, selectQueuedOrders } from './orderQueue/slice';
+import { paymentSessionsLoaded, selectPaymentSessions } from './paymentSession/slice';
+import type { AppStartListening } from './types';
 
-/** Clears the open cart if it was sold. That happens when the app stops between storing a sale and storing the cart. */
-export function clearCartIfSold(soldFingerprints: string[]): AppThunk {
-  return (dispatch, getState) => {
-    if (soldFingerprints.includes(getCartFingerprint(selectCart(getState())))) {
-      dispatch(cartCleared());
-    }
-  };
+/** Removes restored carts that were sold. That happens when the app stops between storing a sale and the carts. */
+export function addSoldCartListeners(startListening: AppStartListening): void {
+  // The carts, the queue and the sessions load in any order.
+  startListening({
+    matcher: isAnyOf(cartsRestored, queueLoaded, paymentSessionsLoaded),
+    effect: (_action, { dispatch, getState }) => {
+      const queuedUuids = selectQueuedOrders(getState()).map(({ cartUuid }) => cartUuid);
+      const submittedUuids = selectPaymentSessions(getState()).map(({ cart }) => cart?.uuid ?? null);
+      dispatch(cartsSold([...queuedUuids, ...submittedUuids]));
+    },
+  });
 }

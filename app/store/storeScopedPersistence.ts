@@ -9,8 +9,9 @@ import type { AppStartListening, RootState } from './types';
 interface StoreScopedSlice<Value> {
   /** Returns null while there is nothing to store. */
   select(state: RootState): Value | null;
+  /** Never rejects. */
   read(storage: KeyValueStorage, storeId: string): Promise<Value | null>;
-  /** `saved` is the last value that was read or written, so that only the difference has to be written. */
+  /** `saved` is what storage holds, so that only the difference is written. It is null when that is unknown. */
   write(storage: KeyValueStorage, storeId: string, value: Value, saved: Value | null): Promise<void>;
   createResetAction(): UnknownAction;
   createRestoreAction(value: Value | null): UnknownAction;
@@ -31,12 +32,7 @@ export function persistByStore<Value>(startListening: AppStartListening, slice: 
         return;
       }
       const { storage } = extra.services;
-      let saved: Value | null = await pause(
-        slice.read(storage, storeId).catch((error: unknown) => {
-          console.warn(`Could not read the stored state of store ${storeId}`, error);
-          return null;
-        })
-      );
+      let saved: Value | null = await pause(slice.read(storage, storeId));
       dispatch(slice.createRestoreAction(saved));
 
       let latest = slice.select(getState());
@@ -52,7 +48,8 @@ export function persistByStore<Value>(startListening: AppStartListening, slice: 
             saved = latest;
           }
         } catch (error) {
-          // The value stays usable in memory, and the next change writes the difference from `saved` again.
+          // The value stays usable in memory, and the next change writes all of it, since part may have been stored.
+          saved = null;
           console.warn(`Could not persist state for store ${storeId}`, error);
         }
       }

@@ -6,8 +6,8 @@ import { advanceTime, renderApp } from './renderApp';
 type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>;
 
 /** Renders the app on `route` with a cached catalog, with functions for the owner's usual actions. */
-export async function renderCatalogScreen({ route, session, server, ...catalog }: AppOptions & ServedCatalog) {
-  const app = await renderApp({ route, session, server: serveCatalog(catalog, server) });
+export async function renderCatalogScreen(options: AppOptions & ServedCatalog) {
+  const app = await renderApp({ ...options, server: serveCatalog(options, options.server) });
   await advanceTime(600);
 
   async function pressButton(name: string | RegExp): Promise<void> {

@@ -5,17 +5,17 @@ import { isUnansweredError, type MemberFilter, useCountCouponRecipientsQuery, us
 import { CheckIndicator, Screen, StackHeader, SubmitButton, SwitchRow, useToast } from '@/components';
 import type { StackScreenProps } from '@/navigation';
 import { toggleId } from '@/screens/Marketing/MultiSelectInput';
-import { useClientRef } from '@/screens/MemberDetail/useClientRef';
 import { MemberFilterPills } from '@/screens/Members/MemberFilterPills';
 import { MemberResults } from '@/screens/Members/MemberResults';
 import { MemberRow } from '@/screens/Members/MemberRow';
 import { MemberSearchBox } from '@/screens/Members/MemberSearchBox';
+import { useClientRef } from '@/store';
 
 export function CouponIssueScreen({ navigation, route }: StackScreenProps<'CouponIssue'>) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const clientRef = useClientRef();
   const { couponId } = route.params;
+  const { sendOnce } = useClientRef(`couponIssue/${couponId}`);
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<MemberFilter>('all');
   const [isForEveryone, setIsForEveryone] = useState(false);
@@ -26,7 +26,9 @@ export function CouponIssueScreen({ navigation, route }: StackScreenProps<'Coupo
 
   async function submit() {
     const recipients = isForEveryone ? { filter } : { memberIds };
-    const { data } = await issueCoupon({ couponId, couponIssueInput: { clientRef, ...recipients } });
+    const { data } = await sendOnce((clientRef) =>
+      issueCoupon({ couponId, couponIssueInput: { clientRef, ...recipients } })
+    );
     if (data) {
       showToast(t('marketing.issue.done', { count: data.issuedCount }), 'success');
       navigation.goBack();

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdjustPointsMutation } from '@/api';
 import { BottomSheet, PillSelect, SubmitButton, TextField, useToast } from '@/components';
+import { useClientRef } from '@/store';
 import { groupThousands } from '@/utils/fixedPoint';
 
 import { pointsAdjustmentSchema } from './schemas';
 import type { MemberSheetProps } from './types';
-import { useClientRef } from './useClientRef';
 
 export function AdjustPointsSheet({ member, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const clientRef = useClientRef();
+  const { sendOnce } = useClientRef(`pointsAdjustment/${member.id}`);
   const [adjustPoints, { error, isLoading }] = useAdjustPointsMutation();
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(pointsAdjustmentSchema),
@@ -21,8 +21,9 @@ export function AdjustPointsSheet({ member, onClose }: MemberSheetProps) {
   });
 
   const submit = handleSubmit(async ({ sign, points, reason }) => {
-    const pointsAdjustmentInput = { clientRef, pointsDelta: sign * points, reason };
-    const { data } = await adjustPoints({ memberId: member.id, pointsAdjustmentInput });
+    const { data } = await sendOnce((clientRef) =>
+      adjustPoints({ memberId: member.id, pointsAdjustmentInput: { clientRef, pointsDelta: sign * points, reason } })
+    );
     if (data) {
       showToast(t('members.points.adjusted'), 'success');
       onClose();

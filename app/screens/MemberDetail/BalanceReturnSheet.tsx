@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { isUnansweredError, type PayoutMethod, useReturnBalanceMutation } from '@/api';
 import { BottomSheet, FieldFrame, Notice, PillSelect, SubmitButton } from '@/components';
+import { useClientRef } from '@/store';
 import { formatMoney, formatYuan, parseMoney } from '@/utils/money';
 
 import { AmountInput } from './AmountInput';
 import { BalanceReturnCalculation, BalanceReturnReceiptSheet } from './BalanceReturnReceiptSheet';
 import type { MemberSheetProps } from './types';
-import { useClientRef } from './useClientRef';
 
 const PAYOUT_METHODS: PayoutMethod[] = ['cash', 'external'];
 
 export function BalanceReturnSheet({ member, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
-  const clientRef = useClientRef();
+  const { sendOnce } = useClientRef(`balanceReturn/${member.id}`);
   const [returnBalance, { data: balanceReturn, error, isLoading, originalArgs }] = useReturnBalanceMutation();
   // After a lost reply the member may already show a balance of 0, and the retry must repeat the same request.
   const unansweredArgs = isUnansweredError(error) ? originalArgs : undefined;
@@ -30,8 +30,10 @@ export function BalanceReturnSheet({ member, onClose }: MemberSheetProps) {
 
   function submit() {
     if (payoutCents !== null) {
-      const balanceReturnInput = { clientRef, balanceCents: member.balanceCents, payoutCents, method };
-      void returnBalance(unansweredArgs ?? { memberId: member.id, balanceReturnInput });
+      const payout = { balanceCents: member.balanceCents, payoutCents, method };
+      void sendOnce((clientRef) =>
+        returnBalance(unansweredArgs ?? { memberId: member.id, balanceReturnInput: { clientRef, ...payout } })
+      );
     }
   }
 

@@ -16,15 +16,15 @@ import {
 import { CouponTicket } from '@/screens/Marketing/CouponTicket';
 import { useCurrentCoupons } from '@/screens/Marketing/queries';
 import { formatPoints } from '@/screens/Members/memberText';
+import { useClientRef } from '@/store';
 import { groupThousands } from '@/utils/fixedPoint';
 
 import type { MemberSheetProps } from './types';
-import { useClientRef } from './useClientRef';
 
 export function ExchangePointsSheet({ member, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const clientRef = useClientRef();
+  const { sendOnce } = useClientRef(`couponExchange/${member.id}`);
   const query = useCurrentCoupons();
   const [couponId, setCouponId] = useState('');
   const [exchangePoints, { error, isLoading }] = useExchangePointsMutation();
@@ -32,7 +32,9 @@ export function ExchangePointsSheet({ member, onClose }: MemberSheetProps) {
   coupons.sort((first, second) => (first.pointsCost ?? 0) - (second.pointsCost ?? 0));
 
   async function submit() {
-    const { data } = await exchangePoints({ memberId: member.id, couponExchangeInput: { clientRef, couponId } });
+    const { data } = await sendOnce((clientRef) =>
+      exchangePoints({ memberId: member.id, couponExchangeInput: { clientRef, couponId } })
+    );
     if (data) {
       showToast(t('members.exchange.done'), 'success');
       onClose();

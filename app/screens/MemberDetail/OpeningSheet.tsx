@@ -15,16 +15,16 @@ import {
   useToast,
 } from '@/components';
 import { useCardPlans } from '@/screens/Marketing/queries';
+import { useClientRef } from '@/store';
 import { getStoreDate } from '@/utils/dates';
 
 import { buildOpeningSchema } from './schemas';
 import type { MemberSheetProps } from './types';
-import { useClientRef } from './useClientRef';
 
 export function OpeningSheet({ member, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const clientRef = useClientRef();
+  const { sendOnce } = useClientRef(`opening/${member.id}`);
   const plans = useCardPlans().data?.items.filter(({ type }) => type === 'visit') ?? [];
   const [recordOpening, { error, isLoading }] = useRecordOpeningMutation();
   const { control, formState, handleSubmit, watch } = useForm({
@@ -33,7 +33,9 @@ export function OpeningSheet({ member, onClose }: MemberSheetProps) {
   });
 
   const submit = handleSubmit(async (opening) => {
-    const { data } = await recordOpening({ memberId: member.id, openingInput: { clientRef, ...opening } });
+    const { data } = await sendOnce((clientRef) =>
+      recordOpening({ memberId: member.id, openingInput: { clientRef, ...opening } })
+    );
     if (data) {
       showToast(t('common.saved'), 'success');
       onClose();

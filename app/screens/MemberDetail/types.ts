@@ -1,6 +1,6 @@
 import type { MemberDetailOutput, MemberOutput } from '@/api';
 
-/** These sheets are mounted only while open, so that each opening has a blank form and a new `clientRef`. */
+/** These sheets are mounted only while open, so that each opening has a blank form. */
 export interface MemberSheetProps {
   member: MemberOutput;
   onClose: () => void;

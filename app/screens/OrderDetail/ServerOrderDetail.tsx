@@ -52,7 +52,12 @@ export function ServerOrderDetail({ orderId }: { orderId: string }) {
             <OrderLines order={order} />
             <OrderPayments payments={order.payments} />
             <OrderInformation order={order} />
-            <RefundFlow order={order} isOpen={isRefundOpen} onClose={() => setIsRefundOpen(false)} />
+            <RefundFlow
+              order={order}
+              refunds={refunds.items}
+              isOpen={isRefundOpen}
+              onClose={() => setIsRefundOpen(false)}
+            />
           </>
         )}
       </QueryView>

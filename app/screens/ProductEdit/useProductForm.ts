@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 
 import {
   hasErrorCode,
@@ -13,6 +12,7 @@ import {
 } from '@/api';
 import { useDiscardGuard, useToast } from '@/components';
 import { useAppNavigation } from '@/navigation';
+import { useClientRef } from '@/store';
 
 import {
   buildFormValues,
@@ -39,7 +39,7 @@ export function useProductForm(product: ProductOutput | undefined, initialValues
   const getErrorMessage = useErrorMessage();
   const [createProduct] = useCreateProductMutation();
   const [updateProduct] = useUpdateProductMutation();
-  const [clientRef, setClientRef] = useState(() => generateUuid());
+  const { sendOnce, renewClientRef } = useClientRef('product');
   const [error, setError] = useState<unknown>();
   const form = useForm({
     resolver: zodResolver(productFormSchema),
@@ -66,10 +66,10 @@ export function useProductForm(product: ProductOutput | undefined, initialValues
       const input = buildProductInput(values, unit, product !== undefined && product.stock !== null);
       const result = await (product
         ? updateProduct({ productId: product.id, productPatch: input })
-        : createProduct({ productInput: { ...input, clientRef } }));
+        : sendOnce((clientRef) => createProduct({ productInput: { ...input, clientRef } })));
       if (result.error) {
         showFailure(result.error);
-      } else {
+      } else if (result.data) {
         showToast(t('catalog.edit.saved', { name: values.name }), 'success');
         onSaved();
       }
@@ -84,7 +84,7 @@ export function useProductForm(product: ProductOutput | undefined, initialValues
   function startNextProduct(): void {
     const { categoryId, saleType, weightUnit, tracksStock } = form.getValues();
     form.reset({ ...EMPTY_PRODUCT_FORM, categoryId, saleType, weightUnit, tracksStock }, { keepDirtyValues: false });
-    setClientRef(generateUuid());
+    renewClientRef();
   }
 
   return { form, unit, error, save: buildSubmit(closeScreen), saveAndAddAnother: buildSubmit(startNextProduct) };

@@ -14,8 +14,7 @@ import {
   TextField,
   useDiscardGuard,
 } from '@/components';
-import { useClientRef } from '@/screens/MemberDetail/useClientRef';
-import { useAppSelector } from '@/store';
+import { useAppSelector, useClientRef, useSession } from '@/store';
 import { selectUploadCount } from '@/store/orderQueue';
 import { amountSchema } from '@/utils/formSchemas';
 import { formatMoney, formatYuan, parseMoney } from '@/utils/money';
@@ -37,7 +36,7 @@ interface HandoverFormProps {
 
 export function HandoverForm({ shift, onHandedOver }: HandoverFormProps) {
   const { t } = useTranslation();
-  const clientRef = useClientRef();
+  const { sendOnce } = useClientRef(`handover/${useSession().staff.id}`);
   const uploadCount = useAppSelector(selectUploadCount);
   const [createHandover, { isLoading, error }] = useCreateHandoverMutation();
   const { control, handleSubmit, formState } = useForm({
@@ -50,7 +49,7 @@ export function HandoverForm({ shift, onHandedOver }: HandoverFormProps) {
   const countedCents = parseMoney(countedText);
 
   const submit = handleSubmit(async (values) => {
-    const { data } = await createHandover({ handoverInput: { clientRef, ...values } });
+    const { data } = await sendOnce((clientRef) => createHandover({ handoverInput: { clientRef, ...values } }));
     if (data) {
       onHandedOver(data);
     }

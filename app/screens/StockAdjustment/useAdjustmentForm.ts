@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 
 import { useAdjustStockMutation } from '@/api';
 import { useDiscardGuard, useToast } from '@/components';
 import { useAppNavigation } from '@/navigation';
+import { useClientRef } from '@/store';
 import type { CatalogProduct } from '@/store/catalog';
 import { formatQuantity, parseQuantity, THOUSANDTHS_PER_UNIT } from '@/utils/quantity';
 
@@ -36,7 +35,7 @@ export function useAdjustmentForm(type: AdjustmentType, productId: string | unde
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const [clientRef] = useState(() => generateUuid());
+  const { sendOnce } = useClientRef(`stockAdjustment/${type}`);
   const [adjustStock, { error }] = useAdjustStockMutation();
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(ADJUSTMENT_SCHEMAS[type]),
@@ -64,7 +63,9 @@ export function useAdjustmentForm(type: AdjustmentType, productId: string | unde
   }
 
   const submit = handleSubmit(async (values) => {
-    const { data } = await adjustStock({ stockAdjustmentInput: { clientRef, type, ...values } });
+    const { data } = await sendOnce((clientRef) =>
+      adjustStock({ stockAdjustmentInput: { clientRef, type, ...values } })
+    );
     if (data) {
       showToast(t(`catalog.stock.${type}.saved`), 'success');
       allowLeaving();

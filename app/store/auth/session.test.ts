@@ -66,6 +66,15 @@ describe('token renewal', () => {
     expect(await services.secureStorage.getItem('accessToken')).toBe('renewed-token');
   });
 
+  it('replaces a token that was issued while the clock was ahead', async () => {
+    const { services, server } = await startAppStore({ now: new Date('2027-03-10T12:00:00+08:00') });
+    server.on('POST /auth/renew', { token: 'renewed-token' });
+
+    await startAppStore({ services, server, session: null, now: TWO_DAYS_LATER });
+
+    expect(await services.secureStorage.getItem('accessToken')).toBe('renewed-token');
+  });
+
   it('keeps the token when the renewal gets no answer', async () => {
     const { services, server } = await startAppStore();
     server.on('POST /auth/renew', NO_REPLY);

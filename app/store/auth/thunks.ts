@@ -43,7 +43,9 @@ export function signIn(token: string, session: Session): AppThunk<Promise<void>>
 export function renewTokenIfDue(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { tokenStorage }) => {
     const token = tokenStorage.getToken();
-    if (!token || Date.now() - getState().auth.tokenIssuedAtMs < TOKEN_RENEWAL_AGE_MS) {
+    // The age is negative if the phone's clock has been set back.
+    const tokenAgeMs = Date.now() - getState().auth.tokenIssuedAtMs;
+    if (!token || Math.abs(tokenAgeMs) < TOKEN_RENEWAL_AGE_MS) {
       return;
     }
     const { data } = await dispatch(api.endpoints.renewToken.initiate(undefined, { track: false }));

@@ -2,37 +2,24 @@ import { topicsChanged } from '@/api';
 
 import {
   amountAdded,
-  cartCleared,
   cartEdited,
-  cartHeld,
-  cartResumed,
-  cartReturned,
   lineEdited,
   memberAttached,
   pricingTimeChanged,
-  productAdded,
   selectCart,
   selectCartPricing,
   selectChargedLines,
   selectChosenCoupon,
   selectExceededLimit,
-  selectHeldCarts,
   selectOrderRequest,
 } from '.';
 import { buildSession, startAppStore } from '../../../dev/testing';
-import { buildDiscountCampaign, buildProduct, serveCatalog } from '../../../dev/testing/catalog';
+import { addProduct, grapes, juice, listLines } from '../../../dev/testing/cart';
+import { buildDiscountCampaign, serveCatalog } from '../../../dev/testing/catalog';
 import { buildMember, buildMemberCoupon } from '../../../dev/testing/members';
-import { sessionEnded, sessionStarted } from '../auth/slice';
 import type { AppStore } from '../createAppStore';
 
-const juice = buildProduct({ name: 'Juice', priceCents: 650 });
-const grapes = buildProduct({ name: 'Grapes', priceCents: 700, unit: 'kg', weighed: true });
-
-const addProduct = (store: AppStore, product = juice, qtyThousandths = 1000) =>
-  store.dispatch(productAdded({ product, qtyThousandths }));
 const getTotalCents = (store: AppStore) => selectCartPricing(store.getState()).totalCents;
-const listLines = (store: AppStore) =>
-  selectOrderRequest(store.getState()).lines.map(({ name, qty }) => `${name} × ${qty}`);
 
 describe('cart lines', () => {
   it('merges repeated units of a counted product', async () => {
@@ -185,86 +172,5 @@ describe('campaigns and coupons', () => {
     store.dispatch(memberAttached(buildMember({ id: 'member-2' })));
 
     expect(selectCart(store.getState())).toMatchObject({ memberCouponId: null, applyMemberDiscount: true });
-  });
-});
-
-describe('held and stored carts', () => {
-  it('holds the open cart in exchange for a resumed one', async () => {
-    const { store } = await startAppStore();
-    addProduct(store);
-    store.dispatch(cartHeld(100));
-    addProduct(store, grapes, 500);
-
-    store.dispatch(cartResumed({ cartId: 1, now: 200 }));
-
-    expect(listLines(store)).toEqual(['Juice × 1']);
-    expect(selectHeldCarts(store.getState())).toMatchObject([{ heldAt: 200, lines: [{ name: 'Grapes' }] }]);
-  });
-
-  it('keeps the next customer’s cart when a refused sale returns', async () => {
-    const { store } = await startAppStore();
-    addProduct(store);
-    const cart = selectCart(store.getState());
-    store.dispatch(cartCleared());
-    addProduct(store, grapes, 500);
-
-    store.dispatch(cartReturned({ cart, now: 200 }));
-
-    expect(listLines(store)).toEqual(['Juice × 1']);
-    expect(selectHeldCarts(store.getState())).toMatchObject([{ lines: [{ name: 'Grapes' }] }]);
-  });
-
-  it('restores the open cart and the held carts after a restart', async () => {
-    const { store, services } = await startAppStore();
-    addProduct(store);
-    store.dispatch(cartHeld(100));
-    addProduct(store, grapes, 500);
-
-    const restarted = await startAppStore({ services });
-
-    expect(listLines(restarted.store)).toEqual(['Grapes × 0.5']);
-    expect(selectHeldCarts(restarted.store.getState())).toMatchObject([{ heldAt: 100, lines: [{ name: 'Juice' }] }]);
-  });
-
-  it('does not restore a cart that was sold', async () => {
-    const { store, services } = await startAppStore();
-    addProduct(store);
-    await jest.advanceTimersByTimeAsync(0);
-    store.dispatch(cartCleared());
-
-    const restarted = await startAppStore({ services });
-
-    expect(listLines(restarted.store)).toEqual([]);
-  });
-
-  it.each([
-    ['store-1', ['Juice × 1']],
-    ['store-2', []],
-  ])('after a sign-out from store-1, gives %s the lines %j', async (storeId, expected) => {
-    const { store, server } = await startAppStore();
-    const session = buildSession({ store: { id: storeId } });
-    addProduct(store);
-    await jest.advanceTimersByTimeAsync(0);
-    store.dispatch(sessionEnded('requested'));
-    await jest.advanceTimersByTimeAsync(0);
-
-    server.on('GET /auth/session', session);
-    store.dispatch(sessionStarted(session));
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(listLines(store)).toEqual(expected);
-  });
-
-  it('stores the cart with the next change after a failed write', async () => {
-    const { store, services } = await startAppStore();
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-    jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
-    addProduct(store);
-    await jest.advanceTimersByTimeAsync(0);
-    addProduct(store);
-
-    const restarted = await startAppStore({ services });
-
-    expect(listLines(restarted.store)).toEqual(['Juice × 2']);
   });
 });

@@ -1,10 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { v4 as generateUuid } from 'uuid';
 
 import { api } from '@/api';
-import { MAX_QTY_THOUSANDTHS, THOUSANDTHS_PER_UNIT } from '@/utils/quantity';
+import { THOUSANDTHS_PER_UNIT } from '@/utils/quantity';
 
 import type { CatalogProduct } from '../catalog';
-import type { Cart, CartLine, CartLineEdit, CartMember } from './types';
+import { appendLine, createCart, findMergeableLine, getNextId, setMember } from './edits';
+import type { Cart, CartLineEdit, CartMember } from './types';
 
 export interface CartState {
   open: Cart;
@@ -15,61 +17,12 @@ export interface CartState {
   pricedAt: number;
 }
 
-function getNextId(items: readonly { id: number }[]): number {
-  return Math.max(0, ...items.map(({ id }) => id)) + 1;
-}
+type AdditionAction<Payload> = PayloadAction<Payload, string, { cartUuid: string }>;
+type ProductAddition = { product: CatalogProduct; qtyThousandths: number };
+type AmountAddition = { name: string; amountCents: number };
 
-function createCart(id: number): Cart {
-  return {
-    id,
-    heldAt: null,
-    lines: [],
-    member: null,
-    applyMemberDiscount: true,
-    memberCouponId: null,
-    manualReductionCents: 0,
-    tableNo: '',
-    licencePlate: '',
-  };
-}
-
-function appendLine(
-  cart: Cart,
-  line: Pick<CartLine, 'product' | 'name' | 'qtyThousandths' | 'customPriceCents'>
-): void {
-  cart.lines.push({
-    id: getNextId(cart.lines),
-    note: '',
-    staffId: null,
-    usesVisitCard: true,
-    preferredCardId: null,
-    sentQtyThousandths: 0,
-    ...line,
-  });
-}
-
-/** Each weighing is its own line. Counted units join a line whose price, note and staff member are unedited. */
-function findMergeableLine(cart: Cart, product: CatalogProduct, qtyThousandths: number): CartLine | undefined {
-  return cart.lines.find(
-    (line) =>
-      !product.weighed &&
-      line.product?.id === product.id &&
-      line.customPriceCents === null &&
-      line.note === '' &&
-      line.staffId === null &&
-      line.qtyThousandths + qtyThousandths <= MAX_QTY_THOUSANDTHS
-  );
-}
-
-function setMember(cart: Cart, member: CartMember | null): void {
-  if (cart.member?.id !== member?.id) {
-    cart.applyMemberDiscount = true;
-    cart.memberCouponId = null;
-    if (cart.licencePlate === (cart.member?.licencePlate ?? '')) {
-      cart.licencePlate = member?.licencePlate ?? '';
-    }
-  }
-  cart.member = member;
+function prepareAddition<Payload>(payload: Payload): Omit<AdditionAction<Payload>, 'type'> {
+  return { payload, meta: { cartUuid: generateUuid() } };
 }
 
 /** Replaces the open cart, which is held in exchange if it has lines. */
@@ -95,18 +48,26 @@ const cartSlice = createSlice({
     pricingTimeChanged(state, { payload }: PayloadAction<number>) {
       state.pricedAt = payload;
     },
-    productAdded(state, { payload }: PayloadAction<{ product: CatalogProduct; qtyThousandths: number }>) {
-      const { open } = state;
-      const line = findMergeableLine(open, payload.product, payload.qtyThousandths);
-      state.lastAddedLineId = line?.id ?? getNextId(open.lines);
-      if (line) {
-        line.qtyThousandths += payload.qtyThousandths;
-      } else {
-        appendLine(open, { ...payload, name: payload.product.name, customPriceCents: null });
-      }
+    productAdded: {
+      prepare: prepareAddition<ProductAddition>,
+      reducer(state, { payload, meta }: AdditionAction<ProductAddition>) {
+        const { open } = state;
+        const line = findMergeableLine(open, payload.product, payload.qtyThousandths);
+        open.uuid ??= meta.cartUuid;
+        state.lastAddedLineId = line?.id ?? getNextId(open.lines);
+        if (line) {
+          line.qtyThousandths += payload.qtyThousandths;
+        } else {
+          appendLine(open, { ...payload, name: payload.product.name, customPriceCents: null });
+        }
+      },
     },
-    amountAdded({ open }, { payload: { name, amountCents } }: PayloadAction<{ name: string; amountCents: number }>) {
-      appendLine(open, { product: null, name, qtyThousandths: THOUSANDTHS_PER_UNIT, customPriceCents: amountCents });
+    amountAdded: {
+      prepare: prepareAddition<AmountAddition>,
+      reducer({ open }, { payload: { name, amountCents }, meta }: AdditionAction<AmountAddition>) {
+        open.uuid ??= meta.cartUuid;
+        appendLine(open, { product: null, name, qtyThousandths: THOUSANDTHS_PER_UNIT, customPriceCents: amountCents });
+      },
     },
     lineEdited({ open }, { payload }: PayloadAction<{ lineId: number; edit: CartLineEdit }>) {
       const line = open.lines.find(({ id }) => id === payload.lineId);
@@ -135,11 +96,24 @@ const cartSlice = createSlice({
     memberDetached({ open }) {
       setMember(open, null);
     },
-    cartEdited({ open }, { payload }: PayloadAction<Partial<Omit<Cart, 'id' | 'heldAt' | 'lines' | 'member'>>>) {
+    cartEdited(
+      { open },
+      { payload }: PayloadAction<Partial<Omit<Cart, 'id' | 'uuid' | 'heldAt' | 'lines' | 'member'>>>
+    ) {
       Object.assign(open, payload);
     },
     cartCleared(state) {
       state.open = createCart(getNextId([state.open, ...state.held]));
+    },
+    /** Removes the carts with these uuids, open or held, because a stored sale has them. */
+    cartsSold(state, { payload: uuids }: PayloadAction<Cart['uuid'][]>) {
+      const isSold = ({ uuid }: Cart): boolean => uuid !== null && uuids.includes(uuid);
+      if (isSold(state.open)) {
+        state.open = createCart(getNextId([state.open, ...state.held]));
+      }
+      if (state.held.some(isSold)) {
+        state.held = state.held.filter((cart) => !isSold(cart));
+      }
     },
     cartHeld(state, { payload: heldAt }: PayloadAction<number>) {
       state.held.push({ ...state.open, heldAt });
@@ -179,6 +153,7 @@ export const {
   cartReturned,
   cartsClosed,
   cartsRestored,
+  cartsSold,
   heldCartDeleted,
   kitchenTicketPrinted,
   lineEdited,

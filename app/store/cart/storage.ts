@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '@/context';
 
+import { listKeys, readJsonValues } from '../jsonStorage';
 import type { Cart } from './types';
 
 const FORMAT_VERSION = 1;
@@ -10,11 +11,8 @@ function getKeyPrefix(storeId: string): string {
 
 /** Reads the store's open cart and held carts, in the order in which they were held. */
 export async function readCarts(storage: KeyValueStorage, storeId: string): Promise<Cart[]> {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(storeId)));
-  const values = await Promise.all(keys.map((key) => storage.getItem(key)));
-  return values
-    .flatMap((json): Cart[] => (json === null ? [] : [JSON.parse(json)]))
-    .sort((first, second) => (first.heldAt ?? 0) - (second.heldAt ?? 0));
+  const carts = await readJsonValues<Cart>(storage, getKeyPrefix(storeId));
+  return carts.sort((first, second) => (first.heldAt ?? 0) - (second.heldAt ?? 0));
 }
 
 /**
@@ -27,11 +25,13 @@ export async function writeCarts(
   carts: Cart[],
   savedCarts: Cart[] | null
 ): Promise<void> {
-  const deletedCarts = (savedCarts ?? []).filter((saved) => !carts.some(({ id }) => id === saved.id));
-  for (const { id } of deletedCarts) {
-    await storage.removeItem(getKeyPrefix(storeId) + id);
+  const getKey = ({ id }: Cart): string => getKeyPrefix(storeId) + id;
+  const keys = carts.map(getKey);
+  const savedKeys = savedCarts?.map(getKey) ?? (await listKeys(storage, getKeyPrefix(storeId)));
+  for (const key of savedKeys.filter((savedKey) => !keys.includes(savedKey))) {
+    await storage.removeItem(key);
   }
   for (const cart of carts.filter((candidate) => !savedCarts?.includes(candidate))) {
-    await storage.setItem(getKeyPrefix(storeId) + cart.id, JSON.stringify(cart));
+    await storage.setItem(getKey(cart), JSON.stringify(cart));
   }
 }

@@ -27,7 +27,10 @@ export interface CartLine {
 export type CartLineEdit = Partial<Omit<CartLine, 'id' | 'product' | 'name' | 'sentQtyThousandths'>>;
 
 export interface Cart {
+  /** Unique among the current carts, and reused afterwards. */
   id: number;
+  /** Set with the first line and never reused. A stored sale names its cart by it. */
+  uuid: string | null;
   /** Epoch milliseconds for a held cart, and null for the open one. */
   heldAt: number | null;
   lines: CartLine[];

@@ -10,6 +10,7 @@ import {
 } from '.';
 import { buildSession, NO_REPLY, StandInServer, startAppStore } from '../../../dev/testing';
 import { buildProduct, serveCatalog } from '../../../dev/testing/catalog';
+import { captureStorageWarnings, failWrites } from '../../../dev/testing/storageFaults';
 import type { AppStore } from '../createAppStore';
 
 const apple = buildProduct({ id: '1', name: '红富士苹果', pinyinInitials: 'hfspg', plu: 123 });
@@ -76,6 +77,30 @@ describe('catalog updates', () => {
     expect(listNames(store)).toEqual(['Newer']);
   });
 
+  it('downloads a change again when its request was lost and the server stayed reachable', async () => {
+    const { store, server } = await startAppStore({ server: serveCatalog({ version: 7, products: [apple] }) });
+    server.on('GET /catalog', NO_REPLY);
+    await announceChange(store);
+    serveCatalog({ version: 8, products: [{ ...apple, name: 'Apple' }] }, server);
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(listNames(store)).toEqual(['Apple']);
+  });
+
+  it('does not start a full download for an event that arrives before the cache is read', async () => {
+    const { services } = await startAppStore({ server: serveCatalog({ version: 7, products: [apple] }) });
+    const getItem = services.storage.getItem.bind(services.storage);
+    services.storage.getItem = (key) =>
+      key.endsWith('/manifest') ? new Promise((resolve) => setTimeout(resolve, 100, getItem(key))) : getItem(key);
+    const { server } = await startAppStore({ services, server: serveCatalog({ version: 7 }) });
+
+    services.notifier.emitTopic('ready');
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(server.getRequests('GET /catalog').map(({ query }) => query)).toEqual([{ sinceVersion: 7 }]);
+  });
+
   it('reports a failed first download', async () => {
     const { store } = await startAppStore({ server: new StandInServer().on('GET /catalog', NO_REPLY) });
 
@@ -136,6 +161,18 @@ describe('catalog storage', () => {
     await announceChange(store);
 
     expect(setItem.mock.calls.map(([key]) => key)).toEqual(['catalog/v1/store-1/1', 'catalog/v1/store-1/manifest']);
+  });
+
+  it('does not mix old and new chunks when the rewrite of an unreadable cache is interrupted', async () => {
+    const { services } = await startAppStore({ server: serveCatalog({ products: largestProducts }) });
+    await services.storage.setItem('catalog/v1/store-1/0', '[{"id":');
+    captureStorageWarnings();
+    failWrites(services, 'catalog/v1/store-1/1');
+    await startAppStore({ services, server: serveCatalog({ products: [...largestProducts].reverse() }) });
+
+    const { store } = await startAppStore({ services, server: createOfflineServer() });
+
+    expect(listNames(store)).toHaveLength(0);
   });
 
   it('downloads everything again when a chunk is unreadable', async () => {

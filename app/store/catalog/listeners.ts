@@ -1,11 +1,14 @@
 import { type Topic, topicsChanged } from '@/api';
 
+import { selectIsOnline } from '../network/slice';
 import { persistByStore } from '../storeScopedPersistence';
 import type { AppStartListening, AppThunk } from '../types';
 import { buildLookupIndexes, selectProducts } from './selectors';
-import { catalogClosed, catalogRestored } from './slice';
+import { catalogClosed, catalogRestored, downloadInterrupted } from './slice';
 import { readCatalog, writeCatalog } from './storage';
 import { refreshCampaigns, refreshCatalog, refreshStaffNames } from './thunks';
+
+const RETRY_DELAY_MS = 10_000;
 
 /** Runs one refresh at a time. Any number of changes that arrive during it cause one more. */
 function refreshOnTopic(startListening: AppStartListening, topic: Topic, refresh: () => AppThunk<Promise<void>>): void {
@@ -24,6 +27,18 @@ function refreshOnTopic(startListening: AppStartListening, topic: Topic, refresh
         } finally {
           isRefreshing = false;
         }
+      }
+    },
+  });
+
+  // Without this, one lost request would leave old prices until the next change. A reconnection refreshes by itself.
+  startListening({
+    predicate: (action) => downloadInterrupted.match(action) && action.payload === topic,
+    effect: async (_action, { cancelActiveListeners, delay, dispatch, getState }) => {
+      cancelActiveListeners();
+      await delay(RETRY_DELAY_MS);
+      if (selectIsOnline(getState())) {
+        await dispatch(refresh());
       }
     },
   });

@@ -1,16 +1,19 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ProductOutput } from '@/api';
+import type { ProductOutput, Topic } from '@/api';
 
 import type { Catalog, CatalogProduct, CatalogStatus } from './types';
 
 export interface CatalogState {
   status: CatalogStatus;
+  /** Whether the stored cache has been read. A download before that would fetch every product. */
+  isRestored: boolean;
   data: Catalog;
 }
 
 const initialState: CatalogState = {
   status: 'loading',
+  isRestored: false,
   data: { version: 0, products: [], categories: [], campaigns: [], staffNames: [] },
 };
 
@@ -34,17 +37,18 @@ const catalogSlice = createSlice({
   reducers: {
     catalogClosed: () => initialState,
     /** The payload is null when this phone has no cache for the store. */
-    catalogRestored: (state, { payload }: PayloadAction<Catalog | null>): CatalogState =>
-      payload ? { status: 'ready', data: payload } : state,
+    catalogRestored: (_state, { payload }: PayloadAction<Catalog | null>): CatalogState =>
+      payload ? { status: 'ready', isRestored: true, data: payload } : { ...initialState, isRestored: true },
     /** `products` holds the changed products, or all of them when `isComplete`. */
     productsReceived(
       state,
       { payload }: PayloadAction<Pick<Catalog, 'version' | 'products' | 'categories'> & { isComplete: boolean }>
     ): CatalogState {
       // Reading through the draft would create a proxy for each product.
-      const { data } = original(state) ?? state;
+      const { data, isRestored } = original(state) ?? state;
       const products = mergeProducts(payload.isComplete ? [] : data.products, payload.products);
-      return { status: 'ready', data: { ...data, version: payload.version, categories: payload.categories, products } };
+      const { version, categories } = payload;
+      return { status: 'ready', isRestored, data: { ...data, version, categories, products } };
     },
     productCreated(state, { payload }: PayloadAction<CatalogProduct>) {
       state.data.products = mergeProducts((original(state) ?? state).data.products, [payload]);
@@ -69,6 +73,8 @@ const catalogSlice = createSlice({
   },
 });
 
+/** A download for this topic failed in a way that a later attempt may not. */
+export const downloadInterrupted = createAction<Topic>('catalog/downloadInterrupted');
 export const catalogReducer = catalogSlice.reducer;
 export const {
   campaignsReceived,

@@ -22,7 +22,7 @@ function getChunk(products: CatalogProduct[], chunkIndex: number): CatalogProduc
   return products.slice(chunkIndex * PRODUCTS_PER_CHUNK, (chunkIndex + 1) * PRODUCTS_PER_CHUNK);
 }
 
-async function readJson<Value>(storage: KeyValueStorage, key: string): Promise<Value> {
+async function readRequiredJson<Value>(storage: KeyValueStorage, key: string): Promise<Value> {
   const json = await storage.getItem(key);
   if (json === null) {
     throw new Error(`storage has no value for key "${key}"`);
@@ -33,9 +33,9 @@ async function readJson<Value>(storage: KeyValueStorage, key: string): Promise<V
 /** Returns null when the cache is absent or unreadable; the catalog is then downloaded in full. */
 export async function readCatalog(storage: KeyValueStorage, storeId: string): Promise<Catalog | null> {
   try {
-    const { chunkCount, ...manifest } = await readJson<Manifest>(storage, getKey(storeId, 'manifest'));
+    const { chunkCount, ...manifest } = await readRequiredJson<Manifest>(storage, getKey(storeId, 'manifest'));
     const chunks = await Promise.all(
-      listChunkIndexes(chunkCount).map((index) => readJson<CatalogProduct[]>(storage, getKey(storeId, index)))
+      listChunkIndexes(chunkCount).map((index) => readRequiredJson<CatalogProduct[]>(storage, getKey(storeId, index)))
     );
     return { ...manifest, products: chunks.flat() };
   } catch {
@@ -55,8 +55,8 @@ export async function writeCatalog(
 ): Promise<void> {
   const manifestKey = getKey(storeId, 'manifest');
   const savedProducts = saved?.products ?? [];
-  if (savedProducts.some(({ id }, index) => products[index]?.id !== id)) {
-    // A full download has moved products between chunks, so old and new chunks must never be read together.
+  if (!saved || savedProducts.some(({ id }, index) => products[index]?.id !== id)) {
+    // A full download may have moved products between chunks, so old and new chunks must never be read together.
     await storage.removeItem(manifestKey);
   }
 

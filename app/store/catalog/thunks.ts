@@ -1,6 +1,13 @@
 import type { AxiosInstance } from 'axios';
 
-import type { GetCatalogChangesApiResponse, ListCampaignsApiResponse, ListStaffNamesApiResponse } from '@/api';
+import {
+  type GetCatalogChangesApiResponse,
+  isRefusal,
+  type ListCampaignsApiResponse,
+  type ListStaffNamesApiResponse,
+  toApiError,
+  type Topic,
+} from '@/api';
 
 import { selectSession } from '../auth/selectors';
 import type { AppThunk } from '../types';
@@ -8,6 +15,7 @@ import {
   campaignsReceived,
   catalogDownloadFailed,
   catalogDownloadStarted,
+  downloadInterrupted,
   omitCost,
   productsReceived,
   staffNamesReceived,
@@ -39,16 +47,24 @@ async function fetchAllPages<Response extends Page>(
 
 /** Resolves to null when the download fails, or when another store has signed in meanwhile. */
 function downloadForStore<Result>(
+  topic: Topic,
   download: (httpClient: AxiosInstance) => Promise<Result>
 ): AppThunk<Promise<Result | null>> {
-  return async (_dispatch, getState, { httpClient }) => {
+  return async (dispatch, getState, { httpClient }) => {
     const storeId = selectSession(getState())?.store.id;
-    if (!storeId) {
+    if (!storeId || !getState().catalog.isRestored) {
       return null;
     }
-    // The HTTP client reports an outage or a 401 itself, and the cached copy stays in use.
-    const result = await download(httpClient).catch(() => null);
-    return selectSession(getState())?.store.id === storeId ? result : null;
+    try {
+      const result = await download(httpClient);
+      return selectSession(getState())?.store.id === storeId ? result : null;
+    } catch (error) {
+      // The HTTP client reports an outage or a 401 itself, and the cached copy stays in use.
+      if (!isRefusal(toApiError(error))) {
+        dispatch(downloadInterrupted(topic));
+      }
+      return null;
+    }
   };
 }
 
@@ -63,7 +79,7 @@ export function refreshCatalog(): AppThunk<Promise<void>> {
     dispatch(catalogDownloadStarted());
     const sinceVersion = getState().catalog.data.version;
     const changes = await dispatch(
-      downloadForStore(async (httpClient) => {
+      downloadForStore('catalog', async (httpClient) => {
         const latest = await fetchChanges(httpClient, sinceVersion);
         // A lower version means that the server was restored from a backup.
         return latest.version < sinceVersion ? fetchChanges(httpClient, 0) : latest;
@@ -87,7 +103,9 @@ export function refreshCampaigns(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const params = { current: true, limit: PAGE_LIMIT };
     const page = await dispatch(
-      downloadForStore((httpClient) => fetchAllPages<ListCampaignsApiResponse>(httpClient, '/campaigns', params))
+      downloadForStore('marketing', (httpClient) =>
+        fetchAllPages<ListCampaignsApiResponse>(httpClient, '/campaigns', params)
+      )
     );
     if (page) {
       const campaigns = page.items.flatMap((campaign) => {
@@ -106,7 +124,9 @@ export function refreshCampaigns(): AppThunk<Promise<void>> {
 export function refreshStaffNames(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const page = await dispatch(
-      downloadForStore((httpClient) => fetchAllPages<ListStaffNamesApiResponse>(httpClient, '/staff/names', {}))
+      downloadForStore('staff', (httpClient) =>
+        fetchAllPages<ListStaffNamesApiResponse>(httpClient, '/staff/names', {})
+      )
     );
     if (page) {
       dispatch(staffNamesReceived(page.items));

@@ -3,7 +3,6 @@ import { getStoreDate } from '@/utils/dates';
 import { sumIntegers } from '@/utils/fixedPoint';
 
 import { selectCart, selectCartPricing, selectChargedLines, selectOrderRequest, selectSaleLines } from '../cart';
-import { getCartFingerprint } from '../soldCarts';
 import type { RootState } from '../types';
 import type { QueuedOrder } from './slice';
 
@@ -129,7 +128,7 @@ export function buildQueuedOrder(state: RootState, session: Session, sale: CashS
     clientRef: sale.clientRef,
     request: { ...selectOrderRequest(state), ...sale, lines, soldAt, clerkId: session.staff.id },
     order: buildOrder(state, session, sale, soldAt),
-    cartFingerprint: getCartFingerprint(selectCart(state)),
+    cartUuid: selectCart(state).uuid,
     error: null,
   };
 }

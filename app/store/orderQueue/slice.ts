@@ -10,7 +10,7 @@ export interface QueuedOrder extends StoredRecord {
   request: OrderInput;
   /** The sale as the server will record it, for receipts and lists. Its `id` is the `clientRef`. */
   order: OrderOutput;
-  cartFingerprint: string;
+  cartUuid: string | null;
   /** Why the server rejected the upload. The order is not sent again until someone retries it. */
   error: ApiError | null;
 }

@@ -2,7 +2,7 @@ import type { OrderOutput } from '@/api';
 import { sumIntegers } from '@/utils/fixedPoint';
 
 import { selectSession } from '../auth/selectors';
-import { cartCleared } from '../cart';
+import { cartsSold } from '../cart';
 import type { AppThunk } from '../types';
 import { buildQueuedOrder, type CashSale } from './buildQueuedOrder';
 import { queuedOrderRecords, queuedOrderSaved, selectQueuedOrder } from './slice';
@@ -21,7 +21,7 @@ export function queueCashSale(sale: CashSale): AppThunk<Promise<OrderOutput>> {
     }
     await queuedOrderRecords.write(services.storage, queued);
     dispatch(queuedOrderSaved(queued));
-    dispatch(cartCleared());
+    dispatch(cartsSold([queued.cartUuid]));
     return queued.order;
   };
 }
@@ -32,7 +32,7 @@ export function retryQueuedOrder(clientRef: string): AppThunk<Promise<void>> {
     const rejected = selectQueuedOrder(getState(), clientRef);
     if (rejected?.error) {
       const queued = { ...rejected, error: null };
-      await queuedOrderRecords.update(services.storage, queued, 'write');
+      await queuedOrderRecords.tryWrite(services.storage, queued);
       dispatch(queuedOrderSaved(queued));
     }
   };

@@ -1,14 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { type OrderOutput, topicsChanged } from '@/api';
-import { toApiError } from '@/api/errors';
-import { getAffectedTopics } from '@/api/topics';
+import { getAffectedTopics, isRefusal, type OrderOutput, toApiError, topicsChanged } from '@/api';
 
 import { selectSession } from '../auth/selectors';
 import { sessionEnded, sessionStarted } from '../auth/slice';
 import { appResumed, connectionRestored } from '../lifecycle';
 import { selectIsOnline } from '../network/slice';
-import { isRefusal } from '../refusals';
 import type { AppStartListening, AppThunk, RootState } from '../types';
 import {
   type QueuedOrder,
@@ -34,12 +31,12 @@ function uploadOrder(queued: QueuedOrder): AppThunk<Promise<boolean>> {
     } catch (cause) {
       const error = toApiError(cause);
       if (isRefusal(error)) {
-        await queuedOrderRecords.update(services.storage, { ...queued, error }, 'write');
+        await queuedOrderRecords.tryWrite(services.storage, { ...queued, error });
         dispatch(queuedOrderSaved({ ...queued, error }));
       }
       return isRefusal(error);
     }
-    await queuedOrderRecords.update(services.storage, queued, 'remove');
+    await queuedOrderRecords.tryRemove(services.storage, queued);
     dispatch(queuedOrderUploaded(queued.clientRef));
     return true;
   };

@@ -3,7 +3,7 @@ import { v4 as generateUuid } from 'uuid';
 import type { OrderInput, OrderOutput, PaymentAmountInput } from '@/api';
 
 import { selectSession } from '../auth/selectors';
-import { type Cart, cartCleared, cartReturned, refreshCartPricing } from '../cart';
+import { type Cart, cartReturned, cartsSold, refreshCartPricing } from '../cart';
 import type { AppThunk, RootState } from '../types';
 import { fetchOrder, postChange, resolveRequest, saveSession } from './requests';
 import { findOpenCharge, getPhase, type PaymentRequest, type PaymentSession } from './session';
@@ -100,7 +100,7 @@ export function submitOrder({ order, cart, tenders }: NewOrder): Command {
     );
     if (cart) {
       // From here on the session owns the cart, so it cannot be sold a second time while the result is unknown.
-      dispatch(cartCleared());
+      dispatch(cartsSold([cart.uuid]));
     }
     await dispatch(resolveRequest(session, { isFirst: true }));
     const charge = tenders.find(({ code }) => code);
@@ -177,7 +177,7 @@ export function closeSession(clientRef: string): Command {
       return;
     }
     dispatch(paymentSessionRemoved(clientRef));
-    const removal = paymentSessionRecords.update(services.storage, session, 'remove');
+    const removal = paymentSessionRecords.tryRemove(services.storage, session);
     if (session.cart && phase !== 'paid') {
       dispatch(cartReturned({ cart: session.cart, now: Date.now() }));
       await dispatch(refreshCartPricing());

@@ -1,10 +1,15 @@
 // These requests bypass RTK Query. It would answer a read with a request that started before the last write, and it
 // aborts writes at sign-out, which would hide the 401 that proves a payment was not applied.
-import { type ApiError, type OrderOutput, topicsChanged } from '@/api';
-import { toApiError } from '@/api/errors';
-import { getAffectedTopics } from '@/api/topics';
+import {
+  type ApiError,
+  getAffectedTopics,
+  isClientError,
+  isRefusal,
+  type OrderOutput,
+  toApiError,
+  topicsChanged,
+} from '@/api';
 
-import { isClientError, isRefusal } from '../refusals';
 import type { AppThunk } from '../types';
 import type { PaymentRequest, PaymentSession } from './session';
 import { paymentSessionRecords, paymentSessionSaved } from './slice';
@@ -49,7 +54,7 @@ export function pollPayment(paymentId: string): AppThunk<Promise<unknown>> {
 export function saveSession(session: PaymentSession): AppThunk<Promise<void>> {
   return (dispatch, _getState, { services }) => {
     dispatch(paymentSessionSaved(session));
-    return paymentSessionRecords.update(services.storage, session, 'write');
+    return paymentSessionRecords.tryWrite(services.storage, session);
   };
 }
 

@@ -1,13 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import { useCreateProductMutation } from '@/api';
 import { AmountField, BottomSheet, Button, ErrorNotice, Text, TextField } from '@/components';
-import { useAppDispatch } from '@/store';
+import { useAppDispatch, useClientRef } from '@/store';
 import { type CatalogProduct, omitCost, productCreated } from '@/store/catalog';
 import { amountSchema, nameSchema } from '@/utils/formSchemas';
 
@@ -23,7 +21,7 @@ interface NewProductSheetProps {
 export function NewProductSheet({ barcode, onCreated, onClose }: NewProductSheetProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [clientRef] = useState(() => createUuid());
+  const { sendOnce } = useClientRef(`product/${barcode}`);
   const [createProduct, { error }] = useCreateProductMutation();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(productSchema),
@@ -31,7 +29,7 @@ export function NewProductSheet({ barcode, onCreated, onClose }: NewProductSheet
   });
 
   const saveProduct = handleSubmit(async (values) => {
-    const { data } = await createProduct({ productInput: { ...values, barcode, clientRef } });
+    const { data } = await sendOnce((clientRef) => createProduct({ productInput: { ...values, barcode, clientRef } }));
     if (data) {
       const product = omitCost(data);
       dispatch(productCreated(product));

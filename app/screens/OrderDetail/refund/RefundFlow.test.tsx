@@ -2,14 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import type { OrderOutput, RefundOutput } from '@/api';
 
-import { advanceTime, NO_REPLY, renderApp, replyWithError } from '../../../../dev/testing';
+import { advanceTime, NO_REPLY, replyWithError } from '../../../../dev/testing';
 import { buildOrder, buildOrderLine, buildPayment } from '../../../../dev/testing/orders';
 import { buildRefund, buildRefundLine, buildRefundPart } from '../../../../dev/testing/refunds';
-import { serveOrder } from '../../../../dev/testing/serveOrder';
-
-const PREVIEW_ROUTE = 'POST /orders/order-1/refunds/preview';
-const REFUND_ROUTE = 'POST /orders/order-1/refunds';
-const DEBOUNCE_MS = 300;
+import { PREVIEW_ROUTE, REFUND_ROUTE, renderRefund } from '../../../../dev/testing/renderRefund';
 
 const TWO_LINE_ORDER = buildOrder({
   lines: [
@@ -18,29 +14,10 @@ const TWO_LINE_ORDER = buildOrder({
   ],
 });
 
-/** The preview is requested after the debounce, and its reply is rendered one step later. */
-async function waitForPreview() {
-  await advanceTime(DEBOUNCE_MS);
-  await advanceTime(50);
-}
-
-async function openSheet(order: OrderOutput = buildOrder(), preview: object = buildRefund()) {
-  const server = serveOrder(order).on(PREVIEW_ROUTE, preview).on(REFUND_ROUTE, buildRefund());
-  const { user } = await renderApp({ server, route: { name: 'OrderDetail', params: { orderId: 'order-1' } } });
-
-  async function press(name: string | RegExp, role: 'button' | 'checkbox' | 'radio' | 'switch' = 'button') {
-    await user.press(screen.getByRole(role, { name }));
-    await waitForPreview();
-  }
-
-  async function enterText(label: string, text: string) {
-    await user.paste(screen.getByLabelText(label), text);
-    await waitForPreview();
-  }
-
-  await press('Refund');
-  const getRefundBodies = () => server.getRequests(REFUND_ROUTE).map(({ body }) => body);
-  return { server, press, enterText, getRefundBodies };
+async function openSheet(order?: OrderOutput, preview?: object) {
+  const app = await renderRefund({ order, preview });
+  await app.press('Refund');
+  return app;
 }
 
 describe('refunding by line', () => {

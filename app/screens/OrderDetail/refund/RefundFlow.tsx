@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderOutput, RefundOutput, RefundSelection } from '@/api';
@@ -13,28 +12,23 @@ import { useRefundSubmission } from './useRefundSubmission';
 
 interface RefundFlowProps {
   order: OrderOutput;
+  refunds: RefundOutput[];
   isOpen: boolean;
   onClose: () => void;
 }
 
 /** The refund sheet and its result. It stays mounted, so an unanswered request outlives the sheet. */
-export function RefundFlow({ order, isOpen, onClose }: RefundFlowProps) {
+export function RefundFlow({ order, refunds, isOpen, onClose }: RefundFlowProps) {
   const { t } = useTranslation();
   const { store } = useSession();
   const printer = usePrinter();
   const runPrintJob = usePrintAction();
-  const submission = useRefundSubmission(order.id);
-  const [refund, setRefund] = useState<RefundOutput>();
-  const { unansweredRequest } = submission;
+  const submission = useRefundSubmission(order.id, refunds);
+  const { result: refund, unansweredSelection } = submission;
 
   async function submitRefund(selection: RefundSelection) {
     const createdRefund = await submission.submit(selection);
-    if (!createdRefund) {
-      return;
-    }
-    onClose();
-    setRefund(createdRefund);
-    if (createdRefund.status === 'succeeded' && store.autoPrint && printer.isPaired) {
+    if (createdRefund?.status === 'succeeded' && store.autoPrint && printer.isPaired) {
       await runPrintJob(() => printer.printRefund(createdRefund, order));
     }
   }
@@ -46,8 +40,12 @@ export function RefundFlow({ order, isOpen, onClose }: RefundFlowProps) {
     }
   }
 
+  function dismissResult() {
+    submission.dismissResult();
+    onClose();
+  }
+
   if (refund) {
-    const dismissResult = () => setRefund(undefined);
     return (
       <Dialog
         key="result"
@@ -62,7 +60,7 @@ export function RefundFlow({ order, isOpen, onClose }: RefundFlowProps) {
     );
   }
 
-  if (isOpen && unansweredRequest) {
+  if (isOpen && unansweredSelection) {
     return (
       <Dialog
         key="unanswered"
@@ -75,7 +73,7 @@ export function RefundFlow({ order, isOpen, onClose }: RefundFlowProps) {
             <Button
               label={t('common.retry')}
               isLoading={submission.isSubmitting}
-              onPress={() => submitRefund(unansweredRequest)}
+              onPress={() => submitRefund(unansweredSelection)}
             />
             <Button variant="secondary" label={t('common.close')} onPress={closeSheet} />
           </>

@@ -1,28 +1,48 @@
 import { useState } from 'react';
-import { v4 as generateUuid } from 'uuid';
 
-import { type OrderRefundInput, type RefundOutput, type RefundSelection, useRefundOrderMutation } from '@/api';
-import { isRefusal } from '@/store/refusals';
+import { isRefusal, type RefundOutput, type RefundSelection, useRefundOrderMutation } from '@/api';
+import { useClientRef } from '@/store';
 
 export interface RefundSubmission {
-  /** A request that may have been applied. Until it is answered, `submit` sends it again and nothing else. */
-  unansweredRequest?: OrderRefundInput;
+  /** The refund that the clerk has yet to see. After a lost reply it is found among the order's refunds. */
+  result?: RefundOutput;
+  /** A selection that may have been refunded. Until it is answered, `submit` sends it again and nothing else. */
+  unansweredSelection?: RefundSelection;
   isSubmitting: boolean;
   error: unknown;
   submit: (selection: RefundSelection) => Promise<RefundOutput | undefined>;
   clearError: () => void;
+  dismissResult: () => void;
 }
 
-export function useRefundSubmission(orderId: string): RefundSubmission {
-  const [refundOrder, { error, isLoading, reset }] = useRefundOrderMutation();
-  const [unansweredRequest, setUnansweredRequest] = useState<OrderRefundInput>();
+export function useRefundSubmission(orderId: string, refunds: RefundOutput[]): RefundSubmission {
+  const [refundOrder, { data, error, isLoading, reset }] = useRefundOrderMutation();
+  const { clientRef: currentClientRef, sendOnce, renewClientRef } = useClientRef(`refund/${orderId}`);
+  const [unansweredSelection, setUnansweredSelection] = useState<RefundSelection>();
+  const listedRefund = refunds.find(({ clientRef }) => clientRef !== null && clientRef === currentClientRef);
 
-  async function submit(selection: RefundSelection) {
-    const request = unansweredRequest ?? { ...selection, clientRef: generateUuid() };
-    const result = await refundOrder({ orderId, orderRefundInput: request });
-    setUnansweredRequest(result.error && !isRefusal(result.error) ? request : undefined);
-    return result.data;
+  async function submit(newSelection: RefundSelection) {
+    const selection = unansweredSelection ?? newSelection;
+    const reply = await sendOnce((clientRef) =>
+      refundOrder({ orderId, orderRefundInput: { ...selection, clientRef } })
+    );
+    setUnansweredSelection(reply.error && !isRefusal(reply.error) ? selection : undefined);
+    return reply.data;
   }
 
-  return { unansweredRequest, isSubmitting: isLoading, error, submit, clearError: reset };
+  function dismissResult() {
+    reset();
+    renewClientRef();
+    setUnansweredSelection(undefined);
+  }
+
+  return {
+    result: isLoading ? undefined : data ?? listedRefund,
+    unansweredSelection,
+    isSubmitting: isLoading,
+    error,
+    submit,
+    clearError: reset,
+    dismissResult,
+  };
 }
