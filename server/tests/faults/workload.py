@@ -11,8 +11,9 @@ import httpx2
 from kaizhang.audit.stores import audit_store
 from kaizhang.core.database import create_database_engine
 from tests.support import orders
-from tests.support.api_client import read_body
-from tests.support.catalog import get_stock
+from tests.support.api_client import generate_client_ref, read_body
+from tests.support.catalog import create_product, get_stock
+from tests.support.members import create_member, get_member
 
 TILLS_PER_STORE = 3
 INITIAL_STOCK = 50_000
@@ -23,8 +24,8 @@ RETRY_INTERVAL_SECONDS = 0.05
 class StoreWorkload:
     def __init__(self, owner):
         self.owner = owner
-        self.product = orders.create_product(owner, 300, stock=str(INITIAL_STOCK))
-        self.member = orders.create_member(owner)
+        self.product = create_product(owner, 300, stock=str(INITIAL_STOCK))
+        self.member = create_member(owner)
         self.acknowledged_order_ids = []
         self.unanswered_paths = []
 
@@ -51,7 +52,7 @@ class StoreWorkload:
         return order
 
     def send_write(self, path, fields):
-        body = {"clientRef": orders.generate_client_ref(), **fields}
+        body = {"clientRef": generate_client_ref(), **fields}
         deadline = time.monotonic() + RECOVERY_TIMEOUT_SECONDS
         while time.monotonic() < deadline:
             with suppress(httpx2.TransportError):
@@ -71,7 +72,7 @@ class StoreWorkload:
         return [order["id"] for order in items]
 
     def assert_each_write_stored_once(self, database_url):
-        member = orders.get_member(self.owner, self.member)
+        member = get_member(self.owner, self.member)
         assert sorted(self.list_stored_order_ids()) == sorted(self.acknowledged_order_ids)
         assert (member["balanceCents"], member["points"]) == (700 * self.cycle_count, self.cycle_count)
         assert get_stock(self.owner, self.product) == str(INITIAL_STOCK - 2 * self.cycle_count)

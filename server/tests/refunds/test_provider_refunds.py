@@ -16,6 +16,7 @@ from tests.support.orders import (
     get_order,
     pay_order,
     post_payment_refund,
+    post_refund,
     refund_order,
     refund_payment,
     top_up,
@@ -139,8 +140,7 @@ def test_job_completes_the_refund_of_a_process_that_died(
 
     with monkeypatch.context() as patches:
         patches.setattr(interrupted_function, end_process)
-        with pytest.raises(ProcessKilledError):
-            refund_order(owner, order)
+        assert get_error(post_refund(owner, order)) == (500, "internal_error")
 
     run_refund_job()
 

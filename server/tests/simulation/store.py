@@ -11,6 +11,8 @@ from tests.simulation.providers import ScriptedProvider
 from tests.simulation.refund_model import RefundModel
 from tests.support import orders as api
 from tests.support.api_client import ApiClient, get_error, read_body
+from tests.support.catalog import create_product
+from tests.support.members import create_member
 
 PRODUCT_COUNT = 8
 ACTIVE_MEMBER_COUNT = 4
@@ -37,7 +39,7 @@ class SimulatedStore:
         self.owner = ApiClient.register(http, runtime)
         self.outcome_counts = Counter()
 
-        self.members = [Member(api.create_member(self.owner)["id"]) for _ in range(ACTIVE_MEMBER_COUNT)]
+        self.members = [Member(create_member(self.owner)["id"]) for _ in range(ACTIVE_MEMBER_COUNT)]
         self.recent_orders = deque(maxlen=RECENT_ITEM_COUNT)
         self.recent_requests = deque(maxlen=RECENT_ITEM_COUNT)
         self.pending_orders = []
@@ -55,7 +57,7 @@ class SimulatedStore:
         self.products = []
         for index in range(PRODUCT_COUNT):
             price, stock = self.random.randint(1, 4000), "100" if index % 3 else None
-            product = api.create_product(owner, price, stock=stock, categoryId=category_id if index % 2 else None)
+            product = create_product(owner, price, stock=stock, categoryId=category_id if index % 2 else None)
             self.products.append(Product(product["id"], price, bool(index % 2), stock and Fraction(stock)))
         self.service = self.products[0]
 
