@@ -7,8 +7,8 @@ from functools import partial
 
 from tests.simulation.checks import assert_equal, check_order
 from tests.simulation.entities import PROVIDER_METHODS, Coupon, Line, Member, Order, Payment
+from tests.support import members
 from tests.support import orders as api
-from tests.support.members import create_member, issue_coupon
 
 LOCAL_METHODS = ("cash", "cash", "external", "stored_value", "on_account")
 # The fake provider's outcomes: success, failure, password entry, no confirmation, outage.
@@ -150,7 +150,7 @@ def issue_coupon(store):
     is_percentage = store.flip_coin()
     value = store.random.randint(1, 99 if is_percentage else 3000)
     coupon = Coupon(value, is_percentage, store.random.choice([0, 3000]), today + timedelta(store.random.randint(0, 1)))
-    coupon.id = issue_coupon(
+    coupon.id = members.issue_coupon(
         store.owner,
         {"id": member.id},
         value,
@@ -163,4 +163,4 @@ def issue_coupon(store):
 
 def create_member(store):
     """The new member replaces the oldest active one, which bounds the cards and coupons of any one member."""
-    store.members.append(Member(create_member(store.owner)["id"]))
+    store.members.append(Member(members.create_member(store.owner)["id"]))
