@@ -21,14 +21,14 @@ from kaizhang.core.logs import configure_logging
 from kaizhang.settings import Settings
 
 
-def parse_arguments() -> argparse.Namespace:
+def _parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m dev", description="Run the API with fake services.")
     parser.add_argument("--no-demo-data", action="store_true", help="do not load the demo stores")
     parser.add_argument("--temporary-database", action="store_true", help="use a new database and drop it on exit")
     return parser.parse_args()
 
 
-def prepare_storage(cleanup: ExitStack, *, is_temporary: bool) -> Settings:
+def _prepare_storage(cleanup: ExitStack, *, is_temporary: bool) -> Settings:
     if is_temporary:
         database_url = cleanup.enter_context(create_temporary_database())
         return create_dev_settings(database_url, Path(cleanup.enter_context(tempfile.TemporaryDirectory())))
@@ -37,13 +37,13 @@ def prepare_storage(cleanup: ExitStack, *, is_temporary: bool) -> Settings:
 
 
 def run_dev_server() -> None:
-    arguments = parse_arguments()
+    arguments = _parse_arguments()
     configure_logging(logging.WARNING)
     # uvicorn raises SIGTERM again after its shutdown; the default action would skip the cleanup below.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
     with ExitStack() as cleanup:
         try:
-            settings = prepare_storage(cleanup, is_temporary=arguments.temporary_database)
+            settings = _prepare_storage(cleanup, is_temporary=arguments.temporary_database)
         except OperationalError as error:
             url = make_url(get_dev_database_url())
             sys.exit(f"Cannot use MySQL at {url}: {error.orig}. Start it, or set DATABASE_URL.")

@@ -26,7 +26,7 @@ def replace_database_name(url: str, database_name: str) -> str:
     return make_url(url).set(database=database_name).render_as_string(hide_password=False)
 
 
-def execute_database_statement(url: str, statement_prefix: str) -> None:
+def _execute_database_statement(url: str, statement_prefix: str) -> None:
     """Run `statement_prefix` followed by the quoted name of the database in `url`."""
     engine = create_database_engine(replace_database_name(url, ""))
     quoted_name = engine.dialect.identifier_preparer.quote_identifier(str(make_url(url).database))
@@ -35,13 +35,13 @@ def execute_database_statement(url: str, statement_prefix: str) -> None:
     engine.dispose()
 
 
-def create_alembic_config(url: str) -> Config:
+def _create_alembic_config(url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": url})
 
 
 def prepare_database(url: str) -> None:
-    execute_database_statement(url, "CREATE DATABASE IF NOT EXISTS")
-    command.upgrade(create_alembic_config(url), "head")
+    _execute_database_statement(url, "CREATE DATABASE IF NOT EXISTS")
+    command.upgrade(_create_alembic_config(url), "head")
 
 
 @contextmanager
@@ -52,4 +52,4 @@ def create_temporary_database() -> Iterator[str]:
         prepare_database(url)
         yield url
     finally:
-        execute_database_statement(url, "DROP DATABASE IF EXISTS")
+        _execute_database_statement(url, "DROP DATABASE IF EXISTS")

@@ -91,12 +91,12 @@ def create_production_app() -> FastAPI:
         sms_gateway=WebhookSmsGateway(str(settings.sms_webhook_url), webhook_key, clock),
         payment_providers=RealProviderFactory(),
         event_bus=create_event_bus(settings.redis_url),
-        mailer=create_mailer(settings),
+        mailer=_create_mailer(settings),
     )
     return create_app(settings, services)
 
 
-def create_mailer(settings: ProductionSettings) -> SmtpMailer | None:
+def _create_mailer(settings: ProductionSettings) -> SmtpMailer | None:
     if not settings.smtp_host:
         return None
     return SmtpMailer(

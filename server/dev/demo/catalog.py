@@ -33,13 +33,13 @@ def create_product(owner: DemoClient, product: DemoProduct, category_id: str, nu
         isService=product.is_service,
         stock=product.stock,
         lowStockThreshold="10" if product.stock else None,
-        barcode=build_barcode(number) if product.stock and not is_weighed else None,
+        barcode=_build_barcode(number) if product.stock and not is_weighed else None,
         plu=122 + number if is_weighed else None,
         photoUrl=owner.send_request("POST", "/uploads", files={"file": ("picture.webp", picture)})["url"],
     )
 
 
-def build_barcode(number: int) -> str:
+def _build_barcode(number: int) -> str:
     """Return an EAN-13 code: 6901234500018 for 1."""
     digits = f"69012345{number:04d}"
     weighted_sum = sum(int(digit) * (3 if index % 2 else 1) for index, digit in enumerate(digits))

@@ -34,17 +34,17 @@ STORE_SETTINGS = {
 
 
 def load_demo_data(settings: Settings) -> None:
-    stores = list_missing_stores(settings)
+    stores = _list_missing_stores(settings)
     if not stores:
         return
     # The first store has more history than all the others together, so a second process loads those meanwhile.
     with ProcessPoolExecutor(1) as executor:
-        other_stores = executor.submit(load_stores, settings, stores[1:])
-        load_stores(settings, stores[:1])
+        other_stores = executor.submit(_load_stores, settings, stores[1:])
+        _load_stores(settings, stores[:1])
     other_stores.result()
 
 
-def list_missing_stores(settings: Settings) -> list[DemoStore]:
+def _list_missing_stores(settings: Settings) -> list[DemoStore]:
     engine = create_database_engine(settings.database_url)
     statement = select(Staff.active_phone).where(Staff.active_phone.in_(store.owner_phone for store in DEMO_STORES))
     with engine.connect() as connection:
@@ -53,7 +53,7 @@ def list_missing_stores(settings: Settings) -> list[DemoStore]:
     return [store for store in DEMO_STORES if store.owner_phone not in active_phones]
 
 
-def load_stores(settings: Settings, stores: list[DemoStore]) -> None:
+def _load_stores(settings: Settings, stores: list[DemoStore]) -> None:
     now = datetime.now(UTC)
     clock = FixedClock(now)
     app = create_app(settings, Services(clock, FakeSmsGateway(), FakeProviderFactory(clock), EventBus(), mailer=None))
@@ -69,11 +69,11 @@ def load_stores(settings: Settings, stores: list[DemoStore]) -> None:
             owner.post("/stores", name=store.name, industry=store.industry)
             owner.sign_in()
             owner.post("/staff", phone=store.clerk_phone, name=store.clerk_name)
-            fill_store(store, owner, DemoClient(http, runtime, store.clerk_phone), clock, now)
+            _fill_store(store, owner, DemoClient(http, runtime, store.clerk_phone), clock, now)
     runtime.engine.dispose()
 
 
-def fill_store(store: DemoStore, owner: DemoClient, clerk: DemoClient, clock: FixedClock, now: datetime) -> None:
+def _fill_store(store: DemoStore, owner: DemoClient, clerk: DemoClient, clock: FixedClock, now: datetime) -> None:
     first_date, today = get_business_date(clock.now()), get_business_date(now)
     clock.advance(OPENING_TIME)
     owner.send_request("PATCH", "/stores/current", json=STORE_SETTINGS)
@@ -82,11 +82,11 @@ def fill_store(store: DemoStore, owner: DemoClient, clerk: DemoClient, clock: Fi
     create_coupons(owner, first_date)
     generator = SaleGenerator(store, owner, clerk, products, members, Random(store.name))
     for day_offset in range(store.day_count + 1):
-        replay_day(generator, first_date + timedelta(days=day_offset), clock, now)
+        _replay_day(generator, first_date + timedelta(days=day_offset), clock, now)
     create_campaigns(owner, today)
 
 
-def replay_day(generator: SaleGenerator, business_date: date, clock: FixedClock, now: datetime) -> None:
+def _replay_day(generator: SaleGenerator, business_date: date, clock: FixedClock, now: datetime) -> None:
     closing_time = min(now, get_day_start(business_date) + OPENING_TIME + BUSINESS_HOURS)
     # Today's sales end at the present, even when that is before opening time.
     opening_time = max(get_day_start(business_date), closing_time - BUSINESS_HOURS)
@@ -99,11 +99,11 @@ def replay_day(generator: SaleGenerator, business_date: date, clock: FixedClock,
         generator.create_sale()
     if closing_time < now:
         clock.set_time(closing_time)
-        hand_over_shift(generator.clerk, difference_cents=generator.random.choice([0, 0, 0, 0, -50, 100]))
-        hand_over_shift(generator.owner, difference_cents=0)
+        _hand_over_shift(generator.clerk, difference_cents=generator.random.choice([0, 0, 0, 0, -50, 100]))
+        _hand_over_shift(generator.owner, difference_cents=0)
 
 
-def hand_over_shift(staff: DemoClient, difference_cents: int) -> None:
+def _hand_over_shift(staff: DemoClient, difference_cents: int) -> None:
     expected_cents = OPENING_CASH_CENTS + staff.send_request("GET", "/shifts/current")["netCashCents"]
     staff.post(
         "/shifts", openingCashCents=OPENING_CASH_CENTS, countedCashCents=max(0, expected_cents + difference_cents)

@@ -24,7 +24,7 @@ class TokenClaims:
     staff_id: UUID | None
 
 
-def load_key(secret: SecretStr) -> jwt.Key:
+def _load_key(secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 
 
@@ -32,19 +32,19 @@ def encode_token(claims: TokenClaims, secret: SecretStr, expires_at: datetime) -
     payload: dict[str, object] = {"sid": claims.sign_in_id.hex, "exp": expires_at}
     if claims.store_id and claims.staff_id:
         payload |= {"store": claims.store_id.hex, "sub": claims.staff_id.hex}
-    return jwt.encode(payload, load_key(secret), ALGORITHM)
+    return jwt.encode(payload, _load_key(secret), ALGORITHM)
 
 
-def read_signed_payload(token: str, secrets: Sequence[SecretStr]) -> dict[str, Any]:
+def _read_signed_payload(token: str, secrets: Sequence[SecretStr]) -> dict[str, Any]:
     for secret in secrets:
         with suppress(jwt.InvalidTokenError):
             # PyJWT would compare `exp` with the system time instead of the injected clock.
-            return jwt.decode(token, load_key(secret), [ALGORITHM], {"verify_exp": False, "require": ["exp"]})
+            return jwt.decode(token, _load_key(secret), [ALGORITHM], {"verify_exp": False, "require": ["exp"]})
     raise NotSignedInError("The bearer token is not valid")
 
 
 def decode_token(token: str, secrets: Sequence[SecretStr], now: datetime) -> TokenClaims:
-    payload = read_signed_payload(token, secrets)
+    payload = _read_signed_payload(token, secrets)
     if payload["exp"] <= now.timestamp():
         raise NotSignedInError("The bearer token has expired")
     if "store" not in payload:

@@ -28,23 +28,23 @@ def delete_account(access: StoreAccess, code: str) -> None:
     with access.write() as transaction:
         is_owner = transaction.staff.is_owner
         if is_owner:
-            delete_store(transaction)
+            _delete_store(transaction)
         else:
             deactivate_clerk(transaction, transaction.staff)
-        erase_staff_identity(transaction, phone)
+        _erase_staff_identity(transaction, phone)
     photo_directory = get_store_directory(access.runtime.settings.upload_directory, access.store_id)
     if is_owner and photo_directory.exists():
         shutil.rmtree(photo_directory)
 
 
-def erase_staff_identity(transaction: StaffTransaction, phone: str) -> None:
+def _erase_staff_identity(transaction: StaffTransaction, phone: str) -> None:
     """Covers former stores too. Their locks are not needed: `phone` was active here, so none can reactivate it."""
     statement = update(Staff).where(Staff.phone == phone, Staff.active_phone.is_(None))
     transaction.session.execute(statement.values(phone=None, name=DELETED_STAFF_NAME))
 
 
-def delete_store(transaction: StaffTransaction) -> None:
-    check_provider_money_resolved(transaction)
+def _delete_store(transaction: StaffTransaction) -> None:
+    _check_provider_money_resolved(transaction)
     session, store_id = transaction.session, transaction.store.id
     session.execute(delete(SignIn).where(SignIn.staff_id.in_(select(Staff.id).where(Staff.store_id == store_id))))
     for table in reversed(Base.metadata.sorted_tables):
@@ -54,7 +54,7 @@ def delete_store(transaction: StaffTransaction) -> None:
     transaction.publish("staff")
 
 
-def check_provider_money_resolved(transaction: StaffTransaction) -> None:
+def _check_provider_money_resolved(transaction: StaffTransaction) -> None:
     """Deleting these rows would stop the jobs that return a customer's money."""
     store_id = transaction.store.id
     # A payment that shows as failed is still checked while a debit may arrive or has yet to be returned.

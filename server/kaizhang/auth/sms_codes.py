@@ -24,15 +24,15 @@ IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 
 def send_sms_code(runtime: Runtime, phone: str, client_host: str) -> None:
-    client_address = normalize_client_address(client_host)
+    client_address = _normalize_client_address(client_host)
     code = f"{secrets.randbelow(1_000_000):06d}"
     code_id = generate_id()
     address_limits = {timedelta(hours=1): runtime.settings.sms_hourly_limit_per_address}
     now = runtime.services.clock.now()
     with runtime.session_factory.begin() as session:
-        check_limits(session, SmsCode.client_address, client_address, address_limits, now)
-        check_limits(session, SmsCode.phone, phone, PHONE_LIMITS, now)
-        code_hash = hash_code(runtime, phone, code)
+        _check_limits(session, SmsCode.client_address, client_address, address_limits, now)
+        _check_limits(session, SmsCode.phone, phone, PHONE_LIMITS, now)
+        code_hash = _hash_code(runtime, phone, code)
         session.add(
             SmsCode(id=code_id, phone=phone, client_address=client_address, code_hash=code_hash, created_at=now)
         )
@@ -45,7 +45,7 @@ def send_sms_code(runtime: Runtime, phone: str, client_host: str) -> None:
         raise
 
 
-def normalize_client_address(host: str) -> str:
+def _normalize_client_address(host: str) -> str:
     """An IPv6 subscriber holds a whole network, which counts as one address. `host` can be any text of a proxy."""
     try:
         address = ipaddress.ip_address(host)
@@ -58,7 +58,7 @@ def normalize_client_address(host: str) -> str:
     )
 
 
-def check_limits(
+def _check_limits(
     session: Session, column: InstrumentedAttribute[str], subject: str, limits: dict[timedelta, int], now: datetime
 ) -> None:
     # The upsert locks the subject's row, so concurrent requests count in turn.
@@ -81,19 +81,19 @@ def consume_sms_code(runtime: Runtime, phone: str, code: str) -> None:
         stored = session.scalar(
             select(SmsCode).where(SmsCode.phone == phone).order_by(SmsCode.created_at.desc()).limit(1).with_for_update()
         )
-        if stored is None or not is_usable(stored, now):
+        if stored is None or not _is_usable(stored, now):
             raise SmsCodeExpiredError
-        if hmac.compare_digest(stored.code_hash, hash_code(runtime, phone, code)):
+        if hmac.compare_digest(stored.code_hash, _hash_code(runtime, phone, code)):
             stored.is_used = True
             return
         stored.failed_attempt_count += 1
     raise WrongSmsCodeError(MAX_ATTEMPTS - stored.failed_attempt_count)
 
 
-def is_usable(stored: SmsCode, now: datetime) -> bool:
+def _is_usable(stored: SmsCode, now: datetime) -> bool:
     return not stored.is_used and stored.failed_attempt_count < MAX_ATTEMPTS and now < stored.created_at + CODE_LIFETIME
 
 
-def hash_code(runtime: Runtime, phone: str, code: str) -> bytes:
+def _hash_code(runtime: Runtime, phone: str, code: str) -> bytes:
     key = runtime.settings.token_secret.get_secret_value().encode()
     return hmac.digest(key, f"sms:{phone}:{code}".encode(), "sha256")

@@ -12,10 +12,10 @@ def normalize_barcode(text: str) -> str:
     code = "".join(unicodedata.normalize("NFKC", text).split())
     if not BARCODE_PATTERN.fullmatch(code):
         raise ValueError(f"barcode must be 1 to {MAX_BARCODE_LENGTH} printable ASCII characters")
-    return f"0{code}" if is_upc_a(code) else code
+    return f"0{code}" if _is_upc_a(code) else code
 
 
-def is_upc_a(code: str) -> bool:
+def _is_upc_a(code: str) -> bool:
     if not UPC_A_PATTERN.fullmatch(code):
         return False
     digits = [int(digit) for digit in code]

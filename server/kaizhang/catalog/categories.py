@@ -17,7 +17,7 @@ def list_categories(transaction: StoreTransaction) -> list[Category]:
 
 
 def create_category(transaction: StoreTransaction, name: str) -> Category:
-    check_name_is_unused(transaction, name)
+    _check_name_is_unused(transaction, name)
     return get_or_create_categories(transaction, [name])[name]
 
 
@@ -43,7 +43,7 @@ def get_or_create_categories(transaction: StoreTransaction, names: Sequence[str]
 def rename_category(transaction: StoreTransaction, category_id: UUID, name: str) -> Category:
     category = transaction.get_row(Category, category_id)
     if name.casefold() != category.name.casefold():
-        check_name_is_unused(transaction, name)
+        _check_name_is_unused(transaction, name)
     category.name = name
     advance_catalog_version(transaction)
     return category
@@ -69,6 +69,6 @@ def delete_category(transaction: StoreTransaction, category_id: UUID) -> None:
     transaction.session.delete(category)
 
 
-def check_name_is_unused(transaction: StoreTransaction, name: str) -> None:
+def _check_name_is_unused(transaction: StoreTransaction, name: str) -> None:
     if any(category.name.casefold() == name.casefold() for category in list_categories(transaction)):
         raise DuplicateCategoryError(name)

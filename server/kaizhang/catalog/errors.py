@@ -2,7 +2,7 @@ from kaizhang.catalog.models import WEIGHT_UNITS, Product
 from kaizhang.core.errors import InvalidInputError, RuleViolationError
 
 
-def describe_product(product: Product) -> dict[str, object]:
+def _describe_product(product: Product) -> dict[str, object]:
     return {"productId": product.id, "name": product.name, "archived": product.archived}
 
 
@@ -10,14 +10,14 @@ class DuplicateBarcodeError(RuleViolationError):
     code = "duplicate_barcode"
 
     def __init__(self, product: Product) -> None:
-        super().__init__(f"Product {product.id} already has barcode {product.barcode}", describe_product(product))
+        super().__init__(f"Product {product.id} already has barcode {product.barcode}", _describe_product(product))
 
 
 class DuplicatePluError(RuleViolationError):
     code = "duplicate_plu"
 
     def __init__(self, product: Product) -> None:
-        super().__init__(f"Product {product.id} already has plu {product.plu}", describe_product(product))
+        super().__init__(f"Product {product.id} already has plu {product.plu}", _describe_product(product))
 
 
 class DuplicateCategoryError(RuleViolationError):
@@ -53,11 +53,11 @@ class StockAlreadyTrackedError(RuleViolationError):
 
     def __init__(self, product: Product) -> None:
         message = f"Stock of product {product.id} is tracked; change it with POST /stock-adjustments"
-        super().__init__(message, describe_product(product))
+        super().__init__(message, _describe_product(product))
 
 
 class StockNotTrackedError(RuleViolationError):
     code = "stock_not_tracked"
 
     def __init__(self, product: Product) -> None:
-        super().__init__(f"Stock of product {product.id} is not tracked", describe_product(product))
+        super().__init__(f"Stock of product {product.id} is not tracked", _describe_product(product))

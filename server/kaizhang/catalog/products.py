@@ -41,9 +41,9 @@ def load_products(transaction: StoreTransaction, product_ids: Iterable[UUID]) ->
 
 def create_product(transaction: StoreTransaction, body: ProductInput) -> Product:
     values = {name: value for name, value in body if name not in {"client_ref", "stock_thousandths"}}
-    values["unit"] = body.unit or get_default_unit(body.weighed)
+    values["unit"] = body.unit or _get_default_unit(body.weighed)
     product = Product(id=generate_id(), store_id=transaction.store.id, archived=False, **values)
-    save_product(transaction, product)
+    _save_product(transaction, product)
     if body.stock_thousandths is not None:
         start_tracking(transaction, product, body.stock_thousandths)
     return product
@@ -55,7 +55,7 @@ def update_product(transaction: StoreTransaction, product_id: UUID, body: Produc
     stock_thousandths = changes.pop("stock_thousandths", product.stock_thousandths)
     for name, value in changes.items():
         setattr(product, name, value)
-    save_product(transaction, product)
+    _save_product(transaction, product)
 
     if stock_thousandths is None:
         stop_tracking(transaction, product)
@@ -66,34 +66,34 @@ def update_product(transaction: StoreTransaction, product_id: UUID, body: Produc
     return product
 
 
-def get_default_unit(weighed: bool) -> str:
+def _get_default_unit(weighed: bool) -> str:
     return KILOGRAM_UNIT if weighed else PIECE_UNIT
 
 
-def save_product(transaction: StoreTransaction, product: Product) -> None:
+def _save_product(transaction: StoreTransaction, product: Product) -> None:
     # A flush before the checks would hit the unique constraints, which cannot name the other product.
     with transaction.session.no_autoflush:
-        check_product(transaction, product)
+        _check_product(transaction, product)
     product.pinyin_initials = get_pinyin_initials(product.name)
     product.version = advance_catalog_version(transaction)
     transaction.session.add(product)
     transaction.session.flush()
 
 
-def check_product(transaction: StoreTransaction, product: Product) -> None:
+def _check_product(transaction: StoreTransaction, product: Product) -> None:
     if product.weighed and product.unit not in WEIGHT_UNITS:
         raise InvalidWeightUnitError(product.unit)
     if product.category_id is not None:
         transaction.get_row(Category, product.category_id)
     if product.photo_url is not None and transaction.store.id.hex != product.photo_url.split("/")[2]:
         raise NotFoundError("Photo", product.photo_url)
-    if product.barcode and (other := find_other_product(transaction, product, Product.barcode == product.barcode)):
+    if product.barcode and (other := _find_other_product(transaction, product, Product.barcode == product.barcode)):
         raise DuplicateBarcodeError(other)
-    if product.plu and (other := find_other_product(transaction, product, Product.plu == product.plu)):
+    if product.plu and (other := _find_other_product(transaction, product, Product.plu == product.plu)):
         raise DuplicatePluError(other)
 
 
-def find_other_product(
+def _find_other_product(
     transaction: StoreTransaction, product: Product, condition: ColumnElement[bool]
 ) -> Product | None:
     statement = select(Product).where(Product.store_id == product.store_id, Product.id != product.id, condition)

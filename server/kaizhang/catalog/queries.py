@@ -31,7 +31,7 @@ def build_product_output(transaction: StaffTransaction, product: Product) -> Pro
 def list_products(transaction: StaffTransaction, query: ProductQuery) -> ProductPage:
     statement = select(Product).where(Product.store_id == transaction.store.id, Product.archived == query.archived)
     if query.search:
-        statement = statement.where(build_search_condition(query.search))
+        statement = statement.where(_build_search_condition(query.search))
     if query.category_id:
         statement = statement.where(Product.category_id == query.category_id)
     if query.low_stock:
@@ -41,7 +41,7 @@ def list_products(transaction: StaffTransaction, query: ProductQuery) -> Product
     return ProductPage(items=items, next_cursor=next_cursor)
 
 
-def build_search_condition(search: str) -> ColumnElement[bool]:
+def _build_search_condition(search: str) -> ColumnElement[bool]:
     conditions = [column.contains(search, autoescape=True) for column in (Product.name, Product.pinyin_initials)]
     with suppress(ValueError):  # Text that cannot be a barcode is searched in names only.
         conditions.append(Product.barcode.contains(normalize_barcode(search), autoescape=True))

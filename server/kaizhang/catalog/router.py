@@ -29,7 +29,7 @@ from kaizhang.core.paging import PageQuery
 router = APIRouter(tags=["catalog"])
 
 
-def build_category_page(rows: list[Category]) -> CategoryPage:
+def _build_category_page(rows: list[Category]) -> CategoryPage:
     return CategoryPage(items=[CategoryOutput.model_validate(row) for row in rows], next_cursor=None)
 
 
@@ -42,7 +42,7 @@ def get_catalog_changes(query: Annotated[CatalogQuery, Query()], access: ReadAcc
 @router.get("/categories")
 def list_categories(access: ReadAccess) -> CategoryPage:
     with access.read() as transaction:
-        return build_category_page(categories.list_categories(transaction))
+        return _build_category_page(categories.list_categories(transaction))
 
 
 @router.post("/categories", status_code=201)
@@ -54,7 +54,7 @@ def create_category(body: CategoryInput, access: WriteAccess) -> CategoryOutput:
 @router.put("/category-order")
 def reorder_categories(body: CategoryOrderInput, access: WriteAccess) -> CategoryPage:
     with access.write(OWNER) as transaction:
-        return build_category_page(categories.reorder_categories(transaction, body.category_ids))
+        return _build_category_page(categories.reorder_categories(transaction, body.category_ids))
 
 
 @router.patch("/categories/{category_id}")

@@ -23,7 +23,7 @@ MAX_ADJUSTMENT_LINE_COUNT = 500
 MAX_FEED_PAGE_SIZE = 1000
 
 
-def check_not_negative(thousandths: int) -> int:
+def _check_not_negative(thousandths: int) -> int:
     if thousandths < 0:
         raise ValueError("must be at least 0")
     return thousandths
@@ -33,7 +33,7 @@ Barcode = Annotated[str, StringConstraints(max_length=200), AfterValidator(norma
 Plu = Annotated[int, Field(strict=True, ge=1, le=MAX_PLU)]
 Unit = Annotated[str, StringConstraints(min_length=1, max_length=MAX_UNIT_LENGTH)]
 PhotoUrl = Annotated[str, StringConstraints(pattern=r"^/uploads/[0-9a-f]{32}/[0-9a-f]{32}\.webp$")]
-UnsignedQuantity = Annotated[SignedQuantity, AfterValidator(check_not_negative)]
+UnsignedQuantity = Annotated[SignedQuantity, AfterValidator(_check_not_negative)]
 
 
 class CategoryInput(InputModel):

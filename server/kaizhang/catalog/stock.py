@@ -40,7 +40,7 @@ def change_stock(
         entry = build_stock_entry(transaction, change.product.id, entry_type, change.change_thousandths, stock)
         entries.append(entry | {"unit_cost_cents": change.unit_cost_cents, "order_id": order_id, "reason": reason})
     if entries:
-        write_stock_levels(transaction, stock_by_product)
+        _write_stock_levels(transaction, stock_by_product)
         insert_stock_entries(transaction, entries)
 
 
@@ -80,7 +80,7 @@ def insert_stock_entries(transaction: StoreTransaction, entries: Sequence[dict[s
 
 
 @lru_cache
-def build_stock_update(product_count: int) -> Update:
+def _build_stock_update(product_count: int) -> Update:
     """One multiple-table UPDATE also advances the catalog version, which saves every sale a statement."""
     stock_by_id = {
         bindparam(f"id_{index}", type_=BinaryUuid): bindparam(f"stock_{index}", type_=BigInteger)
@@ -95,14 +95,14 @@ def build_stock_update(product_count: int) -> Update:
     )
 
 
-def write_stock_levels(transaction: StoreTransaction, stock_by_product: dict[Product, int]) -> None:
+def _write_stock_levels(transaction: StoreTransaction, stock_by_product: dict[Product, int]) -> None:
     version = transaction.store.catalog_version + 1
     parameters: dict[str, object] = {"new_version": version}
     for index, (product, stock) in enumerate(stock_by_product.items()):
         parameters |= {f"id_{index}": product.id, f"stock_{index}": stock}
     # A product that was just added must have its row first.
     transaction.session.flush()
-    transaction.session.connection().execute(build_stock_update(len(stock_by_product)), parameters)
+    transaction.session.connection().execute(_build_stock_update(len(stock_by_product)), parameters)
     set_committed_value(transaction.store, "catalog_version", version)
     for product, stock in stock_by_product.items():
         set_committed_value(product, "stock_thousandths", stock)

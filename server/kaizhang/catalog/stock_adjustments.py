@@ -27,13 +27,13 @@ def adjust_stock(transaction: StoreTransaction, body: StockAdjustmentInput) -> l
             product.stock_thousandths = 0
         if line.unit_cost_cents is not None:
             product.cost_cents = line.unit_cost_cents
-        change_thousandths = calculate_change(entry_type, line, product.stock_thousandths)
+        change_thousandths = _calculate_change(entry_type, line, product.stock_thousandths)
         changes.append(StockChange(product, change_thousandths, line.unit_cost_cents))
     change_stock(transaction, changes, entry_type, reason=body.reason or None)
     return [change.product for change in changes]
 
 
-def calculate_change(entry_type: StockEntryType, line: StockAdjustmentLine, stock_thousandths: int) -> int:
+def _calculate_change(entry_type: StockEntryType, line: StockAdjustmentLine, stock_thousandths: int) -> int:
     if entry_type is StockEntryType.COUNT:
         return line.qty_thousandths - stock_thousandths
     return -line.qty_thousandths if entry_type is StockEntryType.WASTE else line.qty_thousandths

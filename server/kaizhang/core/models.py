@@ -66,7 +66,7 @@ class Base(DeclarativeBase):
 
 
 @event.listens_for(Table, "after_parent_attach")
-def set_character_set(table: Table, metadata: MetaData) -> None:
+def _set_character_set(table: Table, metadata: MetaData) -> None:
     """Server defaults differ, and utf8mb3 rejects names such as 𠮷. MySQL and MariaDB both have this collation."""
     if metadata is Base.metadata:
         table.dialect_kwargs["mysql_charset"] = "utf8mb4"

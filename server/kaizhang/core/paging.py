@@ -39,8 +39,8 @@ def fetch_page(
 ) -> tuple[list[Item], str | None]:
     """Return one page of `statement` and the next cursor. `sort_columns` are not null and end with a unique one."""
     if query.cursor:
-        values = decode_cursor(query.cursor, sort_columns)
-        statement = statement.where(build_after_condition(sort_columns, values, descending))
+        values = _decode_cursor(query.cursor, sort_columns)
+        statement = statement.where(_build_after_condition(sort_columns, values, descending))
     ordering = [column.desc() if descending else column.asc() for column in sort_columns]
     rows = list(session.scalars(statement.order_by(*ordering).limit(query.limit + 1)))
     if len(rows) <= query.limit:
@@ -49,24 +49,24 @@ def fetch_page(
     return rows[: query.limit], encode_cursor([getattr(last_row, column.key) for column in sort_columns])
 
 
-def build_after_condition(columns: SortColumns, values: Sequence[object], descending: bool) -> ColumnElement[bool]:
+def _build_after_condition(columns: SortColumns, values: Sequence[object], descending: bool) -> ColumnElement[bool]:
     # MySQL uses an index for this expanded form, but not for a row comparison `(a, b) < (x, y)`.
     column, value = columns[0], values[0]
     is_after: ColumnElement[bool] = column < value if descending else column > value
     if len(columns) == 1:
         return is_after
-    return or_(is_after, and_(column == value, build_after_condition(columns[1:], values[1:], descending)))
+    return or_(is_after, and_(column == value, _build_after_condition(columns[1:], values[1:], descending)))
 
 
 def encode_cursor(values: Sequence[object]) -> str:
     return base64.urlsafe_b64encode(to_json(values)).decode()
 
 
-def decode_cursor(cursor: str, columns: SortColumns) -> list[object]:
+def _decode_cursor(cursor: str, columns: SortColumns) -> list[object]:
     try:
         values = from_json(base64.urlsafe_b64decode(cursor))
         return [
-            get_sort_value_adapter(column.type.python_type).validate_python(value)
+            _get_sort_value_adapter(column.type.python_type).validate_python(value)
             for column, value in zip(columns, values, strict=True)
         ]
     except (TypeError, ValueError) as error:
@@ -74,6 +74,6 @@ def decode_cursor(cursor: str, columns: SortColumns) -> list[object]:
 
 
 @cache
-def get_sort_value_adapter(value_type: type) -> TypeAdapter[object]:
+def _get_sort_value_adapter(value_type: type) -> TypeAdapter[object]:
     # A datetime at either end of Python's range overflows when it is converted to UTC.
     return TypeAdapter(Timestamp if value_type is datetime else value_type)

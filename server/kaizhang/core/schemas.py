@@ -56,20 +56,20 @@ class ErrorOutput(OutputModel):
     details: dict[str, Any]
 
 
-def parse_quantity(text: object) -> int:
+def _parse_quantity(text: object) -> int:
     thousandths = parse_thousandths(text)
     if abs(thousandths) > MAX_QUANTITY_THOUSANDTHS:
         raise ValueError(f"must be at most {format_thousandths(MAX_QUANTITY_THOUSANDTHS)}")
     return thousandths
 
 
-def check_positive(thousandths: int) -> int:
+def _check_positive(thousandths: int) -> int:
     if thousandths <= 0:
         raise ValueError("must be greater than 0")
     return thousandths
 
 
-def read_output_quantity(value: object) -> int:
+def _read_output_quantity(value: object) -> int:
     """Accept a column's thousandths, or the string of a stored response."""
     return value if isinstance(value, int) else parse_thousandths(value)
 
@@ -85,9 +85,9 @@ Timestamp = Annotated[AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), 
 
 # Quantities are decimal strings in JSON and integer thousandths in Python: `qty_thousandths: ... = Field(alias="qty")`.
 SignedQuantity = Annotated[
-    int, BeforeValidator(parse_quantity), PlainSerializer(format_thousandths), DECIMAL_STRING_SCHEMA
+    int, BeforeValidator(_parse_quantity), PlainSerializer(format_thousandths), DECIMAL_STRING_SCHEMA
 ]
-Quantity = Annotated[SignedQuantity, AfterValidator(check_positive)]
+Quantity = Annotated[SignedQuantity, AfterValidator(_check_positive)]
 QuantityOutput = Annotated[
-    int, BeforeValidator(read_output_quantity), PlainSerializer(format_thousandths), DECIMAL_STRING_SCHEMA
+    int, BeforeValidator(_read_output_quantity), PlainSerializer(format_thousandths), DECIMAL_STRING_SCHEMA
 ]

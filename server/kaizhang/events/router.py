@@ -29,16 +29,16 @@ async def stream_events(websocket: WebSocket, runtime: CurrentRuntime) -> None:
     await websocket.accept()
     with suppress(WebSocketDisconnect):
         try:
-            access = await authenticate_socket(websocket, runtime)
+            access = await _authenticate_socket(websocket, runtime)
             with runtime.services.event_bus.subscribe(access.store_id) as subscription:
-                await run_in_threadpool(check_signed_in, access)
+                await run_in_threadpool(_check_signed_in, access)
                 await websocket.send_json({"topic": "ready"})
-                await forward_until_disconnected(websocket, subscription, access)
+                await _forward_until_disconnected(websocket, subscription, access)
         except (ApiError, TimeoutError, ValidationError):
             await websocket.close(CLOSE_CODE_NOT_SIGNED_IN)
 
 
-async def authenticate_socket(websocket: WebSocket, runtime: Runtime) -> StoreAccess:
+async def _authenticate_socket(websocket: WebSocket, runtime: Runtime) -> StoreAccess:
     message = await asyncio.wait_for(websocket.receive(), AUTHENTICATION_TIMEOUT_SECONDS)
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect
@@ -47,16 +47,16 @@ async def authenticate_socket(websocket: WebSocket, runtime: Runtime) -> StoreAc
     return create_store_access(runtime, claims)
 
 
-def check_signed_in(access: StoreAccess) -> None:
+def _check_signed_in(access: StoreAccess) -> None:
     """Opening a transaction raises when the sign-in is no longer valid."""
     with access.read():
         pass
 
 
-async def forward_until_disconnected(websocket: WebSocket, subscription: Subscription, access: StoreAccess) -> None:
+async def _forward_until_disconnected(websocket: WebSocket, subscription: Subscription, access: StoreAccess) -> None:
     tasks = [
-        asyncio.create_task(forward_topics(websocket, subscription, access)),
-        asyncio.create_task(wait_for_disconnect(websocket)),
+        asyncio.create_task(_forward_topics(websocket, subscription, access)),
+        asyncio.create_task(_wait_for_disconnect(websocket)),
     ]
     try:
         finished, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
@@ -66,15 +66,15 @@ async def forward_until_disconnected(websocket: WebSocket, subscription: Subscri
             task.cancel()
 
 
-async def forward_topics(websocket: WebSocket, subscription: Subscription, access: StoreAccess) -> None:
+async def _forward_topics(websocket: WebSocket, subscription: Subscription, access: StoreAccess) -> None:
     while True:
         topics = await subscription.take_topics()
         for topic in sorted(topics):
             await websocket.send_json({"topic": topic})
         if "staff" in topics:
-            await run_in_threadpool(check_signed_in, access)
+            await run_in_threadpool(_check_signed_in, access)
 
 
-async def wait_for_disconnect(websocket: WebSocket) -> None:
+async def _wait_for_disconnect(websocket: WebSocket) -> None:
     while (await websocket.receive())["type"] != "websocket.disconnect":
         pass

@@ -25,12 +25,12 @@ async def build_workbook_response(
     access: StoreAccess, name: str, sheets: Sequence[Sheet], language: Language
 ) -> WorkbookResponse:
     """The file is complete before the response starts, so a failure is an error status and not a truncated file."""
-    file = await to_thread.run_sync(write_temporary_workbook, access, sheets, language, limiter=export_limiter)
+    file = await to_thread.run_sync(_write_temporary_workbook, access, sheets, language, limiter=export_limiter)
     headers = {"Content-Disposition": f'attachment; filename="{name}.xlsx"', "Cache-Control": "no-store"}
-    return WorkbookResponse(read_chunks(file), headers=headers)
+    return WorkbookResponse(_read_chunks(file), headers=headers)
 
 
-def write_temporary_workbook(access: StoreAccess, sheets: Sequence[Sheet], language: Language) -> IO[bytes]:
+def _write_temporary_workbook(access: StoreAccess, sheets: Sequence[Sheet], language: Language) -> IO[bytes]:
     with access.read(OWNER) as transaction, ExitStack() as cleanup:
         file = cleanup.enter_context(tempfile.TemporaryFile())
         write_workbook(transaction.session, sheets, language, file)
@@ -38,7 +38,7 @@ def write_temporary_workbook(access: StoreAccess, sheets: Sequence[Sheet], langu
     return file
 
 
-def read_chunks(file: IO[bytes]) -> Iterator[bytes]:
+def _read_chunks(file: IO[bytes]) -> Iterator[bytes]:
     with file:
         file.seek(0)
         while chunk := file.read(CHUNK_BYTES):

@@ -25,7 +25,7 @@ class CellType(NamedTuple):
     convert: Callable[[Any], object] = lambda value: value
 
 
-def convert_to_store_time(timestamp: datetime) -> datetime:
+def _convert_to_store_time(timestamp: datetime) -> datetime:
     return timestamp.astimezone(STORE_TIME_ZONE).replace(tzinfo=None, microsecond=0)
 
 
@@ -36,7 +36,7 @@ INTEGER = CellType("0", 10)
 YUAN = CellType("#,##0.00", 14, lambda cents: Decimal(cents).scaleb(-2))
 QUANTITY = CellType("General", 12, lambda thousandths: Decimal(thousandths).scaleb(-3))
 DATE = CellType("yyyy-mm-dd", 12)
-TIMESTAMP = CellType("yyyy-mm-dd hh:mm:ss", 20, convert_to_store_time)
+TIMESTAMP = CellType("yyyy-mm-dd hh:mm:ss", 20, _convert_to_store_time)
 
 
 @dataclass(frozen=True)
@@ -58,10 +58,10 @@ class Sheet:
 def write_workbook(session: Session, sheets: Sequence[Sheet], language: Language, file: IO[bytes]) -> None:
     with Workbook(file, {"constant_memory": True, "use_zip64": True}) as workbook:
         for sheet in sheets:
-            write_sheet(workbook, session, sheet, language)
+            _write_sheet(workbook, session, sheet, language)
 
 
-def write_sheet(workbook: Workbook, session: Session, sheet: Sheet, language: Language) -> None:
+def _write_sheet(workbook: Workbook, session: Session, sheet: Sheet, language: Language) -> None:
     """Rows beyond MAX_SHEET_ROW_COUNT continue on numbered worksheets."""
     expressions = [column.expression for column in sheet.columns]
     statement = sheet.source.with_only_columns(*expressions, maintain_column_froms=True)
@@ -78,7 +78,7 @@ def write_sheet(workbook: Workbook, session: Session, sheet: Sheet, language: La
         for row_index, row in enumerate(islice(rows, MAX_SHEET_ROW_COUNT), start=1):
             for index, (column, value) in enumerate(zip(sheet.columns, row, strict=True)):
                 if value is not None:
-                    cell = convert_value(column, value, language)
+                    cell = _convert_value(column, value, language)
                     # `write` would turn text that starts with "=" into a formula, and a URL into a link.
                     write_cell = worksheet.write_string if isinstance(cell, str) else worksheet.write
                     write_cell(row_index, index, cell, formats[index])
@@ -88,7 +88,7 @@ def write_sheet(workbook: Workbook, session: Session, sheet: Sheet, language: La
         rows = chain([next_row], rows)
 
 
-def convert_value(column: Column, value: object, language: Language) -> object:
+def _convert_value(column: Column, value: object, language: Language) -> object:
     if column.value_labels is not None:
         return column.value_labels[value].get_text(language)
     return column.cell_type.convert(value)

@@ -51,19 +51,19 @@ async def import_file(
             parse_file_in_child_process, importer.record_format, content, query.mapping, today
         )
         if query.dry_run:
-            return await to_thread.run_sync(preview_import, importer, access, parsed, content_hash)
-        return await access.run_queued(lambda: commit_import(importer, access, parsed, content_hash, query))
+            return await to_thread.run_sync(_preview_import, importer, access, parsed, content_hash)
+        return await access.run_queued(lambda: _commit_import(importer, access, parsed, content_hash, query))
 
 
-def preview_import(
+def _preview_import(
     importer: Importer[Record], access: StoreAccess, parsed: ParsedFile[Record], content_hash: bytes
 ) -> ImportResult[Record]:
     with access.read(OWNER) as transaction:
-        conflicts = find_conflicts(importer, transaction, parsed, get_imported_file(transaction, content_hash))
-    return build_result(parsed, conflicts)
+        conflicts = _find_conflicts(importer, transaction, parsed, _get_imported_file(transaction, content_hash))
+    return _build_result(parsed, conflicts)
 
 
-def commit_import(
+def _commit_import(
     importer: Importer[Record],
     access: StoreAccess,
     parsed: ParsedFile[Record],
@@ -71,8 +71,8 @@ def commit_import(
     query: ImportQuery,
 ) -> ImportResult[Record]:
     with access.write(OWNER) as transaction:
-        imported_file = get_imported_file(transaction, content_hash)
-        conflicts = find_conflicts(importer, transaction, parsed, imported_file)
+        imported_file = _get_imported_file(transaction, content_hash)
+        conflicts = _find_conflicts(importer, transaction, parsed, imported_file)
 
         def write() -> AcceptedRows:
             new_records = {row: record for row, record in parsed.records_by_row.items() if row not in conflicts}
@@ -85,15 +85,15 @@ def commit_import(
         accepted = run_once(transaction, query.client_ref, hash_request(query, content_hash), AcceptedRows, write)
     # On a repeated clientRef, the rows that the first request wrote are found as conflicts.
     accepted_numbers = set(accepted.row_numbers)
-    return build_result(parsed, {row: error for row, error in conflicts.items() if row not in accepted_numbers})
+    return _build_result(parsed, {row: error for row, error in conflicts.items() if row not in accepted_numbers})
 
 
-def get_imported_file(transaction: StoreTransaction, content_hash: bytes) -> ImportedFile:
+def _get_imported_file(transaction: StoreTransaction, content_hash: bytes) -> ImportedFile:
     imported_file = transaction.session.get(ImportedFile, (transaction.store.id, content_hash))
     return imported_file or ImportedFile(store_id=transaction.store.id, content_hash=content_hash, row_numbers=[])
 
 
-def find_conflicts(
+def _find_conflicts(
     importer: Importer[Record],
     transaction: StoreTransaction,
     parsed: ParsedFile[Record],
@@ -106,7 +106,7 @@ def find_conflicts(
     return conflicts
 
 
-def build_result(parsed: ParsedFile[Record], conflicts: Mapping[int, RowError]) -> ImportResult[Record]:
+def _build_result(parsed: ParsedFile[Record], conflicts: Mapping[int, RowError]) -> ImportResult[Record]:
     accepted_records = [record for row, record in parsed.records_by_row.items() if row not in conflicts]
     errors = [*parsed.errors, *conflicts.values()]
     errors.sort(key=lambda error: (error.code is RowErrorCode.ALREADY_EXISTS, error.row))

@@ -31,35 +31,35 @@ ALIASES = {
 }
 
 
-def read_member(reader: RowReader, today: date) -> ImportedMember:
+def _read_member(reader: RowReader, today: date) -> ImportedMember:
     phone = reader.read_optional("phone", cells.parse_phone)
-    card_number = reader.read_optional("cardNumber", parse_card_number) or None
-    default_name = get_default_name(phone, card_number)
+    card_number = reader.read_optional("cardNumber", _parse_card_number) or None
+    default_name = _get_default_name(phone, card_number)
     read_name = reader.read_optional if default_name else reader.read_required
     name = read_name("name", cells.parse_text) or default_name or ""
-    balance_cents, bonus_cents = read_balance(reader)
+    balance_cents, bonus_cents = _read_balance(reader)
     return ImportedMember(
         name=name,
         pinyin_initials=get_pinyin_initials(name),
         phone=phone,
         birthday=reader.read_optional("birthday", lambda text: cells.parse_birthday(text, today)),
         card_number=card_number,
-        licence_plate=reader.read_optional("licencePlate", parse_licence_plate) or None,
+        licence_plate=reader.read_optional("licencePlate", _parse_licence_plate) or None,
         balance_cents=balance_cents,
         bonus_cents=bonus_cents,
-        points=reader.read_optional("points", parse_points) or 0,
+        points=reader.read_optional("points", _parse_points) or 0,
         debt_cents=reader.read_optional("debt", cells.parse_cents) or 0,
     )
 
 
-def get_default_name(phone: str | None, card_number: str | None) -> str | None:
+def _get_default_name(phone: str | None, card_number: str | None) -> str | None:
     """Many systems let a member join without a name. Other text in the card column is a footer, not a member."""
     if phone:
         return mask_phone(phone)
     return card_number if card_number and CARD_NUMBER_PATTERN.fullmatch(card_number) else None
 
 
-def read_balance(reader: RowReader) -> tuple[int, int]:
+def _read_balance(reader: RowReader) -> tuple[int, int]:
     """Return the balance and its bonus part from any of the three columns: balance = principal + bonus."""
     error_count = len(reader.errors)
     balance, principal, bonus = (reader.read_optional(field, cells.parse_cents) for field in BALANCE_FIELDS)
@@ -75,19 +75,19 @@ def read_balance(reader: RowReader) -> tuple[int, int]:
     return balance, bonus
 
 
-def parse_points(text: str) -> int:
+def _parse_points(text: str) -> int:
     return cells.parse_integer(text, range(-MAX_POINTS, MAX_POINTS + 1))
 
 
-def parse_card_number(text: str) -> str:
+def _parse_card_number(text: str) -> str:
     return normalize_identifier(cells.parse_identifier(text, MAX_CARD_NUMBER_LENGTH))
 
 
-def parse_licence_plate(text: str) -> str:
+def _parse_licence_plate(text: str) -> str:
     return cells.parse_text(normalize_identifier(text), MAX_LICENCE_PLATE_LENGTH)
 
 
-def get_unique_keys(member: ImportedMember) -> list[UniqueKey]:
+def _get_unique_keys(member: ImportedMember) -> list[UniqueKey]:
     keys = []
     if member.phone:
         keys.append(UniqueKey("phone", member.phone, RowErrorCode.DUPLICATE_PHONE))
@@ -96,4 +96,4 @@ def get_unique_keys(member: ImportedMember) -> list[UniqueKey]:
     return keys or [UniqueKey("name", member.name.casefold(), RowErrorCode.DUPLICATE_ROW)]
 
 
-MEMBER_FORMAT = RecordFormat("members", ALIASES, ["name"], read_member, get_unique_keys)
+MEMBER_FORMAT = RecordFormat("members", ALIASES, ["name"], _read_member, _get_unique_keys)

@@ -12,7 +12,7 @@ from kaizhang.members.bulk_creation import ImportedMember, create_imported_membe
 from kaizhang.members.models import Member
 
 
-def find_conflicts(transaction: StoreTransaction, records: Mapping[int, ImportedMember]) -> list[RowError]:
+def _find_conflicts(transaction: StoreTransaction, records: Mapping[int, ImportedMember]) -> list[RowError]:
     """A row is already in the store if its phone or card number is, or, lacking both, if its name is."""
     statement = select(Member.phone, Member.card_number, Member.code, Member.name)
     existing = transaction.session.execute(statement.where(Member.store_id == transaction.store.id)).all()
@@ -44,4 +44,4 @@ def build_output(result: ImportResult[ImportedMember]) -> MemberImportOutput:
     )
 
 
-IMPORTER = Importer(MEMBER_FORMAT, find_conflicts, create_imported_members)
+IMPORTER = Importer(MEMBER_FORMAT, _find_conflicts, create_imported_members)

@@ -46,10 +46,10 @@ def parse_file(
     record_format: RecordFormat[Record], content: bytes, mapping: Mapping[str, int] | None, today: date
 ) -> ParsedFile[Record]:
     table = read_table(content, record_format.aliases)
-    layout = build_layout(
+    layout = _build_layout(
         table, match_columns(table.header.cells, record_format.aliases) if mapping is None else mapping
     )
-    check_mapping(record_format, layout)
+    _check_mapping(record_format, layout)
 
     records_by_row = {}
     errors = []
@@ -72,7 +72,7 @@ def parse_file(
     return ParsedFile(layout, len(table.rows), records_by_row, errors)
 
 
-def build_layout(table: Table, mapping: Mapping[str, int]) -> ImportLayout:
+def _build_layout(table: Table, mapping: Mapping[str, int]) -> ImportLayout:
     sample_rows = [row.cells for row in table.rows[:SAMPLE_ROW_COUNT]]
     columns = [
         ImportColumn(
@@ -84,7 +84,7 @@ def build_layout(table: Table, mapping: Mapping[str, int]) -> ImportLayout:
     return ImportLayout(sheet_name=table.sheet_name, header_row=table.header.number, columns=columns, mapping=mapping)
 
 
-def check_mapping(record_format: RecordFormat[Record], layout: ImportLayout) -> None:
+def _check_mapping(record_format: RecordFormat[Record], layout: ImportLayout) -> None:
     for field, column_index in layout.mapping.items():
         if field not in record_format.aliases or column_index not in range(len(layout.columns)):
             raise ImportMappingInvalidError(field, column_index)

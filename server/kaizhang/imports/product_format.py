@@ -83,15 +83,15 @@ class ProductRecord:
     archived: bool
 
 
-def read_product(reader: RowReader, _today: date) -> ProductRecord:
-    name = read_name(reader)
-    unit, weighed = read_unit(reader)
+def _read_product(reader: RowReader, _today: date) -> ProductRecord:
+    name = _read_name(reader)
+    unit, weighed = _read_unit(reader)
     return ProductRecord(
         name=name,
         pinyin_initials=get_pinyin_initials(name),
         price_cents=reader.read_required("price", cells.parse_cents) or 0,
         category_name=reader.read_optional("category", cells.parse_text),
-        barcode=reader.read_optional("barcode", parse_barcode),
+        barcode=reader.read_optional("barcode", _parse_barcode),
         # Other systems write 0 for a product without a PLU.
         plu=reader.read_optional("plu", lambda text: cells.parse_integer(text, range(MAX_PLU + 1))) or None,
         unit=unit,
@@ -99,12 +99,12 @@ def read_product(reader: RowReader, _today: date) -> ProductRecord:
         is_service=bool(reader.read_optional("isService", lambda text: cells.parse_choice(text, YES_NO_CHOICES))),
         cost_cents=reader.read_optional("cost", cells.parse_cents),
         stock_thousandths=reader.read_optional("stock", cells.parse_thousandths),
-        low_stock_threshold_thousandths=reader.read_optional("lowStockThreshold", parse_threshold),
+        low_stock_threshold_thousandths=reader.read_optional("lowStockThreshold", _parse_threshold),
         archived=bool(reader.read_optional("status", lambda text: cells.parse_choice(text, ARCHIVED_CHOICES))),
     )
 
 
-def read_name(reader: RowReader) -> str:
+def _read_name(reader: RowReader) -> str:
     """Append the specification, which is often all that tells two sizes of one product apart."""
     name = reader.read_required("name", cells.parse_text) or ""
     specification = reader.read_optional("specification", cells.parse_text)
@@ -115,7 +115,7 @@ def read_name(reader: RowReader) -> str:
     return name
 
 
-def read_unit(reader: RowReader) -> tuple[str, bool]:
+def _read_unit(reader: RowReader) -> tuple[str, bool]:
     """Return the unit and the weighed flag. A weight unit implies the flag, unless the file has it as a column."""
     unit = reader.read_optional("unit", lambda text: cells.parse_text(text, MAX_UNIT_LENGTH)) or PIECE_UNIT
     weight_unit = WEIGHT_UNITS_BY_ALIAS.get(unicodedata.normalize("NFKC", unit).lower())
@@ -125,7 +125,7 @@ def read_unit(reader: RowReader) -> tuple[str, bool]:
     return (unit, False) if weight_unit is None or weighed is False else (weight_unit, True)
 
 
-def parse_barcode(text: str) -> str:
+def _parse_barcode(text: str) -> str:
     code = cells.parse_identifier(text, MAX_BARCODE_LENGTH)
     try:
         return normalize_barcode(code)
@@ -133,14 +133,14 @@ def parse_barcode(text: str) -> str:
         raise cells.CellValueError(RowErrorCode.INVALID_VALUE) from error
 
 
-def parse_threshold(text: str) -> int:
+def _parse_threshold(text: str) -> int:
     thousandths = cells.parse_thousandths(text)
     if thousandths < 0:
         raise cells.CellValueError(RowErrorCode.OUT_OF_RANGE)
     return thousandths
 
 
-def get_unique_keys(product: ProductRecord) -> list[UniqueKey]:
+def _get_unique_keys(product: ProductRecord) -> list[UniqueKey]:
     if product.barcode is None:
         keys = [UniqueKey("name", product, RowErrorCode.DUPLICATE_ROW)]
     else:
@@ -150,4 +150,4 @@ def get_unique_keys(product: ProductRecord) -> list[UniqueKey]:
     return keys
 
 
-PRODUCT_FORMAT = RecordFormat("products", ALIASES, ["name", "price"], read_product, get_unique_keys)
+PRODUCT_FORMAT = RecordFormat("products", ALIASES, ["name", "price"], _read_product, _get_unique_keys)

@@ -16,7 +16,7 @@ from kaizhang.imports.rows import RowError
 from kaizhang.imports.schemas import ProductImportOutput
 
 
-def find_conflicts(transaction: StoreTransaction, records: Mapping[int, ProductRecord]) -> list[RowError]:
+def _find_conflicts(transaction: StoreTransaction, records: Mapping[int, ProductRecord]) -> list[RowError]:
     """A row is already in the store if its barcode is, or, lacking a barcode, if its name and unit are."""
     statement = select(Product.barcode, Product.plu, Product.name, Product.unit)
     existing = transaction.session.execute(statement.where(Product.store_id == transaction.store.id)).all()
@@ -34,7 +34,7 @@ def find_conflicts(transaction: StoreTransaction, records: Mapping[int, ProductR
     return conflicts
 
 
-def insert_products(transaction: StoreTransaction, records: Sequence[ProductRecord]) -> None:
+def _insert_products(transaction: StoreTransaction, records: Sequence[ProductRecord]) -> None:
     category_names = dict.fromkeys(record.category_name for record in records if record.category_name)
     categories = get_or_create_categories(transaction, list(category_names))
     category_ids: dict[str | None, UUID] = {name: category.id for name, category in categories.items()}
@@ -64,4 +64,4 @@ def build_output(result: ImportResult[ProductRecord]) -> ProductImportOutput:
     )
 
 
-IMPORTER = Importer(PRODUCT_FORMAT, find_conflicts, insert_products)
+IMPORTER = Importer(PRODUCT_FORMAT, _find_conflicts, _insert_products)

@@ -36,18 +36,20 @@ SELECT_RUNNING_PARAMS = (
 )
 
 
-def list_running_params(transaction: StoreTransaction, kind: CampaignKind, at: datetime) -> list[dict[str, Any]]:
+def _list_running_params(transaction: StoreTransaction, kind: CampaignKind, at: datetime) -> list[dict[str, Any]]:
     parameters = {"store_id": transaction.store.id, "kind": kind, "at": at}
     return list(transaction.session.scalars(SELECT_RUNNING_PARAMS, parameters))
 
 
 def list_running_discounts(transaction: StoreTransaction, at: datetime) -> list[DiscountParams]:
-    return [DiscountParams.model_validate(each) for each in list_running_params(transaction, CampaignKind.DISCOUNT, at)]
+    return [
+        DiscountParams.model_validate(each) for each in _list_running_params(transaction, CampaignKind.DISCOUNT, at)
+    ]
 
 
 def find_topup_bonus_cents(transaction: StoreTransaction, topup_cents: int) -> int:
     """Return the largest bonus of the running campaigns whose minimum `topup_cents` reaches, or 0."""
-    running_params = list_running_params(transaction, CampaignKind.TOPUP_BONUS, transaction.now)
+    running_params = _list_running_params(transaction, CampaignKind.TOPUP_BONUS, transaction.now)
     offers = map(TopupBonusParams.model_validate, running_params)
     return max((offer.bonus_cents for offer in offers if topup_cents >= offer.min_topup_cents), default=0)
 
@@ -63,8 +65,8 @@ def create_campaign(transaction: StoreTransaction, body: CampaignInput) -> Campa
     campaign = Campaign(
         id=generate_id(), store_id=transaction.store.id, params={}, **body.model_dump(exclude={"params"})
     )
-    set_params(transaction, campaign, body.params)
-    check_period(campaign)
+    _set_params(transaction, campaign, body.params)
+    _check_period(campaign)
     transaction.session.add(campaign)
     transaction.publish("marketing")
     return campaign
@@ -74,15 +76,15 @@ def update_campaign(transaction: StoreTransaction, campaign_id: UUID, body: Camp
     campaign = transaction.get_row(Campaign, campaign_id)
     changes = body.get_changes()
     if "params" in changes:
-        set_params(transaction, campaign, changes.pop("params"))
+        _set_params(transaction, campaign, changes.pop("params"))
     for name, value in changes.items():
         setattr(campaign, name, value)
-    check_period(campaign)
+    _check_period(campaign)
     transaction.publish("marketing")
     return campaign
 
 
-def set_params(transaction: StoreTransaction, campaign: Campaign, params: DiscountParams | TopupBonusParams) -> None:
+def _set_params(transaction: StoreTransaction, campaign: Campaign, params: DiscountParams | TopupBonusParams) -> None:
     params_kind = CampaignKind.DISCOUNT if isinstance(params, DiscountParams) else CampaignKind.TOPUP_BONUS
     if params_kind is not campaign.kind:
         raise InvalidInputError(f"params are those of kind '{params_kind}', but kind is '{campaign.kind}'")
@@ -93,7 +95,7 @@ def set_params(transaction: StoreTransaction, campaign: Campaign, params: Discou
     campaign.params = params.model_dump(mode="json")
 
 
-def check_period(campaign: Campaign) -> None:
+def _check_period(campaign: Campaign) -> None:
     if campaign.ends_at <= campaign.starts_at:
         raise InvalidInputError(f"endsAt {campaign.ends_at} is not after startsAt {campaign.starts_at}")
 

@@ -27,7 +27,7 @@ def get_plan_for_sale(transaction: StoreTransaction, plan_id: UUID) -> CardPlan:
 def create_plan(transaction: StoreTransaction, body: CardPlanInput) -> CardPlan:
     check_catalog_ids(transaction, Product, body.service_product_ids)
     plan = CardPlan(id=generate_id(), store_id=transaction.store.id, retired=False, **body.model_dump())
-    normalize_terms(plan)
+    _normalize_terms(plan)
     transaction.session.add(plan)
     transaction.publish("marketing")
     return plan
@@ -38,33 +38,33 @@ def update_plan(transaction: StoreTransaction, plan_id: UUID, body: CardPlanPatc
     check_catalog_ids(transaction, Product, body.service_product_ids or [])
     for name, value in body.get_changes(frozenset({"valid_days"})).items():
         setattr(plan, name, value)
-    normalize_terms(plan)
+    _normalize_terms(plan)
     transaction.publish("marketing")
     return plan
 
 
-def normalize_terms(plan: CardPlan) -> None:
+def _normalize_terms(plan: CardPlan) -> None:
     """Require the terms of the plan's type, and clear those of the other types."""
     if plan.type is CardPlanType.STORED_VALUE:
-        require_term(plan, "a priceCents above 0", plan.price_cents)
+        _require_term(plan, "a priceCents above 0", plan.price_cents)
         plan.valid_days = None
     else:
         plan.bonus_cents = 0
 
     if plan.type is CardPlanType.DISCOUNT:
-        require_term(plan, "discountPct", plan.discount_pct)
+        _require_term(plan, "discountPct", plan.discount_pct)
     else:
         plan.discount_pct = None
 
     if plan.type is CardPlanType.VISIT:
-        require_term(plan, "visits", plan.visits)
-        require_term(plan, "at least one of serviceProductIds", plan.service_product_ids)
+        _require_term(plan, "visits", plan.visits)
+        _require_term(plan, "at least one of serviceProductIds", plan.service_product_ids)
         plan.service_product_ids = [str(product_id) for product_id in dict.fromkeys(plan.service_product_ids)]
     else:
         plan.visits = None
         plan.service_product_ids = []
 
 
-def require_term(plan: CardPlan, description: str, value: object) -> None:
+def _require_term(plan: CardPlan, description: str, value: object) -> None:
     if not value:
         raise MissingPlanTermError(plan.type, description)

@@ -15,16 +15,16 @@ def erase_member(transaction: StoreTransaction, member_id: UUID) -> None:
     member = get_member(transaction, member_id, include_erased=True)
     if member.erased_at is not None:
         return
-    check_settled(transaction, member)
+    _check_settled(transaction, member)
     member.name = member.pinyin_initials = ""
     member.phone = member.card_number = member.licence_plate = None
     member.birthday = None
     member.erased_at = transaction.now
-    clear_typed_text(transaction, member)
+    _clear_typed_text(transaction, member)
     transaction.publish("members", "orders")
 
 
-def check_settled(transaction: StoreTransaction, member: Member) -> None:
+def _check_settled(transaction: StoreTransaction, member: Member) -> None:
     """A pending order or refund may still change the balance or the debt."""
     if member.balance_cents or member.debt_cents:
         raise MemberNotSettledError(member)
@@ -36,7 +36,7 @@ def check_settled(transaction: StoreTransaction, member: Member) -> None:
         raise MemberHasOpenOrderError(member, order_number)
 
 
-def clear_typed_text(transaction: StoreTransaction, member: Member) -> None:
+def _clear_typed_text(transaction: StoreTransaction, member: Member) -> None:
     """A plate, a note or a reason can name the member. This is the only update of a ledger entry."""
     order_ids = select(Order.id).where(Order.member_id == member.id)
     noted_line_ids = select(OrderLine.id).where(OrderLine.order_id.in_(order_ids), OrderLine.note.is_not(None))

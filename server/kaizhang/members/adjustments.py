@@ -25,7 +25,7 @@ def change_points(transaction: StoreTransaction, member_id: UUID, points_delta: 
 def record_opening(transaction: StoreTransaction, member_id: UUID, body: OpeningInput) -> Member:
     """Add what remains on a paper card. The store took that money earlier, so it is not takings."""
     member = get_member(transaction, member_id)
-    card_description = None if body.card is None else create_opening_card(transaction, member, body.card)
+    card_description = None if body.card is None else _create_opening_card(transaction, member, body.card)
     append_entry(
         transaction,
         member,
@@ -39,7 +39,7 @@ def record_opening(transaction: StoreTransaction, member_id: UUID, body: Opening
     return member
 
 
-def create_opening_card(transaction: StoreTransaction, member: Member, body: OpeningCardInput) -> str:
+def _create_opening_card(transaction: StoreTransaction, member: Member, body: OpeningCardInput) -> str:
     """Return the card's description for the ledger. A retired plan is allowed, since paper cards outlive plans."""
     plan = transaction.get_row(CardPlan, body.plan_id)
     if body.remaining_visits > (plan.visits or 0):

@@ -39,7 +39,7 @@ def create_imported_members(transaction: StaffTransaction, members: Sequence[Imp
         member_rows.append({"id": member_id, "code": code, **shared_values, **vars(member)})
         if member.balance_cents or member.points or member.debt_cents:
             references = {"member_id": member_id, "staff_id": transaction.staff.id}
-            entry_rows.append({**references, **shared_values, **build_opening_values(member)})
+            entry_rows.append({**references, **shared_values, **_build_opening_values(member)})
     for model, rows in ((Member, member_rows), (LedgerEntry, entry_rows)):
         if rows:
             # Through the session, the ORM would split the rows into a statement for each run of equal null columns.
@@ -47,7 +47,7 @@ def create_imported_members(transaction: StaffTransaction, members: Sequence[Imp
     transaction.publish("members", "reports")
 
 
-def build_opening_values(member: ImportedMember) -> dict[str, object]:
+def _build_opening_values(member: ImportedMember) -> dict[str, object]:
     """A new member's first entry changes each total from 0, so its deltas equal the resulting totals."""
     return {
         "id": generate_id(),

@@ -31,7 +31,7 @@ def count_remaining_visits(member: Member, today: date) -> int:
     return sum(card.remaining_visits or 0 for card in list_active_cards(member, today))
 
 
-def get_card(member: Member, card_id: UUID) -> MemberCard:
+def _get_card(member: Member, card_id: UUID) -> MemberCard:
     card = next((card for card in member.cards if card.id == card_id), None)
     if card is None:
         raise CardOfOtherMemberError(card_id, member.id)
@@ -70,7 +70,7 @@ def create_card(transaction: StoreTransaction, member: Member, plan: CardPlan, o
 
 
 def take_visits(member: Member, card_id: UUID, product_id: UUID | None, visit_count: int, today: date) -> MemberCard:
-    card = get_card(member, card_id)
+    card = _get_card(member, card_id)
     status = card.get_status(today)
     if status is CardStatus.CANCELLED:
         raise CardCancelledError(card)
@@ -85,7 +85,7 @@ def take_visits(member: Member, card_id: UUID, product_id: UUID | None, visit_co
 
 
 def release_visits(member: Member, card_id: UUID, visit_count: int) -> None:
-    card = get_card(member, card_id)
+    card = _get_card(member, card_id)
     card.remaining_visits = (card.remaining_visits or 0) + visit_count
 
 

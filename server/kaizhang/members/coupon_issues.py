@@ -40,7 +40,7 @@ def issue_coupon(transaction: StoreTransaction, coupon_id: UUID, body: CouponIss
     member_ids = set(transaction.session.scalars(recipients.with_only_columns(Member.id)))
     if missing_ids := chosen_ids - member_ids:
         raise NotFoundError("Member", min(missing_ids))
-    insert_member_coupons(transaction, coupon, member_ids)
+    _insert_member_coupons(transaction, coupon, member_ids)
     return len(member_ids)
 
 
@@ -49,11 +49,11 @@ def exchange_points(transaction: StoreTransaction, member_id: UUID, coupon_id: U
     if coupon.points_cost is None:
         raise CouponNotExchangeableError(coupon_id)
     member = change_points(transaction, member_id, -coupon.points_cost, reason=coupon.name)
-    insert_member_coupons(transaction, coupon, [member.id])
+    _insert_member_coupons(transaction, coupon, [member.id])
     return member
 
 
-def insert_member_coupons(transaction: StoreTransaction, coupon: Coupon, member_ids: Collection[UUID]) -> None:
+def _insert_member_coupons(transaction: StoreTransaction, coupon: Coupon, member_ids: Collection[UUID]) -> None:
     reserve_quantity(transaction, coupon, len(member_ids))
     shared_values = {"store_id": coupon.store_id, "coupon_id": coupon.id, "issued_at": transaction.now}
     rows = [{"id": generate_id(), "member_id": member_id, **shared_values} for member_id in member_ids]

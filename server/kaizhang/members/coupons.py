@@ -15,7 +15,7 @@ from kaizhang.members.errors import (
 from kaizhang.members.models import Member, MemberCoupon
 
 
-def get_member_coupon(transaction: StoreTransaction, member_coupon_id: UUID) -> MemberCoupon:
+def _get_member_coupon(transaction: StoreTransaction, member_coupon_id: UUID) -> MemberCoupon:
     options = [joinedload(MemberCoupon.coupon, innerjoin=True)]
     member_coupon = transaction.session.get(MemberCoupon, member_coupon_id, options=options)
     if member_coupon is None or member_coupon.store_id != transaction.store.id:
@@ -25,7 +25,7 @@ def get_member_coupon(transaction: StoreTransaction, member_coupon_id: UUID) -> 
 
 def get_usable_coupon(transaction: StoreTransaction, member: Member, member_coupon_id: UUID) -> MemberCoupon:
     """Check the coupon's holder, status and dates. Pricing checks its minimum spend."""
-    member_coupon = get_member_coupon(transaction, member_coupon_id)
+    member_coupon = _get_member_coupon(transaction, member_coupon_id)
     coupon = member_coupon.coupon
     if member_coupon.member_id != member.id:
         raise CouponOfOtherMemberError(member_coupon_id, member.id)
@@ -56,7 +56,7 @@ def redeem_coupon(
 
 def release_coupon(transaction: StoreTransaction, member_coupon_id: UUID) -> None:
     """Undo `redeem_coupon`, whatever the date."""
-    member_coupon = get_member_coupon(transaction, member_coupon_id)
+    member_coupon = _get_member_coupon(transaction, member_coupon_id)
     member_coupon.redeemed_at = None
     member_coupon.redeemed_order_id = None
     member_coupon.redeemed_order_number = None
@@ -66,4 +66,4 @@ def release_coupon(transaction: StoreTransaction, member_coupon_id: UUID) -> Non
 
 
 def is_coupon_returnable(transaction: StoreTransaction, member_coupon_id: UUID) -> bool:
-    return transaction.today <= get_member_coupon(transaction, member_coupon_id).coupon.valid_to
+    return transaction.today <= _get_member_coupon(transaction, member_coupon_id).coupon.valid_to

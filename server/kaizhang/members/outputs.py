@@ -28,7 +28,7 @@ def build_card_output(card: MemberCard, today: date) -> MemberCardOutput:
     return build_output(MemberCardOutput, card, status=card.get_status(today))
 
 
-def build_member_coupon_output(member_coupon: MemberCoupon, today: date) -> MemberCouponOutput:
+def _build_member_coupon_output(member_coupon: MemberCoupon, today: date) -> MemberCouponOutput:
     return build_output(
         MemberCouponOutput,
         member_coupon.coupon,
@@ -54,5 +54,5 @@ def build_detail_output(transaction: StoreTransaction, member: Member) -> Member
         MemberDetailOutput,
         build_member_output(member, today),
         cards=[build_card_output(card, today) for card in member.cards],
-        coupons=[build_member_coupon_output(coupon, today) for coupon in coupons],
+        coupons=[_build_member_coupon_output(coupon, today) for coupon in coupons],
     )

@@ -18,7 +18,7 @@ NULLABLE_FIELDS = frozenset({"birthday", "card_number", "licence_plate"})
 
 def create_member(transaction: StoreTransaction, body: MemberInput) -> Member:
     member_id = generate_id()
-    check_unique_fields(transaction, member_id, body)
+    _check_unique_fields(transaction, member_id, body)
     member = Member(
         id=member_id,
         store_id=transaction.store.id,
@@ -39,14 +39,14 @@ def create_member(transaction: StoreTransaction, body: MemberInput) -> Member:
 
 
 def update_member(transaction: StoreTransaction, member: Member, body: MemberPatch) -> None:
-    check_unique_fields(transaction, member.id, body)
+    _check_unique_fields(transaction, member.id, body)
     for name, value in body.get_changes(NULLABLE_FIELDS).items():
         setattr(member, name, value)
     member.pinyin_initials = get_pinyin_initials(member.name)
     transaction.publish("members")
 
 
-def check_unique_fields(transaction: StoreTransaction, member_id: UUID, body: MemberInput | MemberPatch) -> None:
+def _check_unique_fields(transaction: StoreTransaction, member_id: UUID, body: MemberInput | MemberPatch) -> None:
     def find_other_member(condition: ColumnElement[bool]) -> Member | None:
         return transaction.session.scalar(select_members(transaction).where(Member.id != member_id, condition))
 

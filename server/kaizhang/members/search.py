@@ -39,14 +39,14 @@ def list_members(transaction: StoreTransaction, query: MemberQuery) -> tuple[lis
     if query.joined_to is not None:
         statement = statement.where(Member.joined_on <= query.joined_to)
     if query.search:
-        statement = restrict_to_matches(transaction, statement, query.search)
+        statement = _restrict_to_matches(transaction, statement, query.search)
     return fetch_page(transaction.session, statement, query, [Member.last_active_at, Member.id])
 
 
-def restrict_to_matches(transaction: StoreTransaction, statement: Select[Member], text: str) -> Select[Member]:
+def _restrict_to_matches(transaction: StoreTransaction, statement: Select[Member], text: str) -> Select[Member]:
     in_store = Member.store_id == transaction.store.id
     # With OR in place of UNION, MySQL scans the store in sort order and uses none of the search indexes.
-    matches = union(*(select(Member.id).where(in_store, each) for each in build_search_conditions(text))).subquery()
+    matches = union(*(select(Member.id).where(in_store, each) for each in _build_search_conditions(text))).subquery()
     if normalize_identifier(text).isdigit() or transaction.session.scalar(select(matches).limit(1)) is not None:
         return statement.join(matches, matches.c.id == Member.id)
     # The middle of a name needs a scan, so it is the last resort. As its own statement it reads only the name index.
@@ -54,7 +54,7 @@ def restrict_to_matches(transaction: StoreTransaction, statement: Select[Member]
     return statement.where(Member.id.in_(transaction.session.scalars(infix_matches.limit(MAX_INFIX_MATCH_COUNT)).all()))
 
 
-def build_search_conditions(text: str) -> list[ColumnElement[bool]]:
+def _build_search_conditions(text: str) -> list[ColumnElement[bool]]:
     identifier = normalize_identifier(text)
     conditions = [
         Member.name.startswith(text, autoescape=True),

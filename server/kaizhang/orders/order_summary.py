@@ -22,11 +22,11 @@ def summarize_order(order: Order) -> SummaryChanges:
     elif order.kind is OrderKind.DEBT_SETTLEMENT:
         changes.add_total(Metric.SETTLEMENT, order.total_cents)
     else:
-        add_sale(changes, order)
+        _add_sale(changes, order)
     return changes
 
 
-def add_sale(changes: SummaryChanges, order: Order) -> None:
+def _add_sale(changes: SummaryChanges, order: Order) -> None:
     changes.add_total(Metric.CLERK_ORDER_COUNT, 1, order.clerk_id)
     changes.add_total(Metric.DISCOUNT, order.discount_cents)
     if order.member_coupon_id is not None:

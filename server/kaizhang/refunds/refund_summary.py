@@ -31,11 +31,11 @@ def summarize_refund(order: Order, refund: Refund, succeeded_at: datetime) -> Su
     elif order.kind is OrderKind.DEBT_SETTLEMENT:
         changes.add_total(Metric.SETTLEMENT, -refund.amount_cents)
     else:
-        subtract_sale(changes, order, refund, succeeded_at)
+        _subtract_sale(changes, order, refund, succeeded_at)
     return changes
 
 
-def subtract_sale(changes: SummaryChanges, order: Order, refund: Refund, succeeded_at: datetime) -> None:
+def _subtract_sale(changes: SummaryChanges, order: Order, refund: Refund, succeeded_at: datetime) -> None:
     changes.add_total(Metric.REFUND, refund.amount_cents)
     for part in refund.active_parts:
         changes.add_revenue(-part.amount_cents, part.method, order.clerk_id, succeeded_at)

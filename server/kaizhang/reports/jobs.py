@@ -34,10 +34,10 @@ def send_report_emails(runtime: Runtime) -> None:
         store_ids = session.scalars(select(Store.id).where(Store.report_email.is_not(None), ~is_claimed)).all()
     for store_id in store_ids:
         with suppress(StoreNotFoundError):
-            send_report_email(runtime, mailer, store_id, yesterday)
+            _send_report_email(runtime, mailer, store_id, yesterday)
 
 
-def send_report_email(runtime: Runtime, mailer: Mailer, store_id: UUID, business_date: date) -> None:
+def _send_report_email(runtime: Runtime, mailer: Mailer, store_id: UUID, business_date: date) -> None:
     with open_store_transaction(runtime, store_id) as transaction:
         recipient = transaction.store.report_email
         if recipient is None or transaction.session.get(ReportEmail, (store_id, business_date)) is not None:

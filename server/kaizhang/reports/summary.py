@@ -38,7 +38,7 @@ def build_report(transaction: StoreTransaction, period: ReportRange, *, include_
         previous_revenue_cents=sum(cents for day, cents in revenue_by_date.items() if day < period.first_date),
         order_count=order_count,
         average_ticket_cents=divide_half_up(revenue_cents, order_count) if order_count else 0,
-        revenue_by_method=list_method_amounts(totals[Metric.REVENUE]),
+        revenue_by_method=_list_method_amounts(totals[Metric.REVENUE]),
         daily_revenue=[DailyRevenueOutput(date=day, amount_cents=revenue_by_date[day]) for day in dates],
         hourly_revenue=[
             HourlyRevenueOutput(hour=hour, amount_cents=totals[Metric.HOURLY_REVENUE][str(hour)])
@@ -47,7 +47,7 @@ def build_report(transaction: StoreTransaction, period: ReportRange, *, include_
         refund_cents=totals[Metric.REFUND].total(),
         discount_cents=totals[Metric.DISCOUNT].total(),
         received_cents=totals[Metric.RECEIVED].total(),
-        received_by_method=list_method_amounts(totals[Metric.RECEIVED]),
+        received_by_method=_list_method_amounts(totals[Metric.RECEIVED]),
         topup_cents=totals[Metric.TOPUP].total(),
         topup_bonus_cents=totals[Metric.TOPUP_BONUS].total(),
         stored_value_spend_cents=totals[Metric.REVENUE][PaymentMethod.STORED_VALUE],
@@ -61,13 +61,13 @@ def build_report(transaction: StoreTransaction, period: ReportRange, *, include_
         debtor_count=members.debtor_count,
         outstanding_balance_cents=members.balance_cents,
         top_products=queries.load_top_products(transaction, period),
-        takings_by_clerk=list_clerk_takings(totals, staff),
-        services_by_staff=list_staff_services(totals, staff),
-        gross_profit=calculate_gross_profit(totals) if include_costs else None,
+        takings_by_clerk=_list_clerk_takings(totals, staff),
+        services_by_staff=_list_staff_services(totals, staff),
+        gross_profit=_calculate_gross_profit(totals) if include_costs else None,
     )
 
 
-def list_method_amounts(cents_by_method: Counter[str]) -> list[MethodAmountOutput]:
+def _list_method_amounts(cents_by_method: Counter[str]) -> list[MethodAmountOutput]:
     return [
         MethodAmountOutput(method=PaymentMethod(method), amount_cents=cents)
         for method, cents in cents_by_method.most_common()
@@ -75,7 +75,7 @@ def list_method_amounts(cents_by_method: Counter[str]) -> list[MethodAmountOutpu
     ]
 
 
-def list_clerk_takings(totals: Totals, staff: list[Staff]) -> list[ClerkTakingsOutput]:
+def _list_clerk_takings(totals: Totals, staff: list[Staff]) -> list[ClerkTakingsOutput]:
     takings = [
         ClerkTakingsOutput(
             staff_id=clerk.id,
@@ -90,7 +90,7 @@ def list_clerk_takings(totals: Totals, staff: list[Staff]) -> list[ClerkTakingsO
     return sorted(active_takings, key=lambda row: row.revenue_cents, reverse=True)
 
 
-def list_staff_services(totals: Totals, staff: list[Staff]) -> list[StaffServicesOutput]:
+def _list_staff_services(totals: Totals, staff: list[Staff]) -> list[StaffServicesOutput]:
     services = [
         StaffServicesOutput(
             staff_id=performer.id,
@@ -104,7 +104,7 @@ def list_staff_services(totals: Totals, staff: list[Staff]) -> list[StaffService
     return sorted(services, key=lambda row: row.amount_cents, reverse=True)
 
 
-def calculate_gross_profit(totals: Totals) -> GrossProfitOutput:
+def _calculate_gross_profit(totals: Totals) -> GrossProfitOutput:
     cost_cents = totals[Metric.COST].total()
     return GrossProfitOutput(
         amount_cents=totals[Metric.REVENUE].total() - cost_cents,

@@ -13,9 +13,9 @@ from kaizhang.shifts.schemas import MethodTakingsOutput
 
 
 def load_takings(transaction: StaffTransaction, after: datetime) -> list[MethodTakingsOutput]:
-    paid = sum_payments(transaction, after)
-    refunded = sum_refunds(transaction, after)
-    paid_out = sum_balance_returns(transaction, after)
+    paid = _sum_payments(transaction, after)
+    refunded = _sum_refunds(transaction, after)
+    paid_out = _sum_balance_returns(transaction, after)
     return [
         MethodTakingsOutput(
             method=method,
@@ -29,7 +29,7 @@ def load_takings(transaction: StaffTransaction, after: datetime) -> list[MethodT
     ]
 
 
-def sum_payments(transaction: StaffTransaction, after: datetime) -> Counter[str]:
+def _sum_payments(transaction: StaffTransaction, after: datetime) -> Counter[str]:
     rows = transaction.session.execute(
         select(Payment.method, func.sum(Payment.amount_cents))
         .where(Payment.staff_id == transaction.staff.id, Payment.succeeded_at > after)
@@ -38,7 +38,7 @@ def sum_payments(transaction: StaffTransaction, after: datetime) -> Counter[str]
     return Counter({method: int(cents) for method, cents in rows})
 
 
-def sum_refunds(transaction: StaffTransaction, after: datetime) -> Counter[str]:
+def _sum_refunds(transaction: StaffTransaction, after: datetime) -> Counter[str]:
     rows = transaction.session.execute(
         select(RefundPart.method, func.sum(RefundPart.amount_cents), func.sum(RefundPart.cash_cents))
         .where(RefundPart.staff_id == transaction.staff.id, RefundPart.succeeded_at > after)
@@ -52,7 +52,7 @@ def sum_refunds(transaction: StaffTransaction, after: datetime) -> Counter[str]:
     return refunded
 
 
-def sum_balance_returns(transaction: StaffTransaction, after: datetime) -> Counter[str]:
+def _sum_balance_returns(transaction: StaffTransaction, after: datetime) -> Counter[str]:
     rows = transaction.session.execute(
         select(BalanceReturn.method, func.sum(BalanceReturn.payout_cents))
         .where(BalanceReturn.staff_id == transaction.staff.id, BalanceReturn.created_at > after)

@@ -9,11 +9,11 @@ from kaizhang.core.schemas import InputModel, Name, OutputModel, PatchModel, Pho
 from kaizhang.staff.models import Permission, Role
 
 
-def remove_duplicates(permissions: list[Permission]) -> list[Permission]:
+def _remove_duplicates(permissions: list[Permission]) -> list[Permission]:
     return list(dict.fromkeys(permissions))
 
 
-Permissions = Annotated[list[Permission], AfterValidator(remove_duplicates)]
+Permissions = Annotated[list[Permission], AfterValidator(_remove_duplicates)]
 
 
 class StaffInput(InputModel):

@@ -11,13 +11,13 @@ from kaizhang.stores.models import Edition, Industry, ScaleLabelLayout
 MAX_POINTS_PER_YUAN = 100
 
 
-def check_points_rate(thousandths: int) -> int:
+def _check_points_rate(thousandths: int) -> int:
     if not 0 <= thousandths <= MAX_POINTS_PER_YUAN * 1000:
         raise ValueError(f"must be from 0 to {MAX_POINTS_PER_YUAN}")
     return thousandths
 
 
-PointsRate = Annotated[SignedQuantity, AfterValidator(check_points_rate)]
+PointsRate = Annotated[SignedQuantity, AfterValidator(_check_points_rate)]
 
 
 class StoreInput(InputModel):

@@ -26,14 +26,14 @@ def set_up_store(runtime: Runtime, claims: TokenClaims, body: StoreInput) -> Sto
         if claims.store_id is not None:
             raise PhoneActiveElsewhereError(sign_in.phone)
         if sign_in.staff_id is None:
-            sign_in.staff_id = create_store_and_owner(session, body, sign_in.phone, runtime.services.clock.now()).id
+            sign_in.staff_id = _create_store_and_owner(session, body, sign_in.phone, runtime.services.clock.now()).id
         owner = session.get_one(Staff, sign_in.staff_id)
         store = session.get_one(Store, owner.store_id)
         token = issue_token(runtime, sign_in, owner)
         return StoreSetupOutput.model_validate({"token": token, "staff": owner, "store": store})
 
 
-def create_store_and_owner(session: Session, body: StoreInput, phone: str, now: datetime) -> Staff:
+def _create_store_and_owner(session: Session, body: StoreInput, phone: str, now: datetime) -> Staff:
     store = Store(id=generate_id(), name=body.name, industry=body.industry, edition=body.edition, created_at=now)
     session.add(store)
     session.flush()

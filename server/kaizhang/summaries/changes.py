@@ -13,15 +13,15 @@ from kaizhang.core.models import Base
 from kaizhang.summaries.models import DailyProductTotal, DailyTotal, Metric
 
 
-def build_increment(model: type[Base], *column_names: str) -> Insert:
+def _build_increment(model: type[Base], *column_names: str) -> Insert:
     """An INSERT that adds to `column_names` when the row exists."""
     statement = insert(model)
     columns = statement.table.columns
     return statement.on_duplicate_key_update({name: columns[name] + statement.inserted[name] for name in column_names})
 
 
-INCREMENT_TOTALS = build_increment(DailyTotal, "value")
-INCREMENT_PRODUCT_TOTALS = build_increment(DailyProductTotal, "qty_thousandths", "net_cents")
+INCREMENT_TOTALS = _build_increment(DailyTotal, "value")
+INCREMENT_PRODUCT_TOTALS = _build_increment(DailyProductTotal, "qty_thousandths", "net_cents")
 
 
 @dataclass
