@@ -47,6 +47,7 @@ export function buildPayment(overrides: Partial<PaymentOutput> = {}): PaymentOut
     providerTxnId: null,
     errorCode: null,
     chargeReturned: false,
+    closeReason: null,
     createdAt: SOLD_AT,
     succeededAt: SOLD_AT,
     cancelRequestedAt: null,

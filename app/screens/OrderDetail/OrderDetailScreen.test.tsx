@@ -43,6 +43,14 @@ describe('a paid order', () => {
     expect(screen.getByText('The customer was charged and has been paid back.')).toBeOnTheScreen();
   });
 
+  it('shows the owner’s reason for closing a payment', async () => {
+    const closed = buildPayment({ id: 'payment-0', method: 'wechat', status: 'failed', closeReason: 'No such trade' });
+
+    await renderApp({ server: serveOrder(buildOrder({ payments: [closed, buildPayment()] })), route });
+
+    expect(screen.getByText('No such trade')).toBeOnTheScreen();
+  });
+
   it('lists a pending refund and offers no second one for the reserved amount', async () => {
     const refund = buildRefund({
       status: 'pending',

@@ -25,6 +25,7 @@ function PaymentRow({ payment }: { payment: PaymentOutput }) {
     changeCents > 0 &&
       t('orders.detail.cashChange', { received: formatMoney(receivedCents ?? 0), change: formatMoney(changeCents) }),
     errorCode && getErrorCodeMessage(errorCode),
+    payment.closeReason,
     payment.chargeReturned && t('orders.detail.chargeReturned'),
   ];
   return (

@@ -57,6 +57,7 @@ function buildPayments({ clientRef, payments }: CashSale, soldAt: string): Payme
     providerTxnId: null,
     errorCode: null,
     chargeReturned: false,
+    closeReason: null,
     createdAt: soldAt,
     succeededAt: soldAt,
     cancelRequestedAt: null,

@@ -264,6 +264,8 @@ class Payment(Base):
     cancel_requested_at: Mapped[datetime | None]
     # A cancelled payment proved to have been charged, and the money went back to the customer.
     charge_returned: Mapped[bool] = mapped_column(default=False)
+    # The owner's note on closing a payment that the provider never resolved.
+    close_reason: Mapped[str | None] = mapped_column(String(200))
 
     @property
     def is_paid(self) -> bool:

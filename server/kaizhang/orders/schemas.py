@@ -25,6 +25,7 @@ class PaymentOutput(OutputModel):
     provider_txn_id: str | None
     error_code: str | None
     charge_returned: bool
+    close_reason: str | None
     created_at: datetime
     succeeded_at: datetime | None
     cancel_requested_at: datetime | None

@@ -35,7 +35,6 @@ class ProviderCharge(Base):
     was_debited: Mapped[bool] = mapped_column(default=False)
     closed_at: Mapped[datetime | None]
     closed_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("staff.id"))
-    close_reason: Mapped[str | None] = mapped_column(String(200))
 
     payment: Mapped[Payment] = relationship(lazy="joined", innerjoin=True)
 

@@ -25,11 +25,11 @@ def close_payment(transaction: StaffTransaction, payment: Payment, reason: str) 
         raise PaymentNotClosableError(payment.id)
     request_cancel(transaction, payment)
     update_status(transaction, payment, PaymentStatus.FAILED, PaymentErrorCode.CLOSED_BY_OWNER)
+    payment.close_reason = reason
     charge = transaction.get_row(ProviderCharge, payment.id)
     charge.next_check_at = None
     charge.closed_at = transaction.now
     charge.closed_by_id = transaction.staff.id
-    charge.close_reason = reason
 
 
 def _select_overdue(transaction: StaffTransaction) -> Select[Payment]:

@@ -705,6 +705,7 @@ def upgrade() -> None:
         sa.Column("error_code", sa.String(length=64), nullable=True),
         sa.Column("cancel_requested_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("charge_returned", sa.Boolean(), nullable=False),
+        sa.Column("close_reason", sa.String(length=200), nullable=True),
         sa.CheckConstraint(
             "refunded_cents + pending_refund_cents BETWEEN 0 AND amount_cents", name=op.f("ck_payments_refunded_cents")
         ),
@@ -796,7 +797,6 @@ def upgrade() -> None:
         sa.Column("was_debited", sa.Boolean(), nullable=False),
         sa.Column("closed_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("closed_by_id", sa.BINARY(16), nullable=True),
-        sa.Column("close_reason", sa.String(length=200), nullable=True),
         sa.ForeignKeyConstraint(["closed_by_id"], ["staff.id"], name=op.f("fk_provider_charges_closed_by_id")),
         sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_provider_charges_payment_id")),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_provider_charges_store_id")),

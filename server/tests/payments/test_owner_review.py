@@ -44,6 +44,12 @@ def test_closing_fails_the_payment_and_removes_it_from_the_list(owner, overdue_p
     assert list_order_numbers(owner) == []
 
 
+def test_order_shows_the_reason_for_closing(owner, overdue_payment):
+    payment = request_closure(owner, overdue_payment).json()
+
+    assert get_order(owner, payment)["payments"][0]["closeReason"] == "商户平台查无此单"
+
+
 def test_repeated_closing_returns_the_same_payment(owner, overdue_payment):
     assert request_closure(owner, overdue_payment).json() == request_closure(owner, overdue_payment).json()
 
