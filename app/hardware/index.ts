@@ -3,6 +3,8 @@ export { useObservableValue } from './bluetooth/ObservableValue';
 export { DEVICE_KINDS, type DeviceKind, inferDeviceKind } from './bluetooth/profiles';
 export { PAPER_WIDTHS_MM, type PaperWidthMm } from './escpos/document';
 export { HardwareProvider, useDeviceManager } from './HardwareProvider';
+export { hasCashPayment } from './receipts/orderReceipt';
+export { hasCashPart } from './receipts/payoutReceipts';
 export type { KitchenTicket, PrintableSummary } from './receipts/types';
 export type { ScaleReading } from './scale/reading';
 export { useDeviceStatus } from './useDeviceStatus';

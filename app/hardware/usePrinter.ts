@@ -8,10 +8,10 @@ import { selectPairedDevices, selectPrinterSettings } from '@/store/devices';
 
 import type { DeviceFailure } from './bluetooth/errors';
 import type { PaperWidthMm, PrintBlock } from './escpos/document';
-import { encodeDocument } from './escpos/encoder';
+import { encodeDocument, encodeDrawerPulse } from './escpos/encoder';
 import { useDeviceManager } from './HardwareProvider';
 import { buildOrderReceipt, hasCashPayment } from './receipts/orderReceipt';
-import { buildBalanceReturnReceipt, buildRefundReceipt } from './receipts/payoutReceipts';
+import { buildBalanceReturnReceipt, buildRefundReceipt, hasCashPart } from './receipts/payoutReceipts';
 import { buildKitchenTicket, buildSummary, buildTestPage } from './receipts/staffPrintouts';
 import type { KitchenTicket, PrintableSummary, ReceiptContext, ReceiptOptions } from './receipts/types';
 import { type DeviceStatus, useDeviceStatus } from './useDeviceStatus';
@@ -30,6 +30,8 @@ export interface PrintFunctions {
   printKitchenTicket(ticket: KitchenTicket, options?: ReceiptOptions): Promise<PrintResult>;
   printSummary(summary: PrintableSummary): Promise<PrintResult>;
   printTestPage(): Promise<PrintResult>;
+  /** For cash that moves while automatic printing is off. A failure is not reported: the drawer visibly stays shut. */
+  openDrawer(): Promise<void>;
 }
 
 export type Printer = DeviceStatus & PrintFunctions;
@@ -42,7 +44,7 @@ function usePrintFunctions(): PrintFunctions {
   const { printQueue } = useDeviceManager();
 
   return useMemo(() => {
-    /** The cash drawer opens with the original of a receipt that moves cash, and never with a copy. */
+    /** The original of a receipt that moves cash opens the drawer, unless `openDrawer` has done so instead. */
     async function printBlocks(buildBlocks: BlockBuilder, movesCash = false, isCopy = false): Promise<PrintResult> {
       const state = appStore.getState();
       const store = selectSession(state)?.store;
@@ -52,19 +54,28 @@ function usePrintFunctions(): PrintFunctions {
       const { paperWidthMm, isCompatibilityMode } = selectPrinterSettings(state);
       const separatesLabor = getEditionFeatures(store).hasLicencePlates;
       const context = { t, language: i18n.language, store, separatesLabor, printedAtMs: Date.now() };
-      const shouldOpenDrawer = movesCash && !isCopy;
+      const shouldOpenDrawer = movesCash && !isCopy && store.autoPrint;
       const bytes = encodeDocument(buildBlocks(context, paperWidthMm), { paperWidthMm, shouldOpenDrawer });
       const result = await printQueue.enqueueJob({ bytes, isCompatibilityMode });
       return result.status === 'failed' ? { ...result, message: t(`devices.printFailures.${result.reason}`) } : result;
     }
 
+    async function openDrawer(): Promise<void> {
+      const state = appStore.getState();
+      if (selectPairedDevices(state).printer) {
+        const { isCompatibilityMode } = selectPrinterSettings(state);
+        await printQueue.enqueueJob({ bytes: encodeDrawerPulse(), isCompatibilityMode });
+      }
+    }
+
     return {
+      openDrawer,
       printOrder: (order, options) =>
         printBlocks((context) => buildOrderReceipt(context, order, options), hasCashPayment(order), options?.isCopy),
       printRefund: (refund, order, options) =>
         printBlocks(
           (context) => buildRefundReceipt(context, refund, order, options),
-          refund.parts.some((part) => part.cashCents > 0),
+          hasCashPart(refund),
           options?.isCopy
         ),
       printBalanceReturn: (balanceReturn, options) =>

@@ -12,7 +12,7 @@ export const PREVIEW_ROUTE = 'POST /orders/order-1/refunds/preview';
 export const REFUND_ROUTE = 'POST /orders/order-1/refunds';
 const DEBOUNCE_MS = 300;
 
-interface RefundOptions extends Pick<StoreOptions, 'services'> {
+interface RefundOptions extends Pick<StoreOptions, 'services' | 'session'> {
   order?: OrderOutput;
   refunds?: RefundOutput[];
   preview?: object;
@@ -29,10 +29,10 @@ export async function renderRefund({
   order = buildOrder(),
   refunds,
   preview = buildRefund(),
-  services,
+  ...options
 }: RefundOptions = {}) {
   const server = serveOrder(order, refunds).on(PREVIEW_ROUTE, preview).on(REFUND_ROUTE, buildRefund());
-  const app = await renderApp({ server, services, route: { name: 'OrderDetail', params: { orderId: 'order-1' } } });
+  const app = await renderApp({ server, ...options, route: { name: 'OrderDetail', params: { orderId: 'order-1' } } });
   await advanceTime(50);
 
   async function press(name: string | RegExp, role: 'button' | 'checkbox' | 'radio' | 'switch' = 'button') {

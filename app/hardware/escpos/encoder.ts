@@ -32,6 +32,11 @@ function encodeStyleChange(previousLine: PrintLine | undefined, line: PrintLine)
   ];
 }
 
+/** Opens the cash drawer without feeding paper. */
+export function encodeDrawerPulse(): Uint8Array {
+  return Uint8Array.from([...INITIALIZE, ...OPEN_DRAWER]);
+}
+
 export function encodeDocument(blocks: PrintBlock[], { paperWidthMm, shouldOpenDrawer }: EncodeOptions): Uint8Array {
   const lines = layOutBlocks(blocks, COLUMN_COUNTS[paperWidthMm]);
   return Uint8Array.from([

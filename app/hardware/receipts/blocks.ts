@@ -59,6 +59,11 @@ export function buildFooter({ t, store }: ReceiptContext): PrintBlock[] {
   return buildCenteredText(store.receiptFooter.trim() || t('receipt.defaultFooter'));
 }
 
+export function buildSignatureLine({ t }: ReceiptContext): PrintBlock[] {
+  // The empty line leaves room to write.
+  return [{ type: 'text', text: '' }, ...buildRow(t('receipt.signature'), '_'.repeat(18))];
+}
+
 export function buildMemberName({ t }: ReceiptContext, name: string, maskedPhone: string | null): PrintBlock[] {
   return buildRow(t('receipt.member'), [name, maskedPhone].filter(Boolean).join(' '));
 }

@@ -11,6 +11,13 @@ function printOrder(overrides: Partial<OrderOutput>, context = buildReceiptConte
 }
 
 describe('sale', () => {
+  it.each([
+    ['on_account', true],
+    ['cash', false],
+  ] as const)('paid by %s, asks for a signature: %s', (method, expected) => {
+    expect(printOrder({ payments: [buildPayment({ method })] }).includes('Signature')).toBe(expected);
+  });
+
   it('lays out a cash sale in Chinese on 58 mm paper', () => {
     const context = buildReceiptContext({ store: { ...STORE, name: '鲜果小店' } }, 'zh-CN');
     const order = buildOrder({

@@ -10,6 +10,7 @@ import {
   buildMemberSection,
   buildNonZeroAmountRow,
   buildRow,
+  buildSignatureLine,
   buildTotalRow,
   joinSections,
 } from './blocks';
@@ -89,6 +90,7 @@ export function buildOrderReceipt(
 ): PrintBlock[] {
   const { t } = context;
   const isUnpaid = order.status === 'pending' || order.status === 'failed';
+  const isOnAccount = getSucceededPayments(order).some((payment) => payment.method === 'on_account');
   const memberOptions = { pointsDelta: order.pointsEarned, showsZeroDebt: order.kind === 'debt_settlement' };
   return joinSections(
     [
@@ -100,6 +102,7 @@ export function buildOrderReceipt(
     [...buildTotals(context, order), ...buildPayments(context, order)],
     [...buildMemberSection(context, order.member, memberOptions), ...buildRemainingVisits(context, order)],
     buildPrepaymentTerms(context, order),
+    isOnAccount ? buildSignatureLine(context) : [],
     buildFooter(context)
   );
 }

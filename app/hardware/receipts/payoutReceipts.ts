@@ -10,15 +10,15 @@ import {
   buildMemberSection,
   buildNonZeroAmountRow,
   buildRow,
+  buildSignatureLine,
   buildTotalRow,
   joinSections,
 } from './blocks';
 import type { ReceiptContext, ReceiptOptions } from './types';
 import type { PrintBlock } from '../escpos/document';
 
-function buildSignatureLine({ t }: ReceiptContext): PrintBlock[] {
-  // The empty line leaves room to write.
-  return [{ type: 'text', text: '' }, ...buildRow(t('receipt.signature'), '_'.repeat(18))];
+export function hasCashPart(refund: RefundOutput): boolean {
+  return refund.parts.some((part) => part.cashCents > 0);
 }
 
 function buildRefundPart({ t }: ReceiptContext, part: RefundPartOutput): PrintBlock[] {
@@ -99,7 +99,7 @@ export function buildBalanceReturnReceipt(
     ],
     [
       buildTotalRow(t('receipt.balanceReturn.payout'), payoutCents),
-      ...buildRow(t('receipt.balanceReturn.method'), t(`common.methods.${balanceReturn.method}`)),
+      ...buildRow(t('receipt.balanceReturn.method'), t(`members.balanceReturn.methods.${balanceReturn.method}`)),
       ...buildAmountRow(t('receipt.balanceReturn.balanceAfter'), 0),
     ],
     buildSignatureLine(context)

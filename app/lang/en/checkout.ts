@@ -150,6 +150,7 @@ export const checkout = {
     allSent: 'Everything has been sent',
     printed: 'Kitchen ticket printed',
     failed: 'Kitchen ticket not printed. {{reason}}',
+    failedFor: 'The kitchen ticket for {{number}} did not print',
     noPrinter: 'Pair a printer under More › Devices',
   },
   held: {

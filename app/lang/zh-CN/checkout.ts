@@ -150,6 +150,7 @@ export const checkout: ChineseTranslation<typeof source> = {
     allSent: '都已发后厨',
     printed: '后厨单已打印',
     failed: '后厨单没打出来：{{reason}}',
+    failedFor: '{{number}} 的后厨单没打出来',
     noPrinter: '还没配对打印机，请到“更多 › 设备”配对',
   },
   held: {

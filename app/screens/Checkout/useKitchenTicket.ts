@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components';
+import { useConfirm, useToast } from '@/components';
 import { usePrinter } from '@/hardware';
 import { useAppDispatch } from '@/store';
 import { type Cart, type CartLine, kitchenTicketPrinted } from '@/store/cart';
@@ -24,6 +24,7 @@ interface KitchenTicket {
 export function useKitchenTicket(): KitchenTicket {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const showToast = useToast();
   const printer = usePrinter();
   const isAvailable = useEdition().hasTables && printer.isPaired;
@@ -40,6 +41,12 @@ export function useKitchenTicket(): KitchenTicket {
     if (result.status === 'printed') {
       dispatch(kitchenTicketPrinted(cart));
       showToast(t('checkout.kitchen.printed'));
+    } else if (result.status === 'failed' && orderNumber) {
+      // A paid order has no cart left to print from, so a toast would lose the ticket.
+      const title = t('checkout.kitchen.failedFor', { number: orderNumber });
+      if (await confirm({ title, message: result.message, confirmLabel: t('payment.success.reprint') })) {
+        await printLines(cart, lines, orderNumber);
+      }
     } else if (result.status === 'failed') {
       showToast(t('checkout.kitchen.failed', { reason: result.message }), 'danger');
     }

@@ -72,7 +72,13 @@ function Receipt({ balanceReturn, isNew }: { balanceReturn: BalanceReturnOutput;
     setIsPrinting(false);
   }
 
-  const printAutomatically = useEffectEvent(() => isNew && autoPrint && printReceipt());
+  const printAutomatically = useEffectEvent(async () => {
+    if (isNew && autoPrint) {
+      await printReceipt();
+    } else if (isNew && method === 'cash') {
+      await printer.openDrawer();
+    }
+  });
   useEffect(() => {
     void printAutomatically();
   }, []);

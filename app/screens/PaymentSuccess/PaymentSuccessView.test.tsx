@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pairFakeDevices } from '../../../dev/bluetooth';
+import { parseEscPos } from '../../../dev/bluetooth/parseEscPos';
 import { advanceTime, buildSession, createFakeServices } from '../../../dev/testing';
 import { renderPayment } from '../../../dev/testing/renderPayment';
 
@@ -41,14 +42,23 @@ describe('the success view', () => {
     expect(printer.getPrintedTexts()).toEqual([expect.stringContaining('Total ￥45.00')]);
   });
 
-  it('prints nothing when automatic printing is off', async () => {
+  it('only opens the drawer when automatic printing is off', async () => {
     const { press, printer } = await renderWithPrinter({ store: { autoPrint: false } });
 
     await press(EXACT_CASH);
     expect(screen.getByRole('button', { name: 'Print receipt' })).toBeOnTheScreen();
     await advanceTime(10_000);
 
-    expect(printer.getPrintedTexts()).toEqual([]);
+    expect(printer.jobs.map(parseEscPos)).toEqual([{ lines: [], isDrawerOpened: true, isCut: false }]);
+  });
+
+  it('does not open the drawer again for a receipt printed on request', async () => {
+    const { press, printer } = await renderWithPrinter({ store: { autoPrint: false } });
+
+    await press(EXACT_CASH, 'Print receipt');
+    await advanceTime(10_000);
+
+    expect(printer.jobs.map((job) => parseEscPos(job).isDrawerOpened)).toEqual([true, false]);
   });
 
   it('keeps the order and offers Reprint when printing fails', async () => {
@@ -84,5 +94,19 @@ describe('the success view', () => {
     await advanceTime(10_000);
 
     expect(printer.getPrintedTexts()).toEqual([expect.stringContaining('Total'), expect.stringMatching(/kitchen/i)]);
+  });
+
+  it('offers to reprint a paid order’s kitchen ticket that failed', async () => {
+    const { press, printer } = await renderWithPrinter({ store: { industry: 'restaurant', autoPrint: false } });
+    printer.setFault('paperOut');
+    await press(EXACT_CASH);
+    await advanceTime(10_000);
+    printer.setFault('none');
+    printer.clearJobs();
+
+    await press('Reprint');
+    await advanceTime(10_000);
+
+    expect(printer.getPrintedTexts()).toEqual([expect.stringMatching(/kitchen/i)]);
   });
 });

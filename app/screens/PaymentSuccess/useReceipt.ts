@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OrderOutput } from '@/api';
 import { useConfirm } from '@/components';
-import { usePrinter } from '@/hardware';
+import { hasCashPayment, usePrinter } from '@/hardware';
 import { useSession } from '@/store';
 import type { Cart } from '@/store/cart';
 
@@ -17,7 +17,7 @@ export type ReceiptState =
 export function useReceipt(order: OrderOutput, cart?: Cart | null) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { isPaired, printOrder } = usePrinter();
+  const { isPaired, openDrawer, printOrder } = usePrinter();
   const { printUnsentLines } = useKitchenTicket();
   const { store } = useSession();
   const [receipt, setReceipt] = useState<ReceiptState>({ status: isPaired ? 'idle' : 'unpaired' });
@@ -39,6 +39,8 @@ export function useReceipt(order: OrderOutput, cart?: Cart | null) {
   const printAutomatically = useEffectEvent(() => {
     if (isPaired && store.autoPrint) {
       void print();
+    } else if (hasCashPayment(order)) {
+      void openDrawer();
     }
     if (cart) {
       void printUnsentLines(cart, order.number);

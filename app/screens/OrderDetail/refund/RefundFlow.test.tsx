@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { OrderOutput, RefundOutput } from '@/api';
 
-import { advanceTime, NO_REPLY, replyWithError } from '../../../../dev/testing';
+import { pairFakeDevices } from '../../../../dev/bluetooth';
+import { parseEscPos } from '../../../../dev/bluetooth/parseEscPos';
+import { advanceTime, buildSession, createFakeServices, NO_REPLY, replyWithError } from '../../../../dev/testing';
 import { buildOrder, buildOrderLine, buildPayment } from '../../../../dev/testing/orders';
 import { buildRefund, buildRefundLine, buildRefundPart } from '../../../../dev/testing/refunds';
 import { PREVIEW_ROUTE, REFUND_ROUTE, renderRefund } from '../../../../dev/testing/renderRefund';
@@ -127,11 +129,24 @@ describe('the preview', () => {
     await openSheet(buildOrder({ kind: 'topup', lines: [] }), replyWithError(409, 'topup_already_spent'));
 
     expect(screen.getByText(/Part of this top-up has been spent/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
     expect(screen.getByRole('button', { name: 'Confirm refund' })).toBeDisabled();
   });
 });
 
 describe('the result', () => {
+  it('opens the drawer for cash when automatic printing is off', async () => {
+    const services = createFakeServices();
+    await pairFakeDevices(services, ['printer']);
+    const { press } = await renderRefund({ services, session: buildSession({ store: { autoPrint: false } }) });
+    await press('Refund');
+
+    await press('Refund ¥12.50');
+    await advanceTime(5000);
+
+    expect(services.bluetooth.printer.jobs.map(parseEscPos)).toMatchObject([{ lines: [], isDrawerOpened: true }]);
+  });
+
   it('says why the provider refused', async () => {
     const { server, press } = await openSheet();
     const part = buildRefundPart({

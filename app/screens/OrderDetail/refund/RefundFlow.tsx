@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OrderOutput, RefundOutput, RefundSelection } from '@/api';
 import { AmountDisplay, Button, Dialog } from '@/components';
-import { usePrinter } from '@/hardware';
+import { hasCashPart, usePrinter } from '@/hardware';
 import { useSession } from '@/store';
 
 import { usePrintAction } from '../usePrintAction';
@@ -28,8 +28,13 @@ export function RefundFlow({ order, refunds, isOpen, onClose }: RefundFlowProps)
 
   async function submitRefund(selection: RefundSelection) {
     const createdRefund = await submission.submit(selection);
-    if (createdRefund?.status === 'succeeded' && store.autoPrint && printer.isPaired) {
+    if (createdRefund?.status !== 'succeeded' || !printer.isPaired) {
+      return;
+    }
+    if (store.autoPrint) {
       await runPrintJob(() => printer.printRefund(createdRefund, order));
+    } else if (hasCashPart(createdRefund)) {
+      await printer.openDrawer();
     }
   }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { OrderOutput, RefundSelection } from '@/api';
+import { isRefusal, type OrderOutput, type RefundSelection } from '@/api';
 import { BottomSheet, ErrorNotice, Pill, PillSelect, SubmitButton, Text } from '@/components';
 import { formatMoney } from '@/utils/money';
 
@@ -66,7 +66,7 @@ export function RefundSheet({ order, submission, onConfirm, onClose }: RefundShe
             )}
           </View>
           {!submission.error && !submission.isSubmitting && (
-            <ErrorNotice error={preview.error} onRetry={preview.refetch} />
+            <ErrorNotice error={preview.error} onRetry={isRefusal(preview.error) ? undefined : preview.refetch} />
           )}
           <SubmitButton
             label={confirmLabel}
