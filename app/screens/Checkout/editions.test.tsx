@@ -15,6 +15,17 @@ function renderStore(industry: Industry, options: Parameters<typeof renderChecko
 }
 
 describe('editions', () => {
+  it('searches for the member by the plate that was typed', async () => {
+    const { pressButton, fillField } = await renderStore('auto');
+    await pressButton(/^Licence plate/);
+    await fillField('Licence plate', '沪A12345');
+    await pressButton('Done');
+
+    await pressButton('Member');
+
+    expect(screen.getByDisplayValue('沪A12345')).toBeOnTheScreen();
+  });
+
   it.each([
     ['retail', 'industry', ['Scan to sell']],
     ['convenience', 'industry', ['Scan to sell']],

@@ -15,6 +15,7 @@ it.each([
 it.each([
   ['王芳', { name: '王芳', phone: '' }],
   ['138 0013 6621', { name: '', phone: '13800136621' }],
+  ['沪a12345', { name: '', phone: '', licencePlate: '沪A12345' }],
   ['6621', { name: '', phone: '' }],
 ])('starts a new member from the search %p', (search, expected) => {
   expect(getDefaultValues(undefined, search)).toMatchObject(expected);

@@ -5,6 +5,7 @@ import { getStoreDate, isValidDate, type StoreDate } from '@/utils/dates';
 import { allowBlank, buildParsedSchema, buildTextSchema, nameSchema } from '@/utils/formSchemas';
 import { isMobilePhone, normalizeDigits, normalizeLicencePlate, normalizePhone } from '@/utils/text';
 
+const LICENCE_PLATE = /^[\u4e00-\u9fff][A-Z](?=.*\d)[A-Z\d]{5,6}$/;
 const EARLIEST_BIRTHDAY = '1900-01-01';
 const MAX_CARD_NUMBER_LENGTH = 32;
 const MAX_LICENCE_PLATE_LENGTH = 16;
@@ -41,14 +42,15 @@ export function buildMemberSchema(member?: MemberOutput) {
 
 type MemberFormValues = z.input<ReturnType<typeof buildMemberSchema>>;
 
-/** A new member starts from the `search` that found nobody, if that was a name or the start of a phone number. */
+/** A new member starts from the `search` that found nobody, if that was a name, a plate or the start of a phone. */
 export function getDefaultValues(member: MemberOutput | undefined, search = ''): MemberFormValues {
   const digits = normalizePhone(search);
+  const plate = normalizeLicencePlate(search);
   return {
     name: member?.name ?? (/\d/.test(digits) ? '' : search.trim()),
     phone: member?.phone ?? (/^1[3-9]\d{3,9}$/.test(digits) ? digits : ''),
     birthday: member?.birthday ?? '',
-    licencePlate: member?.licencePlate ?? '',
+    licencePlate: member?.licencePlate ?? (LICENCE_PLATE.test(plate) ? plate : ''),
     cardNumber: member?.cardNumber ?? '',
   };
 }

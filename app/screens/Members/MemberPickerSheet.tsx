@@ -10,6 +10,7 @@ import { MemberRow } from './MemberRow';
 import { MemberSearchBox } from './MemberSearchBox';
 
 interface MemberPickerSheetProps extends SheetVisibility {
+  initialSearch?: string;
   onSelect: (member: MemberDetailOutput) => void;
 }
 
@@ -18,9 +19,9 @@ export function MemberPickerSheet({ isVisible, ...props }: MemberPickerSheetProp
   return isVisible ? <OpenMemberPickerSheet {...props} /> : null;
 }
 
-function OpenMemberPickerSheet({ onClose, onSelect }: Omit<MemberPickerSheetProps, 'isVisible'>) {
+function OpenMemberPickerSheet({ initialSearch = '', onClose, onSelect }: Omit<MemberPickerSheetProps, 'isVisible'>) {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useState(initialSearch);
   const [isAdding, setIsAdding] = useState(false);
   const [fetchMember, { error, isFetching }] = useLazyGetMemberQuery();
 

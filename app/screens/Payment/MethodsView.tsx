@@ -7,6 +7,7 @@ import { useIsOnline } from '@/store';
 import { formatMoney } from '@/utils/money';
 
 import { BillSummary } from './BillSummary';
+import { CouponOffer } from './CouponOffer';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { MemberRow } from './MemberRow';
 import { MethodTiles } from './MethodTiles';
@@ -63,6 +64,7 @@ export function MethodsView({ flow }: { flow: PaymentFlowState }) {
       <BillSummary flow={flow} />
       <ErrorBanner error={error} totalCents={bill.totalCents} />
       <MemberRow member={bill.member} canChange={flow.canChangeMember} />
+      {flow.canChangeMember && isOnline && <CouponOffer />}
       {bill.totalCents === 0 ? (
         <Button
           label={t('payment.completeZeroTotal')}

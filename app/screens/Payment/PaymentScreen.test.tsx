@@ -4,7 +4,7 @@ import { selectCart } from '@/store/cart';
 import { selectUploadCount } from '@/store/orderQueue';
 
 import { advanceTime, buildClerkSession, buildSession, renderApp, replyWithError } from '../../../dev/testing';
-import { buildMember } from '../../../dev/testing/members';
+import { buildMember, buildMemberCoupon } from '../../../dev/testing/members';
 import { buildOrder, buildPayment } from '../../../dev/testing/orders';
 import { renderPayment } from '../../../dev/testing/renderPayment';
 import type { StandInOrders } from '../../../dev/testing/StandInOrders';
@@ -155,6 +155,26 @@ describe('member methods', () => {
     await press(STORED_VALUE);
 
     expect(listPayments(backend)).toEqual([['stored_value', 4800]]);
+  });
+});
+
+describe('coupons', () => {
+  const member = buildMember({ coupons: [buildMemberCoupon()] });
+
+  it('can be applied without returning to the cart', async () => {
+    const { press, user, backend } = await renderPayment({ totalCents: 6000, member });
+
+    await press(/^Coupons/);
+    await user.press(screen.getByRole('radio'));
+    await press(EXACT_CASH);
+
+    expect(listPayments(backend)).toEqual([['cash', 5000]]);
+  });
+
+  it('are not offered below their minimum spend', async () => {
+    await renderPayment({ totalCents: 4000, member });
+
+    expect(screen.queryByRole('button', { name: /^Coupons/ })).toBeNull();
   });
 });
 

@@ -3,33 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow } from '@/components';
 import { useAppSelector, usePermission } from '@/store';
-import { selectAppliedCoupon, selectCart, selectCartPricing, selectCouponOptions } from '@/store/cart';
+import { selectCart, selectCartPricing, selectCouponOptions } from '@/store/cart';
 import { useEdition } from '@/store/edition';
 import { formatMoney } from '@/utils/money';
 
 import { listUnsentLines, useKitchenTicket } from '../useKitchenTicket';
-import { CouponSheet } from './CouponSheet';
+import { CouponRow, CouponSheet } from './CouponSheet';
 import { MemberRow, MemberSheet } from './MemberSheet';
 import { OrderLabelRow, OrderLabelSheet } from './OrderLabel';
 import { ReductionSheet } from './ReductionSheet';
-
-function CouponRow({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
-  const coupon = useAppSelector(selectAppliedCoupon);
-  const usableCount = useAppSelector(selectCouponOptions).filter(({ problem }) => !problem).length;
-  const subtitle = coupon
-    ? t(usableCount > 1 ? 'checkout.coupon.moreCount' : 'checkout.coupon.applied', { total: usableCount - 1 })
-    : t(usableCount > 0 ? 'checkout.coupon.usableCount' : 'checkout.coupon.noneUsable', { total: usableCount });
-  return (
-    <ListRow
-      icon="ticket-percent"
-      title={coupon?.name ?? t('checkout.coupon.title')}
-      subtitle={subtitle}
-      hasChevron
-      onPress={onPress}
-    />
-  );
-}
 
 function KitchenRow() {
   const { t } = useTranslation();

@@ -14,6 +14,24 @@ import { formatMoney, formatShortMoney } from '@/utils/money';
 
 import { describeCouponProblem } from '../labels';
 
+export function CouponRow({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const coupon = useAppSelector(selectAppliedCoupon);
+  const usableCount = useAppSelector(selectCouponOptions).filter(({ problem }) => !problem).length;
+  const subtitle = coupon
+    ? t(usableCount > 1 ? 'checkout.coupon.moreCount' : 'checkout.coupon.applied', { total: usableCount - 1 })
+    : t(usableCount > 0 ? 'checkout.coupon.usableCount' : 'checkout.coupon.noneUsable', { total: usableCount });
+  return (
+    <ListRow
+      icon="ticket-percent"
+      title={coupon?.name ?? t('checkout.coupon.title')}
+      subtitle={subtitle}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
 /** The member's coupons, best first. One that does not apply cannot be chosen and says why. */
 export function CouponSheet({ onClose }: { onClose: () => void }) {
   const { t, i18n } = useTranslation();

@@ -48,7 +48,7 @@ export function MemberSheet({ onClose }: { onClose: () => void }) {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const { member, applyMemberDiscount } = useAppSelector(selectCart);
+  const { member, applyMemberDiscount, licencePlate } = useAppSelector(selectCart);
   const discountPct = useAppSelector(selectMemberDiscountPct);
   const [step, setStep] = useState<'picker' | 'options' | 'topUp'>(member ? 'options' : 'picker');
   const onlineRowProps = { isDisabled: !isOnline, subtitle: isOnline ? undefined : t('common.needsConnection') };
@@ -62,6 +62,7 @@ export function MemberSheet({ onClose }: { onClose: () => void }) {
     return (
       <MemberPickerSheet
         isVisible
+        initialSearch={member ? '' : licencePlate}
         onClose={onClose}
         onSelect={(selected) => {
           dispatch(memberAttached(selected));
