@@ -101,6 +101,8 @@ export const account = {
     subtitle: 'One minute to set up, then start selling',
     name: 'Store name',
     namePlaceholder: 'As printed on your receipts',
+    ownerName: 'Your name',
+    ownerNamePlaceholder: 'Optional, shown on receipts',
     industry: 'Industry',
     industryRequired: 'Choose your industry',
     currency: 'Currency',

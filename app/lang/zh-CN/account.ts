@@ -103,6 +103,8 @@ export const account: ChineseTranslation<typeof source> = {
     subtitle: '一分钟设置好，马上开始收款',
     name: '店铺名称',
     namePlaceholder: '请输入店名，会印在小票上',
+    ownerName: '你的称呼',
+    ownerNamePlaceholder: '选填，会印在小票的收银员一栏',
     industry: '所属行业',
     industryRequired: '请选择所属行业',
     currency: '币种',

@@ -33,8 +33,17 @@ it('creates the store with the setup token', async () => {
 
   await screen.findByRole('button', { name: 'More' });
   expect(app.server.getRequests('POST /stores')).toMatchObject([
-    { token: 'setup-token', body: { name: 'Lotus Hair', industry: 'salon' } },
+    { token: 'setup-token', body: { name: 'Lotus Hair', industry: 'salon', ownerName: 'Owner' } },
   ]);
+});
+
+it('names the owner as typed', async () => {
+  const app = await renderSetup();
+  await app.user.paste(screen.getByLabelText('Your name'), 'Chen');
+
+  await submitSalon(app);
+
+  expect(app.server.getRequests('POST /stores')).toMatchObject([{ body: { ownerName: 'Chen' } }]);
 });
 
 it('keeps the input when the server is unreachable', async () => {

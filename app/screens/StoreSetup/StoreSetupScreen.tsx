@@ -30,14 +30,14 @@ export function StoreSetupScreen(): ReactElement {
   const [error, setError] = useState<unknown>();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(storeSetupSchema),
-    defaultValues: { name: '' },
+    defaultValues: { name: '', ownerName: '' },
   });
   const industry = useController({ control, name: 'industry' });
 
   const submit = handleSubmit(async (values) => {
     setError(undefined);
     try {
-      const storeInput = { ...values, ownerName: t('account.roles.owner') };
+      const storeInput = { ...values, ownerName: values.ownerName ?? t('account.roles.owner') };
       const { token, ...session } = await createStore({ storeInput }).unwrap();
       await dispatch(signIn(token, session));
     } catch (failure) {
@@ -74,6 +74,13 @@ export function StoreSetupScreen(): ReactElement {
       <FieldFrame label={t('account.setup.industry')}>
         <IndustryPicker value={industry.field.value} onChange={industry.field.onChange} />
       </FieldFrame>
+      <TextField
+        control={control}
+        name="ownerName"
+        label={t('account.setup.ownerName')}
+        placeholder={t('account.setup.ownerNamePlaceholder')}
+        autoCapitalize="words"
+      />
       <Card>
         <DetailRow label={t('account.setup.currency')} value={t('account.setup.currencyName')} />
       </Card>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Industry } from '@/api';
-import { nameSchema } from '@/utils/formSchemas';
+import { allowBlank, nameSchema } from '@/utils/formSchemas';
 
 export const INDUSTRIES = [
   'retail',
@@ -14,5 +14,6 @@ export const INDUSTRIES = [
 
 export const storeSetupSchema = z.object({
   name: nameSchema,
+  ownerName: allowBlank(nameSchema),
   industry: z.enum(INDUSTRIES, 'account.setup.industryRequired'),
 });
