@@ -9,8 +9,11 @@ import type { StackScreenTable } from '../types';
 export type OrderFilters = Omit<ListOrdersApiArg, 'cursor' | 'limit' | 'number'>;
 
 export type OrdersStackParams = {
-  /** Without params the list shows today; with params but no dates, every date. */
-  Orders: OrderFilters | undefined;
+  /**
+   * Without params the list shows today; with params but no dates, every date.
+   * `subjectName` names the member, staff member or product that the filters select.
+   */
+  Orders: (OrderFilters & { subjectName?: string }) | undefined;
   OrderDetail: { orderId: string } | { queuedClientRef: string };
   PaymentAccounts: undefined;
   PaymentAccountEdit: { method: 'wechat' | 'alipay' };

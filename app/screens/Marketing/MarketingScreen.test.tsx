@@ -28,7 +28,7 @@ describe('the Marketing tab', () => {
       .on('GET /coupons', buildPage([buildCoupon({ issuedCount: 320, redeemedCount: 118 })]))
       .on('GET /campaigns', buildPage([buildTopUpCampaign(), ended]));
 
-  it.each(['Coupons brought ¥8,420 this month', '1 plan', '1 running', '320 issued · 118 used'])(
+  it.each(['Coupons brought ¥8,420.00 this month', '1 plan', '1 running', '320 issued · 118 used'])(
     'shows "%s"',
     async (text) => {
       await renderScreen({ server: serveMarketing(), route });

@@ -18,7 +18,7 @@ import type { TabScreenProps } from '@/navigation';
 import { CampaignRow } from '@/screens/Campaigns/CampaignRow';
 import { CouponUsageTicket } from '@/screens/Coupons/CouponUsageTicket';
 import { useIsOnline } from '@/store';
-import { formatShortMoney } from '@/utils/money';
+import { formatMoney } from '@/utils/money';
 
 import { MarketingTiles } from './MarketingTiles';
 import { useCardPlans, useCurrentCampaigns, useCurrentCoupons } from './queries';
@@ -77,7 +77,7 @@ export function MarketingScreen({ navigation }: TabScreenProps<'Marketing'>) {
     );
   }
 
-  const amount = sales.data ? formatShortMoney(sales.data.monthSalesCents) : '–';
+  const amount = sales.data ? formatMoney(sales.data.monthSalesCents) : '–';
   const header = (
     <PageHeader title={t('marketing.title')} subtitle={t('marketing.monthSales', { amount })}>
       <Pill

@@ -13,7 +13,7 @@ export function ExtendCardSheet({ card, onClose }: { card: MemberCardOutput; onC
   const [extendCard, { error, isLoading }] = useExtendCardMutation();
   const today = getStoreDate(Date.now());
   const minDate = card.expiresAt !== null && card.expiresAt > today ? card.expiresAt : today;
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { expiresAt: addDays(minDate, PROPOSED_EXTENSION_DAYS) },
   });
 
@@ -29,6 +29,7 @@ export function ExtendCardSheet({ card, onClose }: { card: MemberCardOutput; onC
     <BottomSheet
       isVisible
       title={t('members.extend.title', { name: card.name })}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={<SubmitButton label={t('common.save')} error={error} isLoading={isLoading} onPress={submit} />}
     >

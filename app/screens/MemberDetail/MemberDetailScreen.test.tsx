@@ -187,6 +187,18 @@ describe('points and cards', () => {
 
     expect(server.getRequests('PATCH /member-cards/visit-card')).toMatchObject([{ body: { expiresAt: '2026-07-30' } }]);
   });
+
+  it('asks before discarding a changed expiry', async () => {
+    const card = buildVisitCard({ expiresAt: '2026-06-30' });
+    const { pressButton } = await renderDetail({ server: serveMember({ cards: [card] }) });
+    await pressButton('Extend');
+    await pressButton(/^New last day/);
+    await pressButton('Clear');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
 });
 
 describe('returning a balance', () => {

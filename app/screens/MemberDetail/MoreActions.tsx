@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type MemberDetailOutput, useEraseMemberMutation, useErrorMessage } from '@/api';
 import { type IconName, ListGroup, ListRow, SectionHeader, useConfirm, useToast } from '@/components';
 import { useAppNavigation } from '@/navigation';
+import { formatMemberName } from '@/screens/Members/memberText';
 import { useIsOnline, usePermission } from '@/store';
 
 import type { MemberActionsProps, SheetName } from './types';
@@ -24,7 +25,9 @@ export function MoreActions({ member, onOpenSheet }: MemberActionsProps) {
           icon="receipt-text"
           title={t('members.detail.orders')}
           hasChevron
-          onPress={() => navigation.push('Orders', { memberId: member.id })}
+          onPress={() =>
+            navigation.push('Orders', { memberId: member.id, subjectName: formatMemberName(member.name, t) })
+          }
         />
         {isActive && renderSheetRow('exchangePoints', 'ticket-percent', t('members.exchange.title'))}
         {isOwner && isActive && renderSheetRow('opening', 'card-text', t('members.opening.title'))}

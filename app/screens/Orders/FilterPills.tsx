@@ -53,10 +53,11 @@ function OptionPill<Value>({ title, allLabel, options, value, onChange }: Option
 
 interface FilterPillsProps {
   filters: OrderFilters;
+  subjectName?: string;
   onChange: (filters: OrderFilters) => void;
 }
 
-export function FilterPills({ filters, onChange }: FilterPillsProps) {
+export function FilterPills({ filters, subjectName, onChange }: FilterPillsProps) {
   const { t } = useTranslation();
   const { from, to } = filters;
   const changeFilters = (changes: OrderFilters) => onChange({ ...filters, ...changes });
@@ -67,8 +68,8 @@ export function FilterPills({ filters, onChange }: FilterPillsProps) {
         <Pill
           key={name}
           icon="close"
-          label={t(`orders.filters.${name}`)}
-          aria-label={t('orders.filters.remove', { name: t(`orders.filters.${name}`) })}
+          label={t(`orders.filters.${name}`, { subjectName })}
+          aria-label={t('orders.filters.remove', { name: t(`orders.filters.${name}`, { subjectName }) })}
           isSelected
           onPress={() => changeFilters({ [name]: undefined })}
         />

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { OrderDayOutput, OrderOutput } from '@/api';
-import type { OrderFilters } from '@/navigation/screens/orders';
+import type { OrdersStackParams } from '@/navigation/screens/orders';
 import { queueCashSale } from '@/store/orderQueue';
 
 import {
@@ -22,7 +22,7 @@ function serveOrders(items: OrderOutput[] = [], days = [TODAY]): StandInServer {
   return new StandInServer().on('GET /orders', { items, days, nextCursor: null });
 }
 
-function renderOrders(server: StandInServer, params?: OrderFilters) {
+function renderOrders(server: StandInServer, params?: OrdersStackParams['Orders']) {
   return renderApp({ server, route: { name: 'Orders', params } });
 }
 
@@ -84,6 +84,15 @@ describe('the order list', () => {
 
     expect(linkedQuery).toEqual({ from: '2026-03-01', to: '2026-03-10', hasCoupon: true });
     expect(getLastQuery(server)).toEqual({ from: '2026-03-01', to: '2026-03-10' });
+  });
+
+  it('names the member of a linked filter, and sends only the id', async () => {
+    const server = serveOrders();
+
+    await renderOrders(server, { memberId: 'member-1', subjectName: 'Wang Fang' });
+
+    expect(screen.getByText('Member: Wang Fang')).toBeOnTheScreen();
+    expect(getLastQuery(server)).toEqual({ memberId: 'member-1' });
   });
 
   it('searches every date for a number typed in full width', async () => {

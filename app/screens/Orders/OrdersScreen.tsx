@@ -34,7 +34,8 @@ function getDefaultFilters(): OrderFilters {
 
 export function OrdersScreen({ navigation, route }: StackScreenProps<'Orders'>) {
   const { t } = useTranslation();
-  const [filters, setFilters] = useState(() => route.params ?? getDefaultFilters());
+  const { subjectName, ...linkedFilters } = route.params ?? {};
+  const [filters, setFilters] = useState<OrderFilters>(() => (route.params ? linkedFilters : getDefaultFilters()));
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
   const number = useDebouncedValue(normalizeDigits(searchText ?? '').toUpperCase());
@@ -86,7 +87,7 @@ export function OrdersScreen({ navigation, route }: StackScreenProps<'Orders'>) 
           onChangeText={setSearchText}
         />
       ) : (
-        <FilterPills filters={filters} onChange={setFilters} />
+        <FilterPills filters={filters} subjectName={subjectName} onChange={setFilters} />
       )}
       <PagedList
         list={{ ...list, items: entries }}

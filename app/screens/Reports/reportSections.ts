@@ -7,7 +7,9 @@ import { formatMoney } from '@/utils/money';
 type OrderFilters = { [Name in keyof ListOrdersApiArg]?: NonNullable<ListOrdersApiArg[Name]> };
 
 /** The list behind a figure. Orders and new members are limited to the report's dates. */
-export type ReportLink = { orders: OrderFilters } | { members: 'new' | 'has_debt' | 'has_balance' };
+export type ReportLink =
+  | { orders: OrderFilters & { subjectName?: string } }
+  | { members: 'new' | 'has_debt' | 'has_balance' };
 
 export interface ReportRow {
   label: string;
@@ -41,8 +43,10 @@ export function buildKeyFigures(report: ReportOutput, t: TFunction): ReportRow[]
 }
 
 function buildMemberRows(report: ReportOutput, t: TFunction): ReportRow[] {
-  const bonusGiven = t('reports.bonusGiven', { amount: formatMoney(report.topupBonusCents) });
-  const bonusSpent = t('reports.bonusIncluded', { amount: formatMoney(report.storedValueBonusSpendCents) });
+  const describeBonus = (key: 'bonusGiven' | 'bonusIncluded', cents: number) =>
+    cents === 0 ? undefined : t(`reports.${key}`, { amount: formatMoney(cents) });
+  const bonusGiven = describeBonus('bonusGiven', report.topupBonusCents);
+  const bonusSpent = describeBonus('bonusIncluded', report.storedValueBonusSpendCents);
   const debtors = `${t('reports.asOfNow')} · ${t('reports.debtorCount', { count: report.debtorCount })}`;
   const storedValueOrders = { orders: { method: 'stored_value' } } as const;
   return [
@@ -85,7 +89,7 @@ function buildClerkRows(report: ReportOutput, t: TFunction): ReportRow[] {
   return report.takingsByClerk.map(({ staffId, name, revenueCents, orderCount, externalCents }) => {
     const orders = t('reports.clerkOrders', { count: orderCount });
     const external = externalCents ? ` · ${t('reports.clerkExternal', { amount: formatMoney(externalCents) })}` : '';
-    return buildAmountRow(name, revenueCents, { orders: { clerkId: staffId } }, orders + external);
+    return buildAmountRow(name, revenueCents, { orders: { clerkId: staffId, subjectName: name } }, orders + external);
   });
 }
 
@@ -93,10 +97,15 @@ function buildClerkRows(report: ReportOutput, t: TFunction): ReportRow[] {
 export function buildDetailSections(report: ReportOutput, t: TFunction): ReportSection[] {
   const receivedRows = buildMethodRows(report.receivedByMethod, t);
   const productRows = report.topProducts.map(({ productId, name, qty, unit, amountCents }) =>
-    buildAmountRow(name, amountCents, { orders: { productId } }, `${qty} ${unit}`)
+    buildAmountRow(name, amountCents, { orders: { productId, subjectName: name } }, `${qty} ${unit}`)
   );
   const serviceRows = report.servicesByStaff.map(({ staffId, name, qty, amountCents }) =>
-    buildAmountRow(name, amountCents, { orders: { serviceStaffId: staffId } }, t('reports.serviceCount', { qty }))
+    buildAmountRow(
+      name,
+      amountCents,
+      { orders: { serviceStaffId: staffId, subjectName: name } },
+      t('reports.serviceCount', { qty })
+    )
   );
   const sections: ReportSection[] = [
     {

@@ -29,18 +29,18 @@ LEDGER_ENTRY_TYPES: Labels = {
     LedgerEntryType.DEBT: Label("挂账", "On account"),
     LedgerEntryType.DEBT_SETTLE: Label("还款", "Debt settlement"),
     LedgerEntryType.POINTS: Label("积分", "Points"),
-    LedgerEntryType.OPENING: Label("期初", "Opening"),
+    LedgerEntryType.OPENING: Label("老卡转入", "Opening"),
     LedgerEntryType.BALANCE_RETURN: Label("退余额", "Balance return"),
 }
 ORDER_KINDS: Labels = {
     OrderKind.SALE: Label("销售", "Sale"),
     OrderKind.TOPUP: Label("充值", "Top-up"),
-    OrderKind.CARD: Label("售卡", "Card"),
+    OrderKind.CARD: Label("办卡", "Card"),
     OrderKind.DEBT_SETTLEMENT: Label("还款", "Debt settlement"),
 }
 ORDER_STATUSES: Labels = {
-    OrderStatus.PENDING: Label("待支付", "Pending"),
-    OrderStatus.PAID: Label("已支付", "Paid"),
+    OrderStatus.PENDING: Label("待付款", "Unpaid"),
+    OrderStatus.PAID: Label("已付款", "Paid"),
     OrderStatus.FAILED: Label("已取消", "Cancelled"),
     OrderStatus.PARTIALLY_REFUNDED: Label("部分退款", "Partly refunded"),
     OrderStatus.REFUNDED: Label("已退款", "Refunded"),

@@ -22,7 +22,7 @@ ORDER_COLUMNS = [
     Column(Label("会员折扣(元)", "Member discount (CNY)"), Order.member_discount_cents, YUAN),
     Column(Label("活动优惠(元)", "Campaign (CNY)"), Order.campaign_discount_cents, YUAN),
     Column(Label("优惠券(元)", "Coupon (CNY)"), Order.coupon_discount_cents, YUAN),
-    Column(Label("手动减价(元)", "Manual reduction (CNY)"), Order.manual_reduction_cents, YUAN),
+    Column(Label("减价抹零(元)", "Manual reduction (CNY)"), Order.manual_reduction_cents, YUAN),
     Column(Label("应收(元)", "Total (CNY)"), Order.total_cents, YUAN),
     Column(REFUNDED, Order.refunded_cents, YUAN),
     Column(Label("收银员", "Clerk"), Staff.name),
@@ -41,7 +41,7 @@ LINE_COLUMNS = [
     Column(Label("优惠后金额(元)", "Net amount (CNY)"), OrderLine.net_cents, YUAN),
     Column(Label("已退数量", "Refunded quantity"), OrderLine.refunded_qty_thousandths, QUANTITY),
     Column(Label("次卡", "Visit card"), OrderLine.card_name),
-    Column(Label("服务员工", "Served by"), Staff.name),
+    Column(Label("技师", "Served by"), Staff.name),
     Column(Label("备注", "Note"), OrderLine.note, LONG_TEXT),
 ]
 PAYMENT_COLUMNS = [

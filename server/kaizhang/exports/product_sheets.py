@@ -16,7 +16,7 @@ PRODUCT_COLUMNS = [
     Column(Label("进货价(元)", "Cost (CNY)"), Product.cost_cents, YUAN),
     Column(Label("库存", "Stock"), Product.stock_thousandths, QUANTITY),
     Column(Label("库存下限", "Low-stock threshold"), Product.low_stock_threshold_thousandths, QUANTITY),
-    Column(Label("秤编码", "PLU"), Product.plu, INTEGER),
+    Column(Label("秤码", "PLU"), Product.plu, INTEGER),
     Column(Label("是否称重", "Weighed"), Product.weighed, value_labels=YES_NO),
     Column(Label("是否服务", "Service"), Product.is_service, value_labels=YES_NO),
     Column(Label("商品状态", "Status"), Product.archived, value_labels=ARCHIVED),

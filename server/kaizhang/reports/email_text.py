@@ -30,7 +30,7 @@ def format_email_body(report: ReportOutput) -> str:
         format_amount_line("退款", report.refund_cents),
         format_amount_line("优惠", report.discount_cents),
         "",
-        format_amount_line("实际到账", report.received_cents),
+        format_amount_line("实收款", report.received_cents),
         *(format_amount_line(f"  {METHOD_NAMES[row.method]}", row.amount_cents) for row in report.received_by_method),
         "",
         format_amount_line("会员充值", report.topup_cents),
@@ -42,7 +42,7 @@ def format_email_body(report: ReportOutput) -> str:
             for row in report.top_products
         ),
         "",
-        "不想再收到日报，可在开张收银的“更多 → 店铺设置”里清空日报邮箱。",
+        "不想再收到日报，可在开张收银的“更多 › 店铺设置”里清空日报邮箱。",
     ]
     return "\n".join(lines)
 
