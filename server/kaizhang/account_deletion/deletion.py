@@ -38,7 +38,7 @@ def delete_account(access: StoreAccess, code: str) -> None:
 
 
 def _erase_staff_identity(transaction: StaffTransaction, phone: str) -> None:
-    """Covers former stores too. Their locks are not needed: `phone` was active here, so none can reactivate it."""
+    """Covers former stores too, without their locks: `update_staff` locks the row that it may reactivate."""
     statement = update(Staff).where(Staff.phone == phone, Staff.active_phone.is_(None))
     transaction.session.execute(statement.values(phone=None, name=DELETED_STAFF_NAME))
 

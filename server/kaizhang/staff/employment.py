@@ -47,6 +47,8 @@ def add_clerk(transaction: StoreTransaction, body: StaffInput) -> Staff:
 
 def update_staff(transaction: StoreTransaction, staff_id: UUID, body: StaffPatch) -> Staff:
     staff = transaction.get_row(Staff, staff_id)
+    # Deleting an account clears this row from another store's transaction.
+    transaction.session.refresh(staff, with_for_update=True)
     if staff.phone is None:
         raise NotFoundError("Staff", staff_id)
     if body.name is not None:

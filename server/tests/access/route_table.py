@@ -1,11 +1,9 @@
 """Who may call each route, with a well-formed request for it. `{name}` in a value is a `StoreResources` property."""
 
 from dataclasses import dataclass
-from io import BytesIO
-
-from PIL import Image
 
 from tests.support.api_client import generate_phone
+from tests.support.images import encode_image
 
 PUBLIC, STAFF, OWNER = "public", "staff", "owner"
 
@@ -17,12 +15,6 @@ class Route:
     body: dict | None = None
     query: dict | None = None
     file: tuple | None = None
-
-
-def create_photo():
-    photo = BytesIO()
-    Image.new("RGB", (8, 8)).save(photo, "PNG")
-    return "photo.png", photo.getvalue()
 
 
 REF = {"clientRef": "7f3a9c21-0000-4000-8000-000000000000"}
@@ -81,7 +73,7 @@ ROUTES = {
     "PATCH /products/{product_id}": Route(OWNER, NAME),
     "GET /products/{product_id}/stock-entries": Route(OWNER),
     "POST /stock-adjustments": Route(OWNER, {**REF, **LINES, "type": "receipt"}),
-    "POST /uploads": Route(OWNER, file=create_photo()),
+    "POST /uploads": Route(OWNER, file=("photo.jpg", encode_image((8, 8)))),
     "POST /imports/products": Route(OWNER, file=("products.csv", b"name,price\nTea,1\n")),
     "POST /imports/members": Route(OWNER, file=("members.csv", b"name,phone\nLin,13800138000\n")),
     "GET /exports/products": Route(OWNER),

@@ -1,14 +1,13 @@
 from datetime import timedelta
-from io import BytesIO
 
 import pytest
-from PIL import Image
 from sqlalchemy import func, select
 
 from kaizhang.features import METADATA
 from kaizhang.payments.provider import CancelStatus
 from tests.support.api_client import ApiClient, get_error, pick_fields
 from tests.support.catalog import create_product
+from tests.support.images import encode_image
 from tests.support.members import create_member, issue_coupon
 from tests.support.orders import (
     build_line,
@@ -60,9 +59,7 @@ def test_owners_deletion_removes_every_row_of_the_store(owner, clerk, runtime, s
 
 
 def test_owners_deletion_removes_the_photos(owner, http, sms_gateway):
-    photo = BytesIO()
-    Image.new("RGB", (8, 8)).save(photo, "PNG")
-    url = owner.post("/uploads", files={"file": ("photo.png", photo.getvalue())})["url"]
+    url = owner.post("/uploads", files={"file": ("photo.jpg", encode_image((8, 8)))})["url"]
 
     request_deletion(owner, sms_gateway)
 

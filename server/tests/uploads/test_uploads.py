@@ -5,12 +5,7 @@ from PIL import ExifTags, Image
 
 from tests.support.api_client import get_error
 from tests.support.catalog import create_product
-
-
-def encode_image(size, image_format="JPEG", mode="RGB", **options):
-    output = io.BytesIO()
-    Image.new(mode, size).save(output, image_format, **options)
-    return output.getvalue()
+from tests.support.images import encode_image
 
 
 def post_photo(client, content):
