@@ -110,14 +110,21 @@ describe('printer', () => {
     expect(screen.getByText('The printer is out of paper.')).toBeOnTheScreen();
   });
 
-  it('shows a lost connection until the printer returns', async () => {
+  it('shows a lost connection', async () => {
     await renderScreen('printer');
 
     act(() => services.bluetooth.printer.setPoweredOn(false));
+
     expect(screen.getByText(/^Connection lost/)).toBeOnTheScreen();
+  });
+
+  it('shows the connection again when the printer returns', async () => {
+    await renderScreen('printer');
+    act(() => services.bluetooth.printer.setPoweredOn(false));
 
     services.bluetooth.printer.setPoweredOn(true);
     await advanceTime(1000);
+
     expect(screen.getByText('Connected')).toBeOnTheScreen();
   });
 });

@@ -10,8 +10,7 @@ import {
   useErrorMessage,
   useUpdateProductMutation,
 } from '@/api';
-import { useDiscardGuard, useToast } from '@/components';
-import { useAppNavigation } from '@/navigation';
+import { useFinishEditing, useToast } from '@/components';
 import { useClientRef } from '@/store';
 
 import {
@@ -24,7 +23,7 @@ import {
 } from './schemas';
 import { useUnit } from './useUnit';
 
-interface ProductForm {
+interface ProductFormState {
   form: UseFormReturn<ProductFormValues, unknown, ParsedProductForm>;
   unit: string;
   error: unknown;
@@ -32,9 +31,8 @@ interface ProductForm {
   saveAndAddAnother: () => Promise<void>;
 }
 
-export function useProductForm(product: ProductOutput | undefined, initialValues: ProductFormValues): ProductForm {
+export function useProductForm(product: ProductOutput | undefined, initialValues: ProductFormValues): ProductFormState {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const [createProduct] = useCreateProductMutation();
@@ -49,7 +47,7 @@ export function useProductForm(product: ProductOutput | undefined, initialValues
   });
   const unit = useUnit(form.control);
   // Reading dirtyFields subscribes to it, which keepDirtyValues requires.
-  const { allowLeaving } = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
+  const finishEditing = useFinishEditing(Object.keys(form.formState.dirtyFields).length > 0);
 
   function showFailure(failure: unknown): void {
     if (hasErrorCode(failure, 'duplicate_barcode', 'duplicate_plu')) {
@@ -60,7 +58,7 @@ export function useProductForm(product: ProductOutput | undefined, initialValues
     }
   }
 
-  function buildSubmit(onSaved: () => void): () => Promise<void> {
+  function buildSubmit(onSaved: (message: string) => void): () => Promise<void> {
     return form.handleSubmit(async (values) => {
       setError(undefined);
       const input = buildProductInput(values, unit, product !== undefined && product.stock !== null);
@@ -70,22 +68,23 @@ export function useProductForm(product: ProductOutput | undefined, initialValues
       if (result.error) {
         showFailure(result.error);
       } else if (result.data) {
-        showToast(t('catalog.edit.saved', { name: values.name }), 'success');
-        onSaved();
+        onSaved(t('catalog.edit.saved', { name: values.name }));
       }
     });
   }
 
-  function closeScreen(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  function startNextProduct(): void {
+  function startNextProduct(message: string): void {
+    showToast(message);
     const { categoryId, saleType, weightUnit, tracksStock } = form.getValues();
     form.reset({ ...EMPTY_PRODUCT_FORM, categoryId, saleType, weightUnit, tracksStock }, { keepDirtyValues: false });
     renewClientRef();
   }
 
-  return { form, unit, error, save: buildSubmit(closeScreen), saveAndAddAnother: buildSubmit(startNextProduct) };
+  return {
+    form,
+    unit,
+    error,
+    save: buildSubmit((message) => finishEditing({ message })),
+    saveAndAddAnother: buildSubmit(startNextProduct),
+  };
 }

@@ -16,17 +16,15 @@ import {
 } from '@/components';
 import { useAppSelector, useClientRef, useSession } from '@/store';
 import { selectUploadCount } from '@/store/orderQueue';
-import { amountSchema } from '@/utils/formSchemas';
+import { amountSchema, noteSchema } from '@/utils/formSchemas';
 import { formatMoney, formatYuan, parseMoney } from '@/utils/money';
 
 import { describeDifference } from './shiftSummary';
 
-const MAX_NOTE_LENGTH = 200;
-
 const handoverSchema = z.object({
   openingCashCents: amountSchema,
   countedCashCents: amountSchema,
-  note: z.string().max(MAX_NOTE_LENGTH, 'common.validation.tooLong'),
+  note: noteSchema,
 });
 
 interface HandoverFormProps {

@@ -3,8 +3,7 @@ import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAdjustStockMutation } from '@/api';
-import { useDiscardGuard, useToast } from '@/components';
-import { useAppNavigation } from '@/navigation';
+import { useFinishEditing, useToast } from '@/components';
 import { useClientRef } from '@/store';
 import type { CatalogProduct } from '@/store/catalog';
 import { formatQuantity, parseQuantity, THOUSANDTHS_PER_UNIT } from '@/utils/quantity';
@@ -33,7 +32,6 @@ export function canAdjustStock(type: AdjustmentType, product: CatalogProduct): b
 
 export function useAdjustmentForm(type: AdjustmentType, productId: string | undefined): AdjustmentForm {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const showToast = useToast();
   const { sendOnce } = useClientRef(`stockAdjustment/${type}`);
   const [adjustStock, { error }] = useAdjustStockMutation();
@@ -42,7 +40,7 @@ export function useAdjustmentForm(type: AdjustmentType, productId: string | unde
     defaultValues: { reason: '', lines: productId ? [buildLine(productId)] : [] },
   });
   const { fields, prepend, remove } = useFieldArray({ control, name: 'lines' });
-  const { allowLeaving } = useDiscardGuard(formState.isDirty && fields.length > 0);
+  const finishEditing = useFinishEditing(formState.isDirty && fields.length > 0);
 
   function addProduct(product: CatalogProduct, { isScanned } = { isScanned: false }): void {
     const lines = getValues('lines');
@@ -67,9 +65,7 @@ export function useAdjustmentForm(type: AdjustmentType, productId: string | unde
       adjustStock({ stockAdjustmentInput: { clientRef, type, ...values } })
     );
     if (data) {
-      showToast(t(`catalog.stock.${type}.saved`), 'success');
-      allowLeaving();
-      navigation.goBack();
+      finishEditing({ message: t(`catalog.stock.${type}.saved`) });
     }
   });
 
