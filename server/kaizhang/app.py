@@ -8,6 +8,7 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from kaizhang.core.error_handlers import install_error_handlers
+from kaizhang.core.interpreter import tune_interpreter
 from kaizhang.core.middleware import BodyLimitMiddleware, RequestIdMiddleware
 from kaizhang.core.schemas import ErrorOutput
 from kaizhang.features import JOBS, ROUTERS
@@ -46,6 +47,7 @@ def get_operation_id(route: APIRoute) -> str:
 @asynccontextmanager
 async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
+    tune_interpreter()
     scheduler = create_scheduler(runtime, JOBS)
     async with runtime.services.event_bus.connect():
         scheduler.start()

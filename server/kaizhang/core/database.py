@@ -46,6 +46,8 @@ def create_database_engine(database_url: str, pool_size: int = 10, timeout_secon
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_recycle=POOL_RECYCLE_SECONDS,
         pool_pre_ping=True,
+        # Closing a session or a connection already rolls back its open transaction, so this would be a second ROLLBACK.
+        pool_reset_on_return=None,
         # Parameters include phone numbers, which must not reach a logged exception.
         hide_parameters=True,
         connect_args={
