@@ -19,6 +19,8 @@ from kaizhang.settings import Settings
 
 # One write holds the store lock while the next prepares. Any more would only occupy threads and connections.
 CONCURRENT_WRITES_PER_STORE = 2
+# A long report leaves the store's other reads a slot.
+CONCURRENT_READS_PER_STORE = 2
 
 
 @dataclass(frozen=True)
@@ -42,10 +44,15 @@ class Runtime:
         )
         self.session_factory = create_session_factory(self.engine)
         self._write_semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
+        self._read_semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
 
     def get_write_semaphore(self, store_id: UUID) -> asyncio.Semaphore:
         """A busy store's writes wait here, holding no thread or connection that another store needs."""
         return self._write_semaphores.setdefault(store_id, asyncio.Semaphore(CONCURRENT_WRITES_PER_STORE))
+
+    def get_read_semaphore(self, store_id: UUID) -> asyncio.Semaphore:
+        """Separate from the write semaphore, so that a store's own reads cannot delay its sales either."""
+        return self._read_semaphores.setdefault(store_id, asyncio.Semaphore(CONCURRENT_READS_PER_STORE))
 
 
 async def get_runtime(connection: HTTPConnection) -> Runtime:

@@ -64,6 +64,7 @@ def shared_app(database_url, tmp_path_factory):
     # An asyncio semaphore belongs to one event loop, and each request of the test client has its own. Without it the
     # store lock alone orders concurrent requests, as it does between server processes.
     app.state.runtime.get_write_semaphore = lambda _store_id: nullcontext()
+    app.state.runtime.get_read_semaphore = lambda _store_id: nullcontext()
     yield app
     app.state.runtime.engine.dispose()
 

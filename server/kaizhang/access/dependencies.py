@@ -1,12 +1,13 @@
 """What a handler takes to reach its store's data. Dependencies check the token and never query the database."""
 
+import inspect
 from collections.abc import AsyncIterator, Callable, Iterator
-from contextlib import AbstractContextManager, contextmanager
+from contextlib import AbstractContextManager, contextmanager, nullcontext
 from dataclasses import dataclass
 from typing import Annotated, TypeVar
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
@@ -86,16 +87,23 @@ async def get_token_claims(
 CurrentClaims = Annotated[TokenClaims, Depends(get_token_claims)]
 
 
-async def get_store_access(runtime: CurrentRuntime, claims: CurrentClaims) -> StoreAccess:
-    return create_store_access(runtime, claims)
+async def queue_store_read(
+    request: Request, runtime: CurrentRuntime, claims: CurrentClaims
+) -> AsyncIterator[StoreAccess]:
+    access = create_store_access(runtime, claims)
+    # An async handler may wait for a provider or a file, and holds no shared thread meanwhile.
+    is_async = inspect.iscoroutinefunction(request.scope["endpoint"])
+    async with nullcontext() if is_async else runtime.get_read_semaphore(access.store_id):
+        yield access
 
 
-# For reads, and for async handlers that wrap each write in `run_queued`.
-ReadAccess = Annotated[StoreAccess, Depends(get_store_access)]
+# Holds the store's read semaphore until a synchronous handler returns. An async one wraps each write in `run_queued`.
+ReadAccess = Annotated[StoreAccess, Depends(queue_store_read, scope="function")]
 
 
-async def queue_store_write(access: ReadAccess) -> AsyncIterator[StoreAccess]:
-    async with access.runtime.get_write_semaphore(access.store_id):
+async def queue_store_write(runtime: CurrentRuntime, claims: CurrentClaims) -> AsyncIterator[StoreAccess]:
+    access = create_store_access(runtime, claims)
+    async with runtime.get_write_semaphore(access.store_id):
         yield access
 
 
