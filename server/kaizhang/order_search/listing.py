@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import date
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, case, func, or_, select
 from sqlalchemy.orm import selectinload
@@ -17,6 +16,8 @@ from kaizhang.refunds.models import Refund, RefundStatus
 
 Conditions = list[ColumnElement[bool]]
 
+MAX_SORTED_MATCH_COUNT = 2000
+
 # Nothing is joined: with a join, MySQL sorts all the store's orders instead of reading one page from the index.
 SELECT_ORDERS = select(Order).options(
     selectinload(Order.clerk),
@@ -27,7 +28,7 @@ SELECT_ORDERS = select(Order).options(
 
 
 def list_orders(transaction: StaffTransaction, query: OrderListQuery) -> OrderPage:
-    conditions = _build_conditions(transaction.store.id, query)
+    conditions = _build_conditions(transaction, query)
     if query.has_refund:
         conditions.append(_build_refund_condition(transaction, query.from_date, query.to_date))
     else:
@@ -42,9 +43,9 @@ def list_orders(transaction: StaffTransaction, query: OrderListQuery) -> OrderPa
     )
 
 
-def _build_conditions(store_id: UUID, query: OrderListQuery) -> Conditions:
+def _build_conditions(transaction: StaffTransaction, query: OrderListQuery) -> Conditions:
     column_filters = (
-        (Order.store_id, store_id),
+        (Order.store_id, transaction.store.id),
         (Order.status, query.status),
         (Order.kind, query.kind),
         (Order.member_id, query.member_id),
@@ -60,17 +61,32 @@ def _build_conditions(store_id: UUID, query: OrderListQuery) -> Conditions:
         (Order.status.in_([OrderStatus.PARTIALLY_REFUNDED, OrderStatus.REFUNDED]), query.has_refund),
     )
     conditions += [condition if flag else ~condition for condition, flag in flag_filters if flag is not None]
-    if query.service_staff_id:
-        conditions.append(Order.lines.any(OrderLine.staff_id == query.service_staff_id))
-    if query.product_id:
-        conditions.append(Order.lines.any(OrderLine.product_id == query.product_id))
+    for column, row_id in ((OrderLine.staff_id, query.service_staff_id), (OrderLine.product_id, query.product_id)):
+        if row_id:
+            conditions.append(_build_child_condition(transaction, OrderLine, column == row_id))
     if query.method:
+        has_method = and_(Payment.store_id == transaction.store.id, Payment.method == query.method)
         # A failed attempt does not make an order one of that method, unless the order itself failed.
         is_relevant = or_(Payment.status != PaymentStatus.FAILED, Order.status == OrderStatus.FAILED)
-        # Without the store here, MySQL may start from the payments of all stores.
-        is_match = and_(Payment.store_id == store_id, Payment.method == query.method, is_relevant)
-        conditions.append(Order.payments.any(is_match))
+        conditions.append(_build_child_condition(transaction, Payment, has_method, is_relevant))
     return conditions
+
+
+def _build_child_condition(
+    transaction: StaffTransaction,
+    model: type[OrderLine | Payment],
+    indexed_condition: ColumnElement[bool],
+    *other_conditions: ColumnElement[bool],
+) -> ColumnElement[bool]:
+    """Match the orders that have a row of `model` that meets all the conditions.
+
+    For EXISTS, MySQL reads every matching child row and sorts their orders, which suits only a rare value. For a scalar
+    subquery it reads the orders in list order and stops after one page, which suits only a common value.
+    """
+    children = select(model.id).where(indexed_condition)
+    is_common = transaction.session.scalar(children.offset(MAX_SORTED_MATCH_COUNT).limit(1)) is not None
+    matches = children.where(model.order_id == Order.id, *other_conditions)
+    return matches.limit(1).scalar_subquery().is_not(None) if is_common else matches.exists()
 
 
 def _build_refund_condition(

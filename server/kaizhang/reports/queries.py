@@ -83,8 +83,10 @@ def load_top_products(transaction: StoreTransaction, period: ReportRange) -> lis
 def load_member_figures(transaction: StoreTransaction, period: ReportRange) -> MemberFigures:
     members = select().select_from(Member).where(Member.store_id == transaction.store.id)
     debtors = members.where(Member.debt_cents > 0)
+    new_members = members.where(Member.joined_on.between(period.first_date, period.last_date))
     figures = (
-        members.where(Member.joined_on.between(period.first_date, period.last_date)).add_columns(func.count()),
+        # For a period in which most members joined, MySQL would choose an index that does not cover the query.
+        new_members.with_hint(Member, "USE INDEX (ix_members_store_id_joined_on)").add_columns(func.count()),
         debtors.add_columns(func.sum(Member.debt_cents)),
         debtors.add_columns(func.count()),
         members.add_columns(func.sum(Member.balance_cents)),

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from kaizhang.order_search import listing
 from tests.support.api_client import get_error
 from tests.support.catalog import create_product
 from tests.support.members import issue_coupon
@@ -45,6 +46,19 @@ def test_each_filter_selects_its_orders(owner, clerk, member):
     assert list_totals(owner, memberId=member["id"]) == [300, 200]
     assert list_totals(owner, hasCoupon=True) == [300]
     assert list_totals(owner, status="pending") == [300]
+    assert list_totals(owner, method="wechat") == [400]
+
+
+def test_filter_by_a_common_value_selects_the_same_orders(owner, monkeypatch):
+    monkeypatch.setattr(listing, "MAX_SORTED_MATCH_COUNT", 0)
+    product = create_product(owner, 100)
+    create_order(owner, build_line(product), build_line(product), paid={"cash": 200})
+    pay_order(owner, create_sale(owner, 400), "wechat", 400)
+
+    page = owner.get("/orders", productId=product["id"])
+
+    assert [order["totalCents"] for order in page["items"]] == [200]
+    assert page["days"] == [{"date": "2027-01-10", "orderCount": 1, "totalCents": 200}]
     assert list_totals(owner, method="wechat") == [400]
 
 
