@@ -81,7 +81,11 @@ def insert_stock_entries(transaction: StoreTransaction, entries: Sequence[dict[s
 
 @lru_cache
 def _build_stock_update(product_count: int) -> Update:
-    """One multiple-table UPDATE also advances the catalog version, which saves every sale a statement."""
+    """One multiple-table UPDATE also advances the catalog version, which saves every sale a statement.
+
+    Such an UPDATE locks every row that it reads, and the optimizer prefers to scan a small table. The store's id and
+    the index hint keep it off other stores' rows, where it would deadlock.
+    """
     stock_by_id = {
         bindparam(f"id_{index}", type_=BinaryUuid): bindparam(f"stock_{index}", type_=BigInteger)
         for index in range(product_count)
@@ -89,7 +93,8 @@ def _build_stock_update(product_count: int) -> Update:
     version = bindparam("new_version", type_=BigInteger)
     return (
         update(Product)
-        .where(Product.id.in_(stock_by_id), Store.id == Product.store_id)
+        .with_hint("FORCE INDEX (PRIMARY)")
+        .where(Product.id.in_(stock_by_id), Store.id == Product.store_id, Store.id == bindparam("locked_store_id"))
         .values({Product.stock_thousandths: case(stock_by_id, value=Product.id)})
         .values({Product.version: version, Store.catalog_version: version})
     )
@@ -97,7 +102,7 @@ def _build_stock_update(product_count: int) -> Update:
 
 def _write_stock_levels(transaction: StoreTransaction, stock_by_product: dict[Product, int]) -> None:
     version = transaction.store.catalog_version + 1
-    parameters: dict[str, object] = {"new_version": version}
+    parameters: dict[str, object] = {"locked_store_id": transaction.store.id, "new_version": version}
     for index, (product, stock) in enumerate(stock_by_product.items()):
         parameters |= {f"id_{index}": product.id, f"stock_{index}": stock}
     # A product that was just added must have its row first.
