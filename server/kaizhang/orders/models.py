@@ -79,6 +79,7 @@ class Order(Base):
         Index(None, "clerk_id", "sold_at"),
         Index(None, "number", "store_id"),
         Index(None, "status", "store_id", "sold_at"),
+        Index(None, "kind", "store_id", "sold_at"),
         Index(None, "needs_review", "store_id", "sold_at"),
         CheckConstraint("refunded_cents BETWEEN 0 AND total_cents", "refunded_cents"),
     )
@@ -234,6 +235,7 @@ class Payment(Base):
         UniqueConstraint("client_ref", "store_id"),
         Index(None, "staff_id", "succeeded_at"),
         Index(None, "status", "store_id"),
+        Index(None, "store_id", "method"),
         CheckConstraint("refunded_cents + pending_refund_cents BETWEEN 0 AND amount_cents", "refunded_cents"),
     )
 

@@ -543,6 +543,7 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_orders_clerk_id_sold_at"), "orders", ["clerk_id", "sold_at"], unique=False)
+    op.create_index(op.f("ix_orders_kind_store_id_sold_at"), "orders", ["kind", "store_id", "sold_at"], unique=False)
     op.create_index(op.f("ix_orders_member_id_sold_at"), "orders", ["member_id", "sold_at"], unique=False)
     op.create_index(
         op.f("ix_orders_needs_review_store_id_sold_at"), "orders", ["needs_review", "store_id", "sold_at"], unique=False
@@ -720,6 +721,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_payments_staff_id_succeeded_at"), "payments", ["staff_id", "succeeded_at"], unique=False)
     op.create_index(op.f("ix_payments_status_store_id"), "payments", ["status", "store_id"], unique=False)
+    op.create_index(op.f("ix_payments_store_id_method"), "payments", ["store_id", "method"], unique=False)
     op.create_table(
         "refunds",
         sa.Column("id", sa.BINARY(16), nullable=False),
