@@ -67,7 +67,7 @@ class BodyLimitMiddleware:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
-        limit_bytes, overhead_bytes = get_body_limit(scope["path"])
+        limit_bytes, overhead_bytes = _get_body_limit(scope["path"])
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 
@@ -88,7 +88,7 @@ class BodyLimitMiddleware:
         await self.app(scope, receive_within_limit, send)
 
 
-def get_body_limit(path: str) -> tuple[int, int]:
+def _get_body_limit(path: str) -> tuple[int, int]:
     """Return the content limit of `path` and the allowance for multipart framing, in bytes."""
     for prefix, limit_bytes in MAX_FILE_BYTES_BY_PATH_PREFIX.items():
         if path.startswith(prefix):

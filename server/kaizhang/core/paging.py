@@ -46,7 +46,7 @@ def fetch_page(
     if len(rows) <= query.limit:
         return rows, None
     last_row = rows[query.limit - 1]
-    return rows[: query.limit], encode_cursor([getattr(last_row, column.key) for column in sort_columns])
+    return rows[: query.limit], _encode_cursor([getattr(last_row, column.key) for column in sort_columns])
 
 
 def _build_after_condition(columns: SortColumns, values: Sequence[object], descending: bool) -> ColumnElement[bool]:
@@ -58,7 +58,7 @@ def _build_after_condition(columns: SortColumns, values: Sequence[object], desce
     return or_(is_after, and_(column == value, _build_after_condition(columns[1:], values[1:], descending)))
 
 
-def encode_cursor(values: Sequence[object]) -> str:
+def _encode_cursor(values: Sequence[object]) -> str:
     return base64.urlsafe_b64encode(to_json(values)).decode()
 
 

@@ -2,7 +2,8 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from kaizhang.exports.labels import LEDGER_ENTRY_TYPES, Label
+from kaizhang.core.labels import Label
+from kaizhang.exports.labels import LEDGER_ENTRY_TYPES
 from kaizhang.exports.schemas import PeriodExportQuery
 from kaizhang.exports.workbooks import DATE, INTEGER, LONG_TEXT, TIMESTAMP, YUAN, Column, Sheet
 from kaizhang.members.models import LedgerEntry, Member, MemberCard

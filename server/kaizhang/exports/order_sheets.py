@@ -2,10 +2,11 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from kaizhang.exports.labels import ORDER_KINDS, ORDER_STATUSES, PAYMENT_METHODS, PAYMENT_STATUSES, Label
+from kaizhang.core.labels import Label
 from kaizhang.exports.schemas import PeriodExportQuery
 from kaizhang.exports.workbooks import LONG_TEXT, QUANTITY, TIMESTAMP, YUAN, Column, Sheet
 from kaizhang.members.models import Member
+from kaizhang.orders.labels import ORDER_KINDS, ORDER_STATUSES, PAYMENT_METHODS, PAYMENT_STATUSES
 from kaizhang.orders.models import Order, OrderLine, Payment
 from kaizhang.staff.models import Staff
 

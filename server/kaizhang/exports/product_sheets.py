@@ -3,7 +3,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from kaizhang.catalog.models import Category, Product
-from kaizhang.exports.labels import ARCHIVED, YES_NO, Label
+from kaizhang.core.labels import Label
+from kaizhang.exports.labels import ARCHIVED, YES_NO
 from kaizhang.exports.workbooks import INTEGER, LONG_TEXT, QUANTITY, YUAN, Column, Sheet
 
 # Each header is an alias in `imports.product_format`.

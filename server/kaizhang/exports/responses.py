@@ -8,7 +8,7 @@ from fastapi.responses import StreamingResponse
 
 from kaizhang.access.dependencies import StoreAccess
 from kaizhang.access.transactions import OWNER
-from kaizhang.exports.labels import Language
+from kaizhang.core.labels import Language
 from kaizhang.exports.workbooks import Sheet, write_workbook
 
 CHUNK_BYTES = 256 * 1024

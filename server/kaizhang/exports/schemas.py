@@ -3,9 +3,9 @@ from datetime import datetime
 from pydantic import Field
 from sqlalchemy import ColumnElement, SQLColumnExpression
 
+from kaizhang.core.labels import Language
 from kaizhang.core.periods import build_period_condition
 from kaizhang.core.schemas import CalendarDate, InputModel
-from kaizhang.exports.labels import Language
 
 
 class ExportQuery(InputModel):

@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from xlsxwriter import Workbook
 
 from kaizhang.core.clock import STORE_TIME_ZONE
-from kaizhang.exports.labels import Label, Labels, Language
+from kaizhang.core.labels import Label, Labels, Language
 
 FETCH_SIZE = 1000
 # Excel's limit, less the header row.

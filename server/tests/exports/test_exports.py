@@ -5,8 +5,10 @@ import pytest
 from openpyxl import load_workbook
 
 from kaizhang.core.clock import STORE_TIME_ZONE
-from kaizhang.exports import labels, workbooks
+from kaizhang.exports import workbooks
+from kaizhang.exports.labels import LEDGER_ENTRY_TYPES
 from kaizhang.members.models import LedgerEntryType
+from kaizhang.orders.labels import ORDER_KINDS, ORDER_STATUSES, PAYMENT_METHODS, PAYMENT_STATUSES
 from kaizhang.orders.models import OrderKind, OrderStatus, PaymentMethod, PaymentStatus
 from tests.support.catalog import create_product
 from tests.support.imports import build_csv, import_file, read_fixture
@@ -129,11 +131,11 @@ def test_rows_beyond_the_sheet_limit_continue_on_another_sheet(owner, monkeypatc
 @pytest.mark.parametrize(
     ("enum_type", "value_labels"),
     [
-        (LedgerEntryType, labels.LEDGER_ENTRY_TYPES),
-        (OrderKind, labels.ORDER_KINDS),
-        (OrderStatus, labels.ORDER_STATUSES),
-        (PaymentMethod, labels.PAYMENT_METHODS),
-        (PaymentStatus, labels.PAYMENT_STATUSES),
+        (LedgerEntryType, LEDGER_ENTRY_TYPES),
+        (OrderKind, ORDER_KINDS),
+        (OrderStatus, ORDER_STATUSES),
+        (PaymentMethod, PAYMENT_METHODS),
+        (PaymentStatus, PAYMENT_STATUSES),
     ],
 )
 def test_every_exported_enum_value_has_a_label(enum_type, value_labels):

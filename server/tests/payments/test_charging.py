@@ -10,7 +10,7 @@ from tests.support.payments import (
     UNREACHABLE_CODE,
     build_scan,
     create_pending_order,
-    get_order,
+    get_payment_order,
     request_payment,
     scan_code,
 )
@@ -36,7 +36,7 @@ def test_successful_charge_pays_the_order(owner, method, code):
 
     assert (payment["status"], payment["errorCode"]) == ("succeeded", None)
     assert payment["providerTxnId"]
-    assert get_order(owner, payment)["status"] == "paid"
+    assert get_payment_order(owner, payment)["status"] == "paid"
 
 
 @pytest.mark.parametrize(
@@ -61,7 +61,7 @@ def test_code_of_another_format_is_refused_and_stores_nothing(owner, code, expec
 def test_failed_charge_leaves_the_whole_amount_due(owner):
     payment = scan_code(owner, FAILING_CODE)
 
-    order = get_order(owner, payment)
+    order = get_payment_order(owner, payment)
     assert (payment["status"], payment["errorCode"]) == ("failed", "insufficient_funds")
     assert (order["status"], order["dueCents"]) == ("pending", 1250)
 
@@ -70,7 +70,7 @@ def test_unreachable_provider_leaves_the_payment_pending_with_an_error(owner):
     payment = scan_code(owner, UNREACHABLE_CODE)
 
     assert (payment["status"], payment["errorCode"]) == ("pending", "provider_unreachable")
-    assert get_order(owner, payment)["status"] == "pending"
+    assert get_payment_order(owner, payment)["status"] == "pending"
 
 
 def test_cash_is_refused_while_a_charge_covers_the_amount(owner):
@@ -89,7 +89,7 @@ def test_scan_pays_the_remainder_of_a_split(owner):
     payment = scan_code(owner, order=order, amountCents=1000)
 
     assert (cash["status"], cash["changeCents"]) == ("succeeded", 250)
-    assert get_order(owner, payment)["status"] == "paid"
+    assert get_payment_order(owner, payment)["status"] == "paid"
 
 
 def test_top_up_is_credited_when_its_charge_succeeds(owner):
@@ -121,7 +121,7 @@ def test_repeated_cash_payment_is_recorded_once(owner):
     payments = [request_payment(owner, order, body).json() for _ in range(2)]
 
     assert payments[0] == payments[1]
-    assert get_order(owner, payments[0])["dueCents"] == 750
+    assert get_payment_order(owner, payments[0])["dueCents"] == 750
 
 
 def test_client_ref_with_another_code_is_refused(owner):

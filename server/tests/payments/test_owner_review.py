@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.api_client import get_error
-from tests.support.payments import UNREACHABLE_CODE, get_order, scan_code
+from tests.support.payments import UNREACHABLE_CODE, get_payment_order, scan_code
 
 
 @pytest.fixture
@@ -40,14 +40,14 @@ def test_closing_fails_the_payment_and_removes_it_from_the_list(owner, overdue_p
     payment = request_closure(owner, overdue_payment).json()
 
     assert (payment["status"], payment["errorCode"]) == ("failed", "closed_by_owner")
-    assert get_order(owner, payment)["dueCents"] == 1250
+    assert get_payment_order(owner, payment)["dueCents"] == 1250
     assert list_order_numbers(owner) == []
 
 
 def test_order_shows_the_reason_for_closing(owner, overdue_payment):
     payment = request_closure(owner, overdue_payment).json()
 
-    assert get_order(owner, payment)["payments"][0]["closeReason"] == "商户平台查无此单"
+    assert get_payment_order(owner, payment)["payments"][0]["closeReason"] == "商户平台查无此单"
 
 
 def test_repeated_closing_returns_the_same_payment(owner, overdue_payment):

@@ -11,7 +11,7 @@ from tests.support.payments import (
     UNCONFIRMED_CODE,
     UNREACHABLE_CODE,
     cancel_payment,
-    get_order,
+    get_payment_order,
     get_stored_payment,
     poll_payment,
     scan_code,
@@ -27,7 +27,7 @@ def test_poll_pays_the_order_once_the_password_is_entered(owner, clock):
         statuses.append(poll_payment(owner, payment)["status"])
 
     assert statuses == ["user_paying", "user_paying", "succeeded"]
-    assert get_order(owner, payment)["status"] == "paid"
+    assert get_payment_order(owner, payment)["status"] == "paid"
 
 
 def test_unconfirmed_payment_fails_in_the_poll_at_60_seconds(owner, clock):
@@ -69,7 +69,7 @@ def test_unconfirmed_cancel_stays_pending_and_frees_the_amount(owner):
 
     assert payment["status"] == "pending"
     assert payment["cancelRequestedAt"] is not None
-    assert get_order(owner, payment)["status"] == "paid"
+    assert get_payment_order(owner, payment)["status"] == "paid"
 
 
 def test_debit_found_after_the_cancel_decision_is_returned(owner, clock):
@@ -79,7 +79,7 @@ def test_debit_found_after_the_cancel_decision_is_returned(owner, clock):
     cancelled = cancel_payment(owner, payment)
 
     assert (cancelled["status"], cancelled["chargeReturned"]) == ("failed", True)
-    assert get_order(owner, payment)["status"] == "pending"
+    assert get_payment_order(owner, payment)["status"] == "pending"
 
 
 def test_concurrent_polls_complete_the_order_once(owner, clock):
@@ -99,7 +99,7 @@ def test_job_pays_the_order_when_the_phone_has_gone(owner, run_job_after):
 
     run_job_after(seconds=5)
 
-    assert get_order(owner, payment)["status"] == "paid"
+    assert get_payment_order(owner, payment)["status"] == "paid"
 
 
 def test_job_cancels_at_60_seconds_when_the_phone_has_gone(owner, run_job_after):

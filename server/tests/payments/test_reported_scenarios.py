@@ -13,7 +13,7 @@ from tests.support.payments import (
     build_scan,
     cancel_payment,
     create_pending_order,
-    get_order,
+    get_payment_order,
     get_stored_payment,
     poll_payment,
     request_payment,
@@ -50,7 +50,7 @@ def test_payment_after_a_refused_reverse_is_returned(owner, run_job_after, wecha
     final = poll_payment(owner, payment)
 
     assert (final["status"], final["chargeReturned"]) == ("failed", True)
-    assert (get_order(owner, payment)["status"], wechat_gateway.retained_cents) == ("pending", 0)
+    assert (get_payment_order(owner, payment)["status"], wechat_gateway.retained_cents) == ("pending", 0)
 
 
 def test_payerror_fails_only_after_a_reverse(owner, clock, wechat_merchant, wechat_gateway):
@@ -79,7 +79,7 @@ def test_payment_between_the_last_query_and_the_cancel_leaves_the_order_unpaid(o
         barrier.release_call()
 
     assert final_poll.result()["status"] == "failed"
-    assert (get_order(owner, payment)["status"], gateway.retained_cents) == ("pending", 0)
+    assert (get_payment_order(owner, payment)["status"], gateway.retained_cents) == ("pending", 0)
 
 
 def test_success_reply_that_arrives_after_the_cancel_does_not_pay_the_order(owner, clock, merchant, gateway):

@@ -36,10 +36,10 @@ def cancel_payment(client, payment):
     return client.post(f"/payments/{payment['id']}/cancel")
 
 
-def get_order(client, payment):
+def get_payment_order(client, payment):
     return client.get(f"/orders/{payment['orderId']}")
 
 
 def get_stored_payment(client, payment):
     """Read the payment through its order, which does not ask the provider."""
-    return next(each for each in get_order(client, payment)["payments"] if each["id"] == payment["id"])
+    return next(each for each in get_payment_order(client, payment)["payments"] if each["id"] == payment["id"])
