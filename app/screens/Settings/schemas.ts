@@ -22,7 +22,7 @@ export const SCALE_LABEL_LAYOUTS = [
   'FWWWWWWNNNNNEEEEEC',
 ] as const satisfies ScaleLabelLayout[];
 
-export const profileSchema = storeSetupSchema.extend({ edition: z.enum(EDITIONS) });
+export const profileSchema = storeSetupSchema.omit({ ownerName: true }).extend({ edition: z.enum(EDITIONS) });
 
 export const receiptSchema = z.object({
   receiptHeader: buildTextSchema(MAX_RECEIPT_TEXT_LENGTH),
