@@ -4,7 +4,7 @@ export const checkout = {
   uncategorized: 'No category',
   pay: 'Pay',
   payAmount: 'Pay {{amount}}',
-  addToCart: 'Add to cart',
+  addLine: 'Add to cart',
   validTo: 'Valid until {{date}}',
   header: {
     member: 'Member',

@@ -7,7 +7,7 @@ export const checkout: ChineseTranslation<typeof source> = {
   uncategorized: '未分类',
   pay: '收款',
   payAmount: '收款 {{amount}}',
-  addToCart: '加入购物车',
+  addLine: '加入购物车',
   validTo: '{{date}}到期',
   header: {
     member: '会员',

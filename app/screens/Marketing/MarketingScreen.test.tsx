@@ -45,7 +45,17 @@ describe('the Marketing tab', () => {
 });
 
 describe('card plans', () => {
-  it('previews the price per visit and saves the covered items', async () => {
+  it('previews the price per visit', async () => {
+    const { fillField, pressControl } = await renderScreen({ route: { name: 'CardPlanEdit' } });
+    await pressControl('button', 'Visit card');
+
+    await fillField('Price', '300');
+    await fillField('Visits', '10');
+
+    expect(screen.getByText('10 visits at ¥30 each')).toBeOnTheScreen();
+  });
+
+  it('saves a visit card with its covered items', async () => {
     const server = serveCatalog({ products: [buildProduct({ name: 'Haircut', isService: true })] });
     server.on('POST /card-plans', buildCardPlan());
     const { fillField, pressControl } = await renderScreen({ server, route: { name: 'CardPlanEdit' } });
@@ -53,7 +63,6 @@ describe('card plans', () => {
     await fillField('Name', 'Ten cuts');
     await fillField('Price', '300');
     await fillField('Visits', '10');
-    expect(screen.getByText('10 visits at ¥30 each')).toBeOnTheScreen();
 
     await pressControl('button', 'Covered items');
     await pressControl('checkbox', 'Haircut');
@@ -134,12 +143,19 @@ describe('coupons', () => {
   });
 });
 
-it('previews and saves a points rate', async () => {
+it('previews the points of a rate', async () => {
+  const { fillField } = await renderScreen({ route: { name: 'PointsRules' } });
+
+  await fillField('Points per ¥1', '0.125');
+
+  expect(screen.getByText('12 points')).toBeOnTheScreen();
+});
+
+it('saves a points rate', async () => {
   const server = new StandInServer().on('PATCH /stores/current', buildSession().store);
   const { fillField, pressControl } = await renderScreen({ server, route: { name: 'PointsRules' } });
 
   await fillField('Points per ¥1', '0.125');
-  expect(screen.getByText('12 points')).toBeOnTheScreen();
   await pressControl('button', 'Save');
 
   expect(getBodies(server, 'PATCH /stores/current')).toEqual([{ pointsPerYuan: '0.125' }]);

@@ -2,36 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type BalanceReturnOutput, useGetBalanceReturnQuery } from '@/api';
-import {
-  AmountDisplay,
-  BottomSheet,
-  Button,
-  Card,
-  DetailRow,
-  ListSkeleton,
-  Notice,
-  QueryView,
-  Text,
-} from '@/components';
+import { AmountDisplay, BottomSheet, Button, ListSkeleton, Notice, QueryView, Text } from '@/components';
 import { type PrintResult, usePrinter } from '@/hardware';
 import { useSession } from '@/store';
 import { formatDateTime } from '@/utils/dates';
-import { formatMoney } from '@/utils/money';
 
-export function BalanceReturnCalculation({ balanceCents, bonusCents }: { balanceCents: number; bonusCents: number }) {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <DetailRow label={t('members.detail.balance')} value={formatMoney(balanceCents)} />
-      <DetailRow label={t('members.balanceReturn.bonus')} value={formatMoney(-bonusCents)} />
-      <DetailRow
-        label={t('members.balanceReturn.refundable')}
-        value={formatMoney(balanceCents - bonusCents)}
-        isEmphasized
-      />
-    </Card>
-  );
-}
+import { BalanceReturnCalculation } from './BalanceReturnCalculation';
 
 interface ReceiptSheetProps {
   balanceReturnId: string;

@@ -7,7 +7,8 @@ import { useClientRef } from '@/store';
 import { formatMoney, formatYuan, parseMoney } from '@/utils/money';
 
 import { AmountInput } from './AmountInput';
-import { BalanceReturnCalculation, BalanceReturnReceiptSheet } from './BalanceReturnReceiptSheet';
+import { BalanceReturnCalculation } from './BalanceReturnCalculation';
+import { BalanceReturnReceiptSheet } from './BalanceReturnReceiptSheet';
 import type { MemberSheetProps } from './types';
 
 const PAYOUT_METHODS: PayoutMethod[] = ['cash', 'external'];

@@ -163,15 +163,23 @@ describe('points and cards', () => {
     expect(second?.body).toEqual(first?.body);
   });
 
-  it('exchanges points only for a coupon that the member can afford', async () => {
+  it('shows the points that are missing for a coupon', async () => {
+    const server = serveMember({ points: 500 }).on('GET /coupons', buildPage([buildCoupon({ pointsCost: 800 })]));
+    const { pressButton } = await renderDetail({ server });
+
+    await pressButton('Exchange points for a coupon');
+
+    expect(await screen.findByText('300 more points needed')).toBeOnTheScreen();
+  });
+
+  it('exchanges points for a coupon that the member can afford', async () => {
     const coupons = [buildCoupon({ pointsCost: 300 }), buildCoupon({ id: 'large', name: 'Large', pointsCost: 800 })];
     const route = 'POST /members/:id/coupon-exchanges';
     const server = serveMember({ points: 500 }).on('GET /coupons', buildPage(coupons)).on(route, { points: 200 });
     const { pressButton, user } = await renderDetail({ server });
     await pressButton('Exchange points for a coupon');
-    expect(await screen.findByText('300 more points needed')).toBeOnTheScreen();
 
-    await user.press(screen.getByRole('radio', { name: /10 off 50/ }));
+    await user.press(await screen.findByRole('radio', { name: /10 off 50/ }));
     await pressButton('Exchange');
 
     expect(server.getRequests(route)).toMatchObject([{ body: { couponId: 'coupon-1' } }]);

@@ -59,7 +59,7 @@ export function MemberDetailScreen({ navigation, route }: StackScreenProps<'Memb
         )}
         <LedgerSection memberId={memberId} query={ledgerQuery} />
         <MoreActions member={member} onOpenSheet={setOpenSheetName} />
-        {OpenSheet && <OpenSheet isVisible member={member} onClose={() => setOpenSheetName(null)} />}
+        {OpenSheet && <OpenSheet member={member} onClose={() => setOpenSheetName(null)} />}
       </>
     );
   }

@@ -14,11 +14,7 @@ import { TopUpTile } from './TopUpTile';
 import type { MemberSheetProps } from './types';
 
 /** Chooses a plan or an amount, and then opens the Payment screen. */
-export function TopUpSheet({ isVisible, ...props }: MemberSheetProps & { isVisible: boolean }) {
-  return isVisible ? <OpenTopUpSheet {...props} /> : null;
-}
-
-function OpenTopUpSheet({ member, onClose }: MemberSheetProps) {
+export function TopUpSheet({ member, onClose }: MemberSheetProps) {
   const { t, i18n } = useTranslation();
   const plansQuery = useCardPlans();
   const campaignsQuery = useCurrentCampaigns();

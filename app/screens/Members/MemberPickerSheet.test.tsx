@@ -10,7 +10,7 @@ const member = buildMember({ coupons: [buildMemberCoupon()] });
 async function renderPicker() {
   const server = new StandInServer().on('GET /members', buildPage([buildMember()])).on('GET /members/:id', member);
   const onSelect = jest.fn();
-  const { user } = await renderComponent(<MemberPickerSheet isVisible onClose={jest.fn()} onSelect={onSelect} />, {
+  const { user } = await renderComponent(<MemberPickerSheet onClose={jest.fn()} onSelect={onSelect} />, {
     server,
   });
 

@@ -2,24 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type MemberDetailOutput, useLazyGetMemberQuery } from '@/api';
-import { BottomSheet, type SheetVisibility, SubmitButton } from '@/components';
+import { BottomSheet, SubmitButton } from '@/components';
 import { AddMemberSheet } from '@/screens/MemberEdit/AddMemberSheet';
 
 import { MemberResults } from './MemberResults';
 import { MemberRow } from './MemberRow';
 import { MemberSearchBox } from './MemberSearchBox';
 
-interface MemberPickerSheetProps extends SheetVisibility {
+interface MemberPickerSheetProps {
   initialSearch?: string;
+  onClose: () => void;
   onSelect: (member: MemberDetailOutput) => void;
 }
 
 /** Finds, scans or adds a member. Calls `onClose` and then `onSelect`, with the member's current cards and coupons. */
-export function MemberPickerSheet({ isVisible, ...props }: MemberPickerSheetProps) {
-  return isVisible ? <OpenMemberPickerSheet {...props} /> : null;
-}
-
-function OpenMemberPickerSheet({ initialSearch = '', onClose, onSelect }: Omit<MemberPickerSheetProps, 'isVisible'>) {
+export function MemberPickerSheet({ initialSearch = '', onClose, onSelect }: MemberPickerSheetProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState(initialSearch);
   const [isAdding, setIsAdding] = useState(false);

@@ -49,14 +49,15 @@ export function MemberRow({ member, canChange }: { member: MemberDetailOutput | 
           />
         )
       )}
-      <MemberPickerSheet
-        isVisible={isPicking}
-        onClose={() => setIsPicking(false)}
-        onSelect={(selected) => {
-          setIsPicking(false);
-          dispatch(memberAttached(selected));
-        }}
-      />
+      {isPicking && (
+        <MemberPickerSheet
+          onClose={() => setIsPicking(false)}
+          onSelect={(selected) => {
+            setIsPicking(false);
+            dispatch(memberAttached(selected));
+          }}
+        />
+      )}
     </>
   );
 }

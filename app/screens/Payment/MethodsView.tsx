@@ -93,7 +93,7 @@ export function MethodsView({ flow }: { flow: PaymentFlowState }) {
             balanceCents={bill.member.balanceCents}
             onTopUp={() => setSheet('topUp')}
           />
-          <TopUpSheet isVisible={sheet === 'topUp'} onClose={closeSheet} member={bill.member} />
+          {sheet === 'topUp' && <TopUpSheet onClose={closeSheet} member={bill.member} />}
         </>
       )}
     </Screen>

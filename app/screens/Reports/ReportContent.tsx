@@ -5,14 +5,19 @@ import { Button, Grid, MessageView, MetricTile, type DateRange } from '@/compone
 import { useAppNavigation } from '@/navigation';
 
 import { MethodShares } from './MethodShares';
-import { buildDetailSections, buildKeyFigures, hasActivity, type ReportLink } from './reportSections';
+import {
+  buildDetailSections,
+  buildKeyFigures,
+  buildMemberSection,
+  hasActivity,
+  type ReportLink,
+} from './reportSections';
 import { RevenueCard } from './RevenueCard';
 import { SummarySections } from './SummarySections';
 
 export function ReportContent({ report, range }: { report: ReportOutput; range: DateRange }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const sections = buildDetailSections(report, t);
 
   function openLink(link: ReportLink) {
     if ('orders' in link) {
@@ -26,7 +31,6 @@ export function ReportContent({ report, range }: { report: ReportOutput; range: 
 
   if (!hasActivity(report)) {
     const hasOutstandingMoney = report.outstandingDebtCents > 0 || report.outstandingBalanceCents > 0;
-    const memberSections = sections.filter((section) => section.title === t('reports.members'));
     return (
       <>
         <MessageView icon="chart-bar" title={t('reports.empty.title')}>
@@ -35,7 +39,7 @@ export function ReportContent({ report, range }: { report: ReportOutput; range: 
             onPress={() => navigation.navigate('Tabs', { screen: 'Checkout' })}
           />
         </MessageView>
-        {hasOutstandingMoney && <SummarySections sections={memberSections} onLinkPress={openLink} />}
+        {hasOutstandingMoney && <SummarySections sections={[buildMemberSection(report, t)]} onLinkPress={openLink} />}
       </>
     );
   }
@@ -51,7 +55,7 @@ export function ReportContent({ report, range }: { report: ReportOutput; range: 
       {report.revenueByMethod.length > 0 && (
         <MethodShares amounts={report.revenueByMethod} onMethodPress={(method) => openLink({ orders: { method } })} />
       )}
-      <SummarySections sections={sections} onLinkPress={openLink} />
+      <SummarySections sections={buildDetailSections(report, t)} onLinkPress={openLink} />
     </>
   );
 }

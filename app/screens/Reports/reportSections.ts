@@ -64,6 +64,10 @@ function buildMemberRows(report: ReportOutput, t: TFunction): ReportRow[] {
   ];
 }
 
+export function buildMemberSection(report: ReportOutput, t: TFunction): ReportSection {
+  return { title: t('reports.members'), rows: buildMemberRows(report, t) };
+}
+
 function buildReductionRows(report: ReportOutput, t: TFunction): ReportRow[] {
   const couponCount = t('reports.couponCount', { count: report.couponCount });
   return [
@@ -114,7 +118,7 @@ export function buildDetailSections(report: ReportOutput, t: TFunction): ReportS
       rows: [...receivedRows, buildAmountRow(t('reports.total'), report.receivedCents, { orders: {} })],
     },
     { title: t('reports.topProducts'), rows: productRows },
-    { title: t('reports.members'), rows: buildMemberRows(report, t) },
+    buildMemberSection(report, t),
     { title: t('reports.reductions'), rows: buildReductionRows(report, t) },
     { title: t('reports.profit'), rows: buildProfitRows(report, t) },
     { title: t('reports.byClerk'), rows: buildClerkRows(report, t) },

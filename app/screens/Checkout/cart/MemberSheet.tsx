@@ -61,7 +61,6 @@ export function MemberSheet({ onClose }: { onClose: () => void }) {
   if (step === 'picker' || !member) {
     return (
       <MemberPickerSheet
-        isVisible
         initialSearch={member ? '' : licencePlate}
         onClose={onClose}
         onSelect={(selected) => {
@@ -72,7 +71,7 @@ export function MemberSheet({ onClose }: { onClose: () => void }) {
     );
   }
   if (step === 'topUp') {
-    return <TopUpSheet isVisible member={member} onClose={onClose} />;
+    return <TopUpSheet member={member} onClose={onClose} />;
   }
   return (
     <BottomSheet isVisible title={t('checkout.member.title')} onClose={onClose}>

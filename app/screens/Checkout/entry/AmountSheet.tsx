@@ -32,7 +32,7 @@ export function AmountSheet({ onClose, onPay }: { onClose: () => void; onPay: ()
         <Row>
           <Button
             variant="secondary"
-            label={t('checkout.addToCart')}
+            label={t('checkout.addLine')}
             isDisabled={!amountCents}
             onPress={addAmount}
             style={styles.button}

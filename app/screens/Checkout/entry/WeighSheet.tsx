@@ -77,7 +77,7 @@ export function WeighSheet({
             />
           )}
           <Button
-            label={confirmLabel ?? t('checkout.addToCart')}
+            label={confirmLabel ?? t('checkout.addLine')}
             isDisabled={qtyThousandths === 0}
             onPress={() => {
               onClose();
