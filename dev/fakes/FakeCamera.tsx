@@ -7,8 +7,8 @@ import { buildPickedFile } from './FakePicker';
 import { Observable } from './Observable';
 
 const styles = StyleSheet.create({
-  picture: { backgroundColor: '#2B2A2E' },
-  lit: { backgroundColor: '#55524D' },
+  picture: { backgroundColor: '#4A4850' },
+  lit: { backgroundColor: '#6E6A63' },
 });
 
 function createScannerView(camera: FakeCamera): Camera['View'] {

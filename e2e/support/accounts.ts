@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import type { Permission, Session } from '@/api';
 
 import { ApiClient } from './ApiClient';
@@ -10,12 +12,9 @@ export interface Account extends Session {
 
 export type StoreInput = Partial<Pick<Session['store'], 'name' | 'industry' | 'edition'>>;
 
-let phoneNumberCount = 0;
-
-/** Returns a mobile number that this worker's database has not seen. */
+/** The number is random, so that workers and runs can share a database. */
 export function generatePhoneNumber(): string {
-  phoneNumberCount += 1;
-  return String(17_700_000_000 + phoneNumberCount);
+  return String(17_000_000_000 + randomInt(1_000_000_000));
 }
 
 async function signIn(baseUrl: string, phone: string): Promise<ApiClient> {
@@ -23,7 +22,7 @@ async function signIn(baseUrl: string, phone: string): Promise<ApiClient> {
   return new ApiClient(baseUrl, token);
 }
 
-async function loadAccount(baseUrl: string, phoneNumber: string): Promise<Account> {
+export async function loadAccount(baseUrl: string, phoneNumber: string): Promise<Account> {
   const api = await signIn(baseUrl, phoneNumber);
   return { ...(await api.get<Session>('/auth/session')), phoneNumber, api };
 }
