@@ -21,7 +21,7 @@ MEMBER_NAMES = [
     "许文博",
     "何秀兰",
 ]
-TOPUP_TIERS_YUAN = [(100, 10), (300, 40), (500, 80), (1000, 200)]
+TOPUP_TIERS_YUAN = [(100, 10), (300, 40), (500, 80), (1000, 200), (2000, 500)]
 
 
 def create_members(owner: DemoClient, store: DemoStore, products: list[Resource], today: date) -> list[Resource]:
@@ -47,7 +47,7 @@ def create_members(owner: DemoClient, store: DemoStore, products: list[Resource]
         for price, bonus in TOPUP_TIERS_YUAN
     ]
     for index, member in enumerate(members[1::2]):
-        sell_plan(owner, member, topup_plans[-1 - index % 2])
+        sell_plan(owner, member, topup_plans[3 - index % 2])
     discount_plan = owner.post(
         "/card-plans", type="discount", name="银卡", priceCents=2900, discountPct=5, validDays=365
     )
@@ -88,7 +88,7 @@ def create_coupons(owner: DemoClient, today: date) -> None:
         "/coupons", name="满50减10", kind="amount_off", value=1000, minSpendCents=5000, totalQty=30, **validity
     )
     owner.post(f"/coupons/{coupon['id']}/issues", filter="all")
-    owner.post(
+    reward = owner.post(
         "/coupons",
         name="老客回馈券",
         kind="percent_off",
@@ -98,6 +98,7 @@ def create_coupons(owner: DemoClient, today: date) -> None:
         pointsCost=100,
         **validity,
     )
+    owner.post(f"/coupons/{reward['id']}/issues", filter="has_balance")
 
 
 def create_campaigns(owner: DemoClient, today: date) -> None:

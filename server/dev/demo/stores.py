@@ -54,7 +54,7 @@ FRUIT_STORE = DemoStore(
         DemoProduct("贵妃芒", "热带", 1980, "kg", "🥭", "80"),
         DemoProduct("车厘子", "浆果", 8900, "盒", "🍒", "44"),
         DemoProduct("云南蓝莓", "浆果", 1590, "盒", "🫐", "96"),
-        DemoProduct("水蜜桃", "时令", 2360, "kg", "🍑", "60"),
+        DemoProduct("水蜜桃", "时令", 2360, "kg", "🍑", "46"),
         DemoProduct("猕猴桃", "时令", 390, "个", "🥝", "240"),
         DemoProduct("金钻凤梨", "热带", 1880, "个", "🍍", "48"),
         DemoProduct("库尔勒香梨", "时令", 1380, "kg", "🍐", "85"),
