@@ -1,6 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { memo, useContext } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -42,7 +42,15 @@ export const OverlayLayer = memo(function OverlayLayerView({ layer, isTop, onRem
         coverScreen={false}
         deviceWidth={frame.width}
         deviceHeight={frame.height}
-        backdropColor={colors.backdrop}
+        // The library's own backdrop is an unlabelled stop for screen readers, which close a layer from inside it.
+        customBackdrop={
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+          />
+        }
         backdropOpacity={colorScheme === 'dark' ? 0.7 : 0.45}
         animationIn={isSliding ? 'slideInUp' : 'fadeIn'}
         animationOut={isSliding ? 'slideOutDown' : 'fadeOut'}
@@ -51,7 +59,6 @@ export const OverlayLayer = memo(function OverlayLayerView({ layer, isTop, onRem
         backdropTransitionInTiming={ANIMATION_MS}
         backdropTransitionOutTiming={ANIMATION_MS}
         useNativeDriver
-        onBackdropPress={onClose}
         // The library consumes the back button whenever it is visible, so a suspended layer passes it on.
         onBackButtonPress={isSuspended ? () => navigationContainer?.goBack() : onClose}
         onModalHide={() => {
@@ -75,6 +82,7 @@ export const OverlayLayer = memo(function OverlayLayerView({ layer, isTop, onRem
 const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
   suspended: { display: 'none' },
+  backdrop: { flex: 1 },
   modal: { margin: 0 },
   content: { flex: 1, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },

@@ -1,8 +1,9 @@
 import { Fragment, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { type AccessibilityActionEvent, type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 
-import { Text, Touchable } from '@/components';
+import { Text } from '@/components';
 import { useTheme } from '@/config/theme';
 import { fontFamilies, typography } from '@/config/typography';
 import { formatMoney } from '@/utils/money';
@@ -21,28 +22,46 @@ interface RevenueChartProps {
   bars: ChartBar[];
 }
 
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Bars are too narrow to be separate touch targets, so the whole plot is one slider. */
 export function RevenueChart({ bars }: RevenueChartProps) {
+  const { t } = useTranslation();
   const [width, setWidth] = useState(0);
-  const [pressedLabel, setPressedLabel] = useState<string>();
-  const selectedBar = bars.find((bar) => bar.label === pressedLabel) ?? bars.filter((bar) => bar.amountCents).pop();
+  const [selectedLabel, setSelectedLabel] = useState<string>();
+  const selectedBar = bars.find((bar) => bar.label === selectedLabel) ?? bars.filter((bar) => bar.amountCents).pop();
+
+  function selectBar(index: number) {
+    setSelectedLabel(bars[Math.min(Math.max(index, 0), bars.length - 1)]?.label);
+  }
+
+  function selectTouchedBar({ nativeEvent }: GestureResponderEvent) {
+    selectBar(Math.floor((nativeEvent.locationX / (width - AXIS_WIDTH)) * bars.length));
+  }
+
+  function selectAdjacentBar({ nativeEvent }: AccessibilityActionEvent) {
+    selectBar(bars.findIndex((bar) => bar === selectedBar) + (nativeEvent.actionName === 'increment' ? 1 : -1));
+  }
 
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-      <Text variant="caption" weight="bold" align="right" aria-live="polite">
+      <Text variant="caption" weight="bold" align="right">
         {selectedBar ? describeBar(selectedBar) : ' '}
       </Text>
       <View style={styles.plot}>
         {width > AXIS_WIDTH && <BarPlot bars={bars} selectedBar={selectedBar} width={width} />}
-        <View style={styles.touchColumns}>
-          {bars.map((bar) => (
-            <Touchable
-              key={bar.label}
-              aria-label={describeBar(bar)}
-              onPress={() => setPressedLabel(bar.label)}
-              style={styles.touchColumn}
-            />
-          ))}
-        </View>
+        <View
+          accessible
+          role="slider"
+          aria-label={t('reports.revenue')}
+          aria-valuetext={selectedBar && describeBar(selectedBar)}
+          accessibilityActions={ADJUST_ACTIONS}
+          onAccessibilityAction={selectAdjacentBar}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={selectTouchedBar}
+          onResponderMove={selectTouchedBar}
+          style={styles.touchArea}
+        />
       </View>
     </View>
   );
@@ -102,6 +121,5 @@ function BarPlot({ bars, selectedBar, width }: RevenueChartProps & { selectedBar
 
 const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT },
-  touchColumns: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, right: 0, flexDirection: 'row' },
-  touchColumn: { flex: 1 },
+  touchArea: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, right: 0 },
 });
