@@ -10,7 +10,7 @@ export { Notice } from './feedback/Notice';
 export { ProgressBar } from './feedback/ProgressBar';
 export { QueryView } from './feedback/QueryView';
 export { SectionNote } from './feedback/SectionNote';
-export { ListSkeleton, Skeleton } from './feedback/Skeleton';
+export { CardSkeleton, ListSkeleton, Skeleton } from './feedback/Skeleton';
 export { ErrorMessageContext, ErrorNotice, ErrorView, MessageView, NoResultsView } from './feedback/states';
 export { ErrorText, FieldFrame } from './forms/FieldFrame';
 export { AmountField, DateField, SelectField, SwitchField, TextField, type FieldBinding } from './forms/fields';

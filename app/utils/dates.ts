@@ -63,3 +63,10 @@ export function formatMonthDay(date: StoreDate, language: string): string {
 export function formatDate(date: StoreDate, language: string): string {
   return dayjs.utc(date).format(language.startsWith('zh') ? 'YYYY年M月D日' : 'MMM D, YYYY');
 }
+
+/** `Jan 7 18:20`, with the year when it is not that of `now`. */
+export function formatTimestamp(instant: Instant, now: Instant, language: string): string {
+  const date = getStoreDate(instant);
+  const isThisYear = date.startsWith(getStoreDate(now).slice(0, 'YYYY'.length));
+  return `${(isThisYear ? formatMonthDay : formatDate)(date, language)} ${formatTime(instant)}`;
+}

@@ -45,9 +45,13 @@ export const noteSchema = buildTextSchema(MAX_NOTE_LENGTH);
 export const reasonSchema = noteSchema.min(1, 'common.validation.required');
 
 /** Converts typed yuan to fen. */
-export const amountSchema = buildParsedSchema(parseMoney, 'common.validation.amount');
+export const amountSchema = z
+  .string()
+  .trim()
+  .min(1, 'common.validation.required')
+  .pipe(buildParsedSchema(parseMoney, 'common.validation.amount'));
 
-export const positiveAmountSchema = buildParsedSchema((text) => parseMoney(text) || null, 'common.validation.amount');
+export const positiveAmountSchema = amountSchema.refine((cents) => cents > 0, 'common.validation.amount');
 
 /** For a hidden field: converts any text to `value`. */
 export function ignoreField<Value>(value: Value) {

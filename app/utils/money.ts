@@ -21,9 +21,9 @@ export function formatSignedMoney(cents: number): string {
   return `${cents > 0 ? '+' : ''}${formatMoney(cents)}`;
 }
 
-/** Like `formatMoney`, without trailing zeros: 5000 becomes `¥50`. */
+/** Like `formatMoney`, without the decimals of whole yuan: 5000 becomes `¥50`. */
 export function formatShortMoney(cents: number): string {
-  return trimTrailingZeros(formatMoney(cents));
+  return formatMoney(cents).replace(/\.00$/, '');
 }
 
 /** Parses typed yuan into fen. Returns null unless `text` has at most 2 decimals and is in 0..MAX_AMOUNT_CENTS. */

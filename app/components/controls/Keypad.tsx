@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, sizes, spacing } from '@/config/theme';
+import { useWindowClass } from '@/config/useWindowClass';
 
 import { applyKey, BACKSPACE_KEY, type KeypadFormat } from './keypadInput';
 import { Icon } from '../primitives/Icon';
@@ -15,7 +16,6 @@ const KEY_ROWS = [
   ['7', '8', '9'],
   ['.', '0', BACKSPACE_KEY],
 ];
-const SHORT_SCREEN_HEIGHT = 720;
 
 interface KeypadProps extends Partial<KeypadFormat> {
   value: string;
@@ -25,7 +25,7 @@ interface KeypadProps extends Partial<KeypadFormat> {
 export function Keypad({ value, onChange, decimalPlaces = 2, maxIntegerDigits = 7 }: KeypadProps) {
   const { t } = useTranslation();
   const controlBackground = useControlBackground();
-  const height = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? sizes.touchTarget : sizes.button;
+  const height = useWindowClass().isShort ? sizes.touchTarget : sizes.button;
   const keyLabels: Record<string, string> = { '.': t('common.decimalPoint'), [BACKSPACE_KEY]: t('common.backspace') };
   return (
     <View style={styles.keypad}>

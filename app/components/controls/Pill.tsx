@@ -110,7 +110,7 @@ export function PillSelect<Value>({ options, value, onChange, children }: PillSe
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
     minHeight: sizes.pill,
     borderRadius: radius.round,

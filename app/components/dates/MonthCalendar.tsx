@@ -84,7 +84,6 @@ function Day({
 }
 
 export function MonthCalendar(props: MonthCalendarProps) {
-  const { colors } = useTheme();
   const [month, setMonth] = useState(() => getStartOfMonth(props.selection?.to ?? getStoreDate(Date.now())));
   return (
     <View style={styles.calendar}>
@@ -94,7 +93,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
         firstDay={1}
         hideExtraDays
         customHeader={EmptyHeader}
-        theme={{ calendarBackground: colors.sheet, weekVerticalMargin: 1 }}
+        theme={{ calendarBackground: 'transparent', weekVerticalMargin: 1 }}
         style={styles.days}
         dayComponent={({ date }) => date && <Day date={date.dateString} {...props} />}
       />

@@ -9,6 +9,16 @@ export function Skeleton({ width = '100%', height = 12 }: { width?: DimensionVal
   return <View style={[useStyles().block, { width, height }]} />;
 }
 
+/** A card with a caption and a figure. */
+export function CardSkeleton({ height }: { height: number }) {
+  return (
+    <Card style={[useStyles().list, { height }]}>
+      <Skeleton width="40%" height={10} />
+      <Skeleton width="65%" height={20} />
+    </Card>
+  );
+}
+
 export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();

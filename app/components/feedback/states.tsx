@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@/config/theme';
+import { useWindowClass } from '@/config/useWindowClass';
 
 import { ConnectionContext } from './connection';
 import { Notice } from './Notice';
@@ -25,10 +26,11 @@ interface MessageViewProps {
 
 /** An empty, failed or denied state. */
 export function MessageView({ icon, tone, title, message, children }: MessageViewProps) {
+  const { isShort } = useWindowClass();
   return (
-    <View style={styles.view}>
-      <IconCircle icon={icon} tone={tone} size={104} />
-      <Text role="heading" variant="heading" align="center" style={styles.title}>
+    <View style={[styles.view, isShort && styles.shortView]}>
+      <IconCircle icon={icon} tone={tone} size={isShort ? 64 : 104} />
+      <Text role="heading" variant={isShort ? 'large' : 'heading'} align="center" style={!isShort && styles.title}>
         {title}
       </Text>
       {!!message && (
@@ -102,6 +104,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  shortView: { paddingHorizontal: spacing.gap, paddingVertical: spacing.gap },
   title: { marginTop: spacing.md },
   actions: { minWidth: 240, marginTop: spacing.md, gap: spacing.gap },
 });

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,9 @@ import { KeyboardAvoider } from './KeyboardAvoider';
 import { usePullToRefresh } from './usePullToRefresh';
 import { OfflineBanner } from '../feedback/connection';
 import { FormScrollView } from '../forms/FormScrollView';
+
+/** The height of the bottom inset that a Screen's list scrolls under, and so must add to its end. */
+export const ScrollEndInsetContext = createContext(0);
 
 interface ScreenProps {
   header?: ReactNode;
@@ -34,11 +37,13 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const footerInset = footer ? bottomInset : 0;
+  const scrollEndInset = bottomInset - footerInset;
   const refreshProps = usePullToRefresh(onRefresh);
 
   return (
-    <KeyboardAvoider bottomInset={bottomInset} style={styles.screen}>
-      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
+    <KeyboardAvoider bottomInset={footerInset} style={styles.screen}>
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: footerInset }]}>
         <View style={styles.header}>
           {header}
           {hasOfflineBanner && <OfflineBanner />}
@@ -46,12 +51,18 @@ export function Screen({
         {isScrollable ? (
           <FormScrollView
             refreshControl={refreshProps && <RefreshControl {...refreshProps} />}
-            contentContainerStyle={[styles.content, styles.scrollContent, !footer && styles.scrollEnd]}
+            contentContainerStyle={[
+              styles.content,
+              styles.scrollContent,
+              !footer && { paddingBottom: scrollEndInset + spacing.page },
+            ]}
           >
             {children}
           </FormScrollView>
         ) : (
-          <View style={[styles.content, styles.fill]}>{children}</View>
+          <View style={[styles.content, styles.fill]}>
+            <ScrollEndInsetContext value={scrollEndInset}>{children}</ScrollEndInsetContext>
+          </View>
         )}
         {!!footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </View>
@@ -65,6 +76,5 @@ const useStyles = makeStyles(({ colors }) => ({
   header: { paddingHorizontal: spacing.page, paddingBottom: spacing.gap, gap: spacing.gap },
   content: { paddingHorizontal: spacing.page, gap: spacing.gap },
   scrollContent: { flexGrow: 1 },
-  scrollEnd: { paddingBottom: spacing.page },
   footer: { paddingVertical: spacing.md },
 }));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,17 +15,17 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
-/** The large title of a tab. */
+/** The large title of a tab. An empty `subtitle` keeps its line, so that the page stays still while one loads. */
 export function PageHeader({ title, subtitle, children }: HeaderProps & { subtitle?: string }) {
   return (
     <Row style={styles.page}>
       <View style={styles.pageTitle}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1}>
           {title}
         </Text>
-        {!!subtitle && (
+        {subtitle !== undefined && (
           <Text variant="caption" color="muted" numberOfLines={1} style={styles.pageSubtitle}>
-            {subtitle}
+            {subtitle || '\u00A0'}
           </Text>
         )}
       </View>
@@ -43,6 +43,8 @@ export function StackHeader({
 }: HeaderProps & { onBack?: () => void; hasBack?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Equal sides center the title; actions that are wider than their side move it left instead of overlapping it.
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <Row style={styles.stack}>
       <View style={styles.stackSide}>
@@ -55,7 +57,11 @@ export function StackHeader({
       <Text role="heading" variant="large" numberOfLines={1} style={styles.stackTitle}>
         {title}
       </Text>
-      <View style={[styles.stackSide, styles.stackActions]}>{children}</View>
+      <View style={[styles.stackSide, styles.stackEnd, { minWidth: Math.max(sizes.touchTarget, actionsWidth) }]}>
+        <Row gap={spacing.xs} onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}>
+          {children}
+        </Row>
+      </View>
     </Row>
   );
 }
@@ -84,7 +90,7 @@ const styles = StyleSheet.create({
   pageActions: { maxWidth: '100%' },
   stack: { minHeight: 48 },
   stackSide: { flex: 1, minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  stackActions: { justifyContent: 'flex-end', gap: spacing.xs },
+  stackEnd: { justifyContent: 'flex-end' },
   stackTitle: { flexShrink: 1 },
   back: { marginLeft: -spacing.md },
   section: { paddingTop: spacing.gap, paddingHorizontal: spacing.xs },

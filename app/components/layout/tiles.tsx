@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing, type ColorName, type Tone, useTheme } from '@/config/theme';
+import { useWindowClass } from '@/config/useWindowClass';
 
 import { Card } from './Card';
 import type { IconName } from '../primitives/Icon';
@@ -19,17 +20,19 @@ interface ActionTileProps {
 
 export function ActionTile({ icon, tone, title, subtitle, isDisabled, isLoading, onPress }: ActionTileProps) {
   const { colors } = useTheme();
+  const { isNarrow } = useWindowClass();
   return (
     <Card isDisabled={isDisabled} onPress={onPress} style={styles.action}>
       {isLoading ? (
         <ActivityIndicator color={colors.text} style={styles.spinner} />
       ) : (
-        <IconCircle icon={icon} tone={tone} />
+        !isNarrow && <IconCircle icon={icon} tone={tone} />
       )}
       <View style={styles.actionText}>
         <Text weight="bold">{title}</Text>
         {!!subtitle && (
-          <Text variant="caption" color="muted">
+          // A disabled tile's subtitle gives the reason, which must stay legible when the tile is dimmed.
+          <Text variant="caption" color={isDisabled ? 'text' : 'muted'}>
             {subtitle}
           </Text>
         )}
@@ -49,7 +52,7 @@ interface MetricTileProps {
 export function MetricTile({ label, value, valueColor, caption, onPress }: MetricTileProps) {
   return (
     <Card onPress={onPress} style={styles.metric}>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
       <Text variant="large" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>

@@ -59,25 +59,27 @@ export function ListRow({
     <IsOnCardContext value>
       <OptionalTouchable style={[styles.row, !isInGroup && styles.card, style]} {...props}>
         {icon ? <IconSquare icon={icon} tone={isDestructive ? 'danger' : 'primary'} /> : leading}
-        <View style={styles.main}>
-          <View style={styles.titleLine}>
-            <Text weight="bold" color={isDestructive ? 'danger' : 'text'} numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
-            {badge}
-          </View>
-          {renderCaption(subtitle)}
-        </View>
-        {!!(value || detail) && (
-          <View style={styles.end}>
-            {!!value && (
-              <Text variant="large" color={valueColor} align="right">
-                {value}
+        <View style={styles.body}>
+          <View style={styles.main}>
+            <View style={styles.titleLine}>
+              <Text weight="bold" color={isDestructive ? 'danger' : 'text'} numberOfLines={3} style={styles.title}>
+                {title}
               </Text>
-            )}
-            {renderCaption(detail)}
+              {badge}
+            </View>
+            {renderCaption(subtitle)}
           </View>
-        )}
+          {!!(value || detail) && (
+            <View style={styles.end}>
+              {!!value && (
+                <Text variant="large" color={valueColor} align="right">
+                  {value}
+                </Text>
+              )}
+              {renderCaption(detail)}
+            </View>
+          )}
+        </View>
         {trailing}
         {hasChevron && <Icon name="chevron-right" size={20} color="muted" />}
       </OptionalTouchable>
@@ -142,10 +144,12 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
   },
-  main: { flex: 1, gap: 2 },
+  // A wide value moves below the title instead of leaving it less than its basis.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md, rowGap: 2 },
+  main: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   title: { flexShrink: 1 },
-  end: { maxWidth: '50%', alignItems: 'flex-end', gap: 2 },
+  end: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
   group: { backgroundColor: colors.card, borderRadius: radius.group },
   divider: { height: 1, marginHorizontal: 14, backgroundColor: colors.border },
 }));

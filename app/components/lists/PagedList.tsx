@@ -1,11 +1,12 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing, useTheme } from '@/config/theme';
 
 import { ListSkeleton } from '../feedback/Skeleton';
 import { ErrorNotice, ErrorView } from '../feedback/states';
+import { ScrollEndInsetContext } from '../layout/Screen';
 import { usePullToRefresh } from '../layout/usePullToRefresh';
 
 export interface PagedItems<Item> {
@@ -30,6 +31,7 @@ function Separator() {
 export function PagedList<Item>({ list, emptyView, ...props }: PagedListProps<Item>) {
   const { colors } = useTheme();
   const { items, isLoading, isLoadingMore, error, refetch, loadMore } = list;
+  const paddingBottom = useContext(ScrollEndInsetContext);
   const refreshProps = usePullToRefresh(refetch);
 
   function renderPlaceholder() {
@@ -47,6 +49,7 @@ export function PagedList<Item>({ list, emptyView, ...props }: PagedListProps<It
       showsVerticalScrollIndicator={false}
       // New rows arrive at the top and must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
       ItemSeparatorComponent={Separator}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={
@@ -64,6 +67,8 @@ export function PagedList<Item>({ list, emptyView, ...props }: PagedListProps<It
 }
 
 const styles = StyleSheet.create({
+  // Lets an empty or error view center itself.
+  content: { flexGrow: 1 },
   separator: { height: spacing.gap },
   footer: { paddingVertical: spacing.gap },
 });

@@ -12,7 +12,10 @@ type AmountDisplayProps = ({ cents: number } | { typedText: string }) & { size?:
 /** The number of characters that fit a 360-point screen at full size. */
 const FULL_SIZE_LENGTH = 11;
 
-/** A screen's leading amount, with a smaller currency sign. `typedText` shows unfinished keypad input. */
+/**
+ * A screen's leading amount, with a smaller currency sign. `typedText` shows unfinished keypad input.
+ * It is larger than any scaled text, so it does not follow the font scale.
+ */
 export function AmountDisplay({ size = typography.amount.fontSize, color, ...amount }: AmountDisplayProps) {
   const text = 'cents' in amount ? formatMoney(amount.cents) : `¥${groupThousands(amount.typedText || '0')}`;
   const [sign, digits] = text.split('¥');
@@ -23,6 +26,7 @@ export function AmountDisplay({ size = typography.amount.fontSize, color, ...amo
       color={color}
       numberOfLines={1}
       adjustsFontSizeToFit
+      maxFontSizeMultiplier={1}
       style={{ fontSize, minHeight: size * 1.2 }}
     >
       <NativeText style={{ fontSize: fontSize * 0.55, letterSpacing: size / 16 }}>{sign}¥</NativeText>

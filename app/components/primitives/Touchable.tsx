@@ -21,5 +21,5 @@ export function Touchable({ isDisabled = false, style, ...props }: TouchableProp
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: 0.5 },
 });

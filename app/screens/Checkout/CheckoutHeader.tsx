@@ -7,6 +7,7 @@ import { useAppSelector, useIsOnline, usePermission, useSession } from '@/store'
 import { selectCartMember, selectHeldCarts } from '@/store/cart';
 
 const NARROW_WIDTH = 380;
+const MAX_MEMBER_PILL_WIDTH = 104;
 
 export type HeaderSheet = 'heldCarts' | 'amount' | 'member';
 
@@ -53,13 +54,12 @@ export const CheckoutHeader = memo(function CheckoutHeaderContent({
         variant={memberName ? 'tinted' : 'plain'}
         isIconOnly={excessLabelCount > 1}
         onPress={() => (isMemberUnavailable ? showToast(t('checkout.member.offline'), 'info') : onOpen('member'))}
-        style={[styles.member, isMemberUnavailable && styles.unavailable]}
+        style={[{ maxWidth: MAX_MEMBER_PILL_WIDTH * fontScale }, isMemberUnavailable && styles.unavailable]}
       />
     </PageHeader>
   );
 });
 
 const styles = StyleSheet.create({
-  member: { maxWidth: 104 },
   unavailable: { opacity: 0.45 },
 });

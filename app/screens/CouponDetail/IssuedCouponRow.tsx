@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { IssuedCouponOutput } from '@/api';
 import { Avatar, ListRow } from '@/components';
 import { useAppNavigation } from '@/navigation';
-import { formatTimestamp } from '@/screens/MemberLedger/ledgerText';
 import { formatMemberName } from '@/screens/Members/memberText';
+import { formatTimestamp } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 /** Opens the order of a redeemed coupon, or the holder of an unused one. */

@@ -34,13 +34,15 @@ export function PairedDeviceCard({ kind, name, isBluetoothOn, children }: Paired
     <Card role="group" aria-label={t(`devices.kinds.${kind}`)} style={styles.card}>
       <Row>
         <IconCircle icon={DEVICE_ICONS[kind]} tone={tone} />
-        <View style={styles.names}>
-          <Text weight="bold">{name}</Text>
-          <Text variant="caption" color="muted">
-            {t(`devices.kinds.${kind}`)}
-          </Text>
-        </View>
-        <Badge label={t(`devices.statuses.${status}`)} tone={tone} />
+        <Row style={styles.summary}>
+          <View style={styles.names}>
+            <Text weight="bold">{name}</Text>
+            <Text variant="caption" color="muted">
+              {t(`devices.kinds.${kind}`)}
+            </Text>
+          </View>
+          <Badge label={t(`devices.statuses.${status}`)} tone={tone} />
+        </Row>
         <IconButton
           icon="dots-vertical"
           color="muted"
@@ -62,5 +64,6 @@ export function PairedDeviceCard({ kind, name, isBluetoothOn, children }: Paired
 
 const styles = StyleSheet.create({
   card: { gap: spacing.gap },
-  names: { flex: 1, gap: 2, marginLeft: spacing.xs },
+  summary: { flex: 1, flexWrap: 'wrap', rowGap: spacing.xs, marginLeft: spacing.xs },
+  names: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -77,9 +77,9 @@ export function MarketingScreen({ navigation }: TabScreenProps<'Marketing'>) {
     );
   }
 
-  const amount = sales.data ? formatMoney(sales.data.monthSalesCents) : '–';
+  const subtitle = sales.data ? t('marketing.monthSales', { amount: formatMoney(sales.data.monthSalesCents) }) : '';
   const header = (
-    <PageHeader title={t('marketing.title')} subtitle={t('marketing.monthSales', { amount })}>
+    <PageHeader title={t('marketing.title')} subtitle={subtitle}>
       <Pill
         variant="filled"
         icon="plus"

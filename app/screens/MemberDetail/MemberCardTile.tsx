@@ -5,6 +5,7 @@ import type { MemberCardOutput } from '@/api';
 import { Badge, Card, ProgressBar, Row, Text, TextButton } from '@/components';
 import { makeStyles, radius, spacing } from '@/config/theme';
 import { usePermission } from '@/store';
+import { formatDate } from '@/utils/dates';
 import { formatDiscount } from '@/utils/money';
 
 const MAX_SEGMENT_COUNT = 20;
@@ -16,11 +17,13 @@ export function MemberCardTile({ card, onExtend }: { card: MemberCardOutput; onE
   const canExtend = usePermission('manageStore') && expiresAt !== null && ['active', 'expired'].includes(status);
   return (
     <Card style={styles.card}>
-      <Row gap={spacing.md}>
+      <Row gap={spacing.md} style={styles.header}>
         <View style={styles.terms}>
           <Text weight="bold">{name}</Text>
           <Text variant="caption" color="muted">
-            {expiresAt === null ? t('members.benefits.noExpiry') : t('members.benefits.expiresOn', { date: expiresAt })}
+            {expiresAt === null
+              ? t('members.benefits.noExpiry')
+              : t('members.benefits.expiresOn', { date: formatDate(expiresAt, i18n.language) })}
           </Text>
         </View>
         {canExtend && <TextButton label={t('members.extend.action')} onPress={onExtend} />}
@@ -58,7 +61,8 @@ function VisitMeter({ card: { name, visits, remainingVisits } }: { card: MemberC
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { gap: 10 },
-  terms: { flex: 1, gap: 2 },
+  header: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  terms: { flexGrow: 1, flexBasis: 160, gap: 2 },
   segment: { flex: 1, height: 6, borderRadius: radius.round, backgroundColor: colors.border },
   remainingSegment: { backgroundColor: colors.primary },
 }));

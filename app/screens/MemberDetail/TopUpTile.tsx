@@ -26,7 +26,13 @@ export function TopUpTile({ priceCents, bonusesCents = [], isSelected, onPress }
           {t('members.topUp.otherAmount')}
         </Text>
       ) : (
-        <Text variant={priceCents < LONG_PRICE_CENTS ? 'heading' : 'body'} weight="bold" align="center">
+        <Text
+          variant={priceCents < LONG_PRICE_CENTS ? 'heading' : 'body'}
+          weight="bold"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatShortMoney(priceCents)}
         </Text>
       )}

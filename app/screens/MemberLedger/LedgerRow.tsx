@@ -5,8 +5,9 @@ import type { LedgerEntryOutput } from '@/api';
 import { ListRow } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { BalanceReturnReceiptSheet } from '@/screens/MemberDetail/BalanceReturnReceiptSheet';
+import { formatTimestamp } from '@/utils/dates';
 
-import { formatEntryMethod, formatEntryTitle, formatTimestamp, listEntryChanges } from './ledgerText';
+import { formatEntryMethod, formatEntryTitle, listEntryChanges } from './ledgerText';
 
 /** Opens the entry's order, or the receipt of a balance return. */
 export function LedgerRow({ entry }: { entry: LedgerEntryOutput }) {

@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import type { LedgerEntryOutput } from '@/api';
 import type { ColorName } from '@/config/theme';
 import { formatPoints } from '@/screens/Members/memberText';
-import { formatDate, formatMonthDay, formatTime, getStoreDate, type Instant } from '@/utils/dates';
 import { groupThousands } from '@/utils/fixedPoint';
 import { formatMoney, formatShortMoney, formatSignedMoney } from '@/utils/money';
 
@@ -53,11 +52,4 @@ export function listEntryChanges(entry: LedgerEntryOutput, t: TFunction): EntryC
 export function formatEntryMethod({ type, paymentMethod }: LedgerEntryOutput, t: TFunction): string {
   const table = type === 'balance_return' ? 'members.balanceReturn.methods' : 'common.methods';
   return paymentMethod === null ? '' : t(`${table}.${paymentMethod}`, { defaultValue: '' });
-}
-
-/** `Jan 7 18:20`, with the year when it is not that of `now`. */
-export function formatTimestamp(instant: Instant, now: Instant, language: string): string {
-  const date = getStoreDate(instant);
-  const isThisYear = date.startsWith(getStoreDate(now).slice(0, 'YYYY'.length));
-  return `${(isThisYear ? formatMonthDay : formatDate)(date, language)} ${formatTime(instant)}`;
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MemberFilter } from '@/api';
-import { SubmitButton, TextButton } from '@/components';
+import { Button, SubmitButton } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { usePermission } from '@/store';
 
@@ -36,19 +36,15 @@ export function MemberBrowser({ filter = 'all', onFilterChange, ...joinedRange }
         renderMember={(member) => <MemberRow member={member} onPress={() => openMember(member.id)} />}
         newStoreAction={
           isOwner && (
-            <TextButton
+            <Button
+              variant="secondary"
               label={t('imports.members.title')}
               onPress={() => navigation.navigate('Import', { kind: 'members' })}
             />
           )
         }
         emptyAction={
-          <SubmitButton
-            variant="secondary"
-            icon="plus"
-            label={t('members.add')}
-            onPress={() => navigation.navigate('MemberEdit', { search })}
-          />
+          <SubmitButton label={t('members.add')} onPress={() => navigation.navigate('MemberEdit', { search })} />
         }
       />
     </>

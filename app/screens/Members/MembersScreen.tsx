@@ -12,10 +12,9 @@ export function MembersScreen({ navigation, route }: TabScreenProps<'Members'>) 
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { data: counts } = useGetMemberCountsQuery();
-  const subtitle = t('members.counts', {
-    total: counts ? groupThousands(counts.totalCount) : '–',
-    today: counts ? groupThousands(counts.joinedTodayCount) : '–',
-  });
+  const subtitle = counts
+    ? t('members.counts', { total: groupThousands(counts.totalCount), today: groupThousands(counts.joinedTodayCount) })
+    : '';
   const header = (
     <PageHeader title={t('members.title')} subtitle={subtitle}>
       <Pill

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetOpenShiftQuery, useListPaymentAccountsQuery, useListStaffNamesQuery } from '@/api';
 import { useDeviceStatus } from '@/hardware';
 import { useSession } from '@/store';
-import { formatMonthDay, formatTime, getStoreDate } from '@/utils/dates';
+import { formatTime, formatTimestamp, getStoreDate } from '@/utils/dates';
 
 import { type MenuBadge, type MenuEntryProps, MenuRow } from './MenuRow';
 import { useMenuQueryOptions } from './useMenuQueryOptions';
@@ -12,9 +12,10 @@ import { useMenuQueryOptions } from './useMenuQueryOptions';
 const MAX_PAGE_SIZE = 200;
 
 function formatShiftStart(startedAt: string, language: string): string {
-  const date = getStoreDate(startedAt);
-  const time = formatTime(startedAt);
-  return date === getStoreDate(Date.now()) ? time : `${formatMonthDay(date, language)} ${time}`;
+  const now = Date.now();
+  return getStoreDate(startedAt) === getStoreDate(now)
+    ? formatTime(startedAt)
+    : formatTimestamp(startedAt, now, language);
 }
 
 export function ShiftRow({ onPress }: MenuEntryProps): ReactElement {

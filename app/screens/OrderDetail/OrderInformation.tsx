@@ -5,12 +5,12 @@ import type { OrderOutput } from '@/api';
 import { Avatar, Card, ListRow, SectionHeader } from '@/components';
 import { spacing } from '@/config/theme';
 import { useAppNavigation } from '@/navigation';
-import { formatDateTime } from '@/utils/dates';
+import { formatTimestamp } from '@/utils/dates';
 
 import { type OptionalRow, OptionalRows } from './OptionalRows';
 
 export function OrderInformation({ order }: { order: OrderOutput }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useAppNavigation();
   const { member } = order;
   const rows: OptionalRow[] = [
@@ -20,7 +20,7 @@ export function OrderInformation({ order }: { order: OrderOutput }) {
     [t('orders.detail.licencePlate'), order.licencePlate],
     [
       t('orders.detail.uploadedAt'),
-      order.reviewReasons?.length && order.syncedAt ? formatDateTime(order.syncedAt) : null,
+      order.reviewReasons?.length && order.syncedAt ? formatTimestamp(order.syncedAt, Date.now(), i18n.language) : null,
     ],
   ];
   const hasRows = rows.some(([, value]) => value);

@@ -6,12 +6,12 @@ import { AmountDisplay, ListSkeleton, Skeleton, Text } from '@/components';
 import { spacing } from '@/config/theme';
 import { OrderStatusBadge } from '@/screens/Orders/OrderStatusBadge';
 import type { QueuedOrder } from '@/store/orderQueue';
-import { formatDateTime, formatTime, getStoreDate } from '@/utils/dates';
+import { formatTimestamp, formatTime, getStoreDate } from '@/utils/dates';
 
 export function OrderSummary({ order, queued }: { order: OrderOutput; queued?: QueuedOrder }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isToday = order.businessDate === getStoreDate(Date.now());
-  const time = isToday ? formatTime(order.soldAt) : formatDateTime(order.soldAt);
+  const time = isToday ? formatTime(order.soldAt) : formatTimestamp(order.soldAt, Date.now(), i18n.language);
   return (
     <View style={styles.summary}>
       <OrderStatusBadge order={order} queued={queued} />

@@ -5,7 +5,7 @@ import { Badge, IconCircle, ListRow, PaymentMethodIcon } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { usePermission } from '@/store';
 import type { QueuedOrder } from '@/store/orderQueue';
-import { formatDateTime, formatTime, getStoreDate } from '@/utils/dates';
+import { formatTimestamp, formatTime, getStoreDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 import { getOrderMethods, getOrderTitle, joinCaption } from './orderLabels';
@@ -20,7 +20,7 @@ function OrderIcon({ methods, isMuted }: { methods: PaymentMethod[]; isMuted: bo
 }
 
 export function OrderRow({ order, queued }: { order: OrderOutput; queued?: QueuedOrder }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useAppNavigation();
   const isOwner = usePermission('manageStore');
   const methods = getOrderMethods(order);
@@ -39,7 +39,7 @@ export function OrderRow({ order, queued }: { order: OrderOutput; queued?: Queue
       leading={<OrderIcon methods={methods} isMuted={order.status === 'failed'} />}
       title={getOrderTitle(t, order)}
       subtitle={joinCaption([
-        needsDate ? formatDateTime(order.soldAt) : formatTime(order.soldAt),
+        needsDate ? formatTimestamp(order.soldAt, Date.now(), i18n.language) : formatTime(order.soldAt),
         methods.map((method) => t(`common.methods.${method}`)).join(' + '),
         order.member?.name,
       ])}

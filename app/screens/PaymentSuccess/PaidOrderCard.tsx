@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OrderOutput } from '@/api';
 import { Card, DetailRow } from '@/components';
+import { groupThousands } from '@/utils/fixedPoint';
 import { formatMoney, formatSignedMoney } from '@/utils/money';
 
 export function PaidOrderCard({ order }: { order: OrderOutput }) {
@@ -42,7 +43,7 @@ export function PaidOrderCard({ order }: { order: OrderOutput }) {
       {order.pointsEarned > 0 && (
         <DetailRow
           label={t('payment.success.points')}
-          value={`+${order.pointsEarned}`}
+          value={`+${groupThousands(order.pointsEarned)}`}
           valueColor="success"
           isEmphasized
         />

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, PageHeader, Pill } from '@/components';
+import { useWindowClass } from '@/config/useWindowClass';
 import { useAppNavigation } from '@/navigation';
 import { ADJUSTMENT_STYLES, ADJUSTMENT_TYPES } from '@/screens/StockAdjustment/adjustmentTypes';
 
@@ -13,6 +14,7 @@ interface ProductsHeaderProps {
 export function ProductsHeader({ productCount, onAdd }: ProductsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isNarrow } = useWindowClass();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const stockOptions = ADJUSTMENT_TYPES.map((type) => ({
     value: type,
@@ -24,9 +26,14 @@ export function ProductsHeader({ productCount, onAdd }: ProductsHeaderProps): Re
   return (
     <PageHeader
       title={t('catalog.products.title')}
-      subtitle={productCount > 0 ? t('catalog.products.total', { count: productCount }) : undefined}
+      subtitle={productCount > 0 ? t('catalog.products.total', { count: productCount }) : ''}
     >
-      <Pill icon="tune-variant" label={t('catalog.products.manage')} onPress={() => setIsMenuOpen(true)} />
+      <Pill
+        icon="tune-variant"
+        isIconOnly={isNarrow}
+        label={t('catalog.products.manage')}
+        onPress={() => setIsMenuOpen(true)}
+      />
       <Pill icon="plus" variant="filled" label={t('common.add')} onPress={onAdd} />
       <OptionSheet
         isVisible={isMenuOpen}

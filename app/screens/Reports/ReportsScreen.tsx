@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetReportQuery } from '@/api';
-import { DateRangePicker, formatDateRange, Grid, Notice, PageHeader, QueryView, Screen, Skeleton } from '@/components';
+import {
+  CardSkeleton,
+  DateRangePicker,
+  formatDateRange,
+  Grid,
+  Notice,
+  PageHeader,
+  QueryView,
+  Screen,
+} from '@/components';
 import { useAppSelector } from '@/store';
 import { selectQueuedOrders } from '@/store/orderQueue';
 
@@ -39,13 +48,13 @@ export function ReportsScreen() {
 function ReportSkeleton() {
   return (
     <>
-      <Skeleton height={230} />
+      <CardSkeleton height={230} />
       <Grid columnCount={3}>
-        <Skeleton height={68} />
-        <Skeleton height={68} />
-        <Skeleton height={68} />
+        <CardSkeleton height={68} />
+        <CardSkeleton height={68} />
+        <CardSkeleton height={68} />
       </Grid>
-      <Skeleton height={180} />
+      <CardSkeleton height={180} />
     </>
   );
 }

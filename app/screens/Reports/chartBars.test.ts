@@ -38,7 +38,7 @@ it.each([
   [6000, '60'],
   [6001, '80'],
   [468_000, '5k'],
-  [99_999_999, '1000k'],
+  [99_999_999, '1M'],
 ])('ends the axis for %i fen at %s yuan', (cents, expected) => {
   expect(formatAxisLabel(roundUpAxisCents(cents))).toBe(expected);
 });

@@ -57,5 +57,8 @@ export function roundUpAxisCents(cents: number): number {
 /** 250000 fen becomes `2.5k`. */
 export function formatAxisLabel(cents: number): string {
   const yuan = cents / 100;
+  if (Math.abs(yuan) >= 1_000_000) {
+    return `${yuan / 1_000_000}M`;
+  }
   return Math.abs(yuan) >= 1000 ? `${yuan / 1000}k` : String(yuan);
 }

@@ -52,7 +52,7 @@ it('requires the counted cash', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Hand over' }));
 
-  expect(screen.getByText(/Enter an amount/)).toBeOnTheScreen();
+  expect(screen.getByText('Fill in this field')).toBeOnTheScreen();
   expect(server.getRequests('POST /shifts')).toEqual([]);
 });
 

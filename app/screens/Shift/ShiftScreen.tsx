@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetOpenShiftQuery, type ShiftOutput } from '@/api';
-import { Notice, QueryView, Screen, StackHeader, TextButton, useToast } from '@/components';
+import { CardSkeleton, ListSkeleton, Notice, QueryView, Screen, StackHeader, TextButton, useToast } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { useSummaryPrinter } from '@/screens/Reports/useSummaryPrinter';
 import { useAppSelector } from '@/store';
@@ -12,6 +12,15 @@ import { HandoverForm } from './HandoverForm';
 import { ShiftSheet } from './ShiftSheet';
 import { buildShiftSummary } from './shiftSummary';
 import { ShiftTakings } from './ShiftTakings';
+
+function ShiftSkeleton() {
+  return (
+    <>
+      <CardSkeleton height={120} />
+      <ListSkeleton rowCount={3} />
+    </>
+  );
+}
 
 export function ShiftScreen() {
   const { t } = useTranslation();
@@ -46,7 +55,7 @@ export function ShiftScreen() {
           action={{ label: t('reports.shift.viewOrders'), onPress: () => navigation.navigate('Orders') }}
         />
       )}
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ShiftSkeleton />}>
         {(shift) => (
           <>
             <ShiftTakings shift={shift} />

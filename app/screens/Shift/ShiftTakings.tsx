@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type { OpenShiftOutput } from '@/api';
 import { AmountDisplay, FeatureCard, ListGroup, ListRow, PaymentMethodIcon, SectionHeader, Text } from '@/components';
 import { useSession } from '@/store';
-import { formatDateTime } from '@/utils/dates';
+import { formatTimestamp } from '@/utils/dates';
 
 import { buildTakingsRow } from './shiftSummary';
 
 export function ShiftTakings({ shift }: { shift: OpenShiftOutput }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { staff } = useSession();
   return (
     <>
@@ -16,7 +16,10 @@ export function ShiftTakings({ shift }: { shift: OpenShiftOutput }) {
         <Text variant="small">{t('reports.shift.netCash')}</Text>
         <AmountDisplay cents={shift.netCashCents} size={36} />
         <Text variant="small">
-          {t('reports.shift.since', { name: staff.name, time: formatDateTime(shift.startedAt) })}
+          {t('reports.shift.since', {
+            name: staff.name,
+            time: formatTimestamp(shift.startedAt, Date.now(), i18n.language),
+          })}
         </Text>
       </FeatureCard>
       <SectionHeader title={t('reports.shift.takings')} />

@@ -5,11 +5,11 @@ import { api, usePagedList, type ShiftOutput } from '@/api';
 import { Avatar, Badge, ListRow, MessageView, PagedList, Screen, StackHeader } from '@/components';
 import { ShiftSheet } from '@/screens/Shift/ShiftSheet';
 import { describeDifference } from '@/screens/Shift/shiftSummary';
-import { formatDateTime } from '@/utils/dates';
+import { formatTimestamp } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 export function ShiftHistoryScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const shifts = usePagedList(api.endpoints.listShifts, {});
   const [openedShift, setOpenedShift] = useState<ShiftOutput>();
 
@@ -22,7 +22,7 @@ export function ShiftHistoryScreen() {
           <ListRow
             leading={<Avatar name={shift.staffName} />}
             title={shift.staffName}
-            subtitle={formatDateTime(shift.endedAt)}
+            subtitle={formatTimestamp(shift.endedAt, Date.now(), i18n.language)}
             value={formatMoney(shift.countedCashCents)}
             detail={<Badge {...describeDifference(shift.differenceCents, t)} />}
             onPress={() => setOpenedShift(shift)}

@@ -7,7 +7,7 @@ import type { Tone } from '@/config/theme';
 import { useAppNavigation } from '@/navigation';
 import { formatStock, formatStockChange } from '@/screens/Products/stockLevels';
 import { ADJUSTMENT_STYLES } from '@/screens/StockAdjustment/adjustmentTypes';
-import { formatDateTime } from '@/utils/dates';
+import { formatTimestamp } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { decodeQuantity } from '@/utils/quantity';
 
@@ -20,12 +20,12 @@ const ENTRY_STYLES: Record<StockEntryType, { icon: IconName; tone: Tone }> = {
 };
 
 export function StockEntryRow({ entry, unit }: { entry: StockEntryOutput; unit: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useAppNavigation();
   const { orderId, unitCostCents } = entry;
   const cost = unitCostCents !== null && `${formatMoney(unitCostCents)}/${unit}`;
   const captionLines = [
-    [formatDateTime(entry.createdAt), entry.staffName],
+    [formatTimestamp(entry.createdAt, Date.now(), i18n.language), entry.staffName],
     [cost, entry.reason],
   ].map((parts) => parts.filter(Boolean).join(' · '));
   return (

@@ -56,7 +56,7 @@ export function CartBar({ onOpen, onPay }: { onOpen: () => void; onPay: () => vo
           <Text variant="heading" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
             {total}
           </Text>
-          <Text variant="caption" color="onPrimary" numberOfLines={1} style={styles.caption}>
+          <Text variant="caption" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit style={styles.caption}>
             {summary}
           </Text>
         </View>

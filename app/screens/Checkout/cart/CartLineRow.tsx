@@ -34,7 +34,7 @@ export function CartLineRow({ line, onEdit }: { line: CartLine; onEdit: (editor:
 
   return (
     <Card role="listitem" aria-label={name} style={styles.card}>
-      <Row>
+      <Row style={styles.row}>
         <Touchable aria-label={t('checkout.line.edit', { name })} onPress={() => onEdit('details')} style={styles.main}>
           {product ? <ProductPhoto product={product} /> : <IconCircle icon="calculator" tone="neutral" size={52} />}
           <View style={styles.text}>
@@ -82,7 +82,16 @@ export function CartLineRow({ line, onEdit }: { line: CartLine; onEdit: (editor:
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  // The amount and quantity move below the name when they would leave it less than its basis.
+  row: { flexWrap: 'wrap', rowGap: 0 },
+  main: {
+    flexGrow: 1,
+    flexBasis: 175,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   text: { flex: 1, alignItems: 'flex-start', gap: 2 },
-  end: { alignItems: 'flex-end', paddingTop: spacing.xs },
+  end: { marginLeft: 'auto', alignItems: 'flex-end', paddingTop: spacing.xs },
 });

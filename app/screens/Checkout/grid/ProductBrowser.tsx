@@ -1,6 +1,6 @@
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { NoResultsView, PillSelect } from '@/components';
 import { useAppSelector } from '@/store';
@@ -52,7 +52,7 @@ export const ProductBrowser = memo(function ProductBrowserContent({
   }
   if (visibleProducts.length === 0) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.message}>
         <NoResultsView />
       </ScrollView>
     );
@@ -74,4 +74,8 @@ export const ProductBrowser = memo(function ProductBrowserContent({
       />
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  message: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import { Badge, ErrorNotice, IconButton, ListGroup, ListRow, SectionHeader, Text
 import { spacing, type Tone } from '@/config/theme';
 import { usePrinter } from '@/hardware';
 import { joinCaption } from '@/screens/Orders/orderLabels';
-import { formatDateTime } from '@/utils/dates';
+import { formatTimestamp } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 import { usePrintAction } from '../usePrintAction';
@@ -16,12 +16,12 @@ import { RefundOutcome } from './RefundOutcome';
 const STATUS_TONES: Record<RefundStatus, Tone> = { succeeded: 'success', pending: 'warning', failed: 'danger' };
 
 function RefundCard({ order, refund }: { order: OrderOutput; refund: RefundOutput }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { printRefund } = usePrinter();
   const runPrintJob = usePrintAction();
   const caption = joinCaption([
     refund.isCancellation && t('orders.refund.cancellation'),
-    formatDateTime(refund.createdAt),
+    formatTimestamp(refund.createdAt, Date.now(), i18n.language),
     refund.staffName,
   ]);
   return (
