@@ -1,6 +1,7 @@
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/app', '<rootDir>/dev'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   testMatch: ['**/*.test.{ts,tsx}'],
   // These packages ship untranspiled modules. The first two entries match as prefixes.
   transformIgnorePatterns: [

@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
 
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 import { pairDevice } from './support/devices';
 
 const MEMBER = { name: 'Wang Fang', phone: '13800136621' };
 
-const getButton = (page: Page, name: string | RegExp): Locator => page.getByRole('button', { name, exact: true });
 const getTile = (page: Page, name: string): Locator => getButton(page, new RegExp(`^${name}, `));
 const getCartBar = (page: Page): Locator => getButton(page, /^Cart, /);
 

@@ -1,14 +1,14 @@
 import { type Account, createClerk, expect, type Phone, test } from './support';
 
-async function openTillWithApples(owner: Account, till: Phone): Promise<string> {
+async function openCheckoutWithApples(owner: Account, phone: Phone): Promise<string> {
   const product = await owner.api.post('/products', { name: 'Apples', priceCents: 12_50 });
-  await till.open(await createClerk(owner));
-  await expect(till.page.getByRole('button', { name: /^Apples, .*12\.50/ })).toBeVisible();
+  await phone.open(await createClerk(owner));
+  await expect(phone.page.getByRole('button', { name: /^Apples, .*12\.50/ })).toBeVisible();
   return product.id;
 }
 
 test("a price that the owner changes shows on the clerk's phone", async ({ owner, page, phone, secondPhone }) => {
-  await openTillWithApples(owner, secondPhone);
+  await openCheckoutWithApples(owner, secondPhone);
   await phone.open(owner);
   await phone.openTab('Products');
 
@@ -20,7 +20,7 @@ test("a price that the owner changes shows on the clerk's phone", async ({ owner
 });
 
 test('a phone that was offline catches up when it reconnects', async ({ owner, page, phone }) => {
-  const productId = await openTillWithApples(owner, phone);
+  const productId = await openCheckoutWithApples(owner, phone);
   await phone.setOffline(true);
   await owner.api.patch(`/products/${productId}`, { priceCents: 9_90 });
 

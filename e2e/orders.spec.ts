@@ -1,18 +1,10 @@
-import type { Page } from '@playwright/test';
-import { v4 as generateUuid } from 'uuid';
+import { randomUUID } from 'node:crypto';
 
 import type { OrderOutput } from '@/api';
 
-import { type Account, expect, test } from './support';
+import { type Account, expect, getButton, test } from './support';
 
 const SUCCEEDING_WECHAT_CODE = '134567890123456780';
-
-// Sheets then fade in. A click on one that is still sliding can miss its target.
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function createLine({ api }: Account, name: string, priceCents: number, qty = '1') {
   const product = await api.post('/products', { name, priceCents, stock: '10' });
@@ -20,7 +12,7 @@ async function createLine({ api }: Account, name: string, priceCents: number, qt
 }
 
 function createOrder({ api }: Account, fields: object): Promise<OrderOutput> {
-  return api.post<OrderOutput>('/orders', { clientRef: generateUuid(), ...fields });
+  return api.post<OrderOutput>('/orders', { clientRef: randomUUID(), ...fields });
 }
 
 function payByWechat({ api }: Account, order: OrderOutput) {

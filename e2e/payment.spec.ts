@@ -1,27 +1,22 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
-import { v4 as generateUuid } from 'uuid';
 
 import type { MemberDetailOutput, OrderOutput } from '@/api';
 
-import { type Account, expect, test } from './support';
+import { type Account, expect, pressButtons, test } from './support';
 import { getPrintedTexts, pairDevice } from './support/devices';
 
 /** The last digit selects the fake provider's behavior. */
 const PAYS_AFTER_PASSWORD = '134567890123456782';
 const NEVER_CONFIRMS = '134567890123456783';
 
-async function press(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await page.getByRole('button', { name, exact: true }).click();
-  }
-}
-
 function createProduct({ api }: Account, priceCents: number) {
   return api.post('/products', { name: 'Strawberries', priceCents, stock: '10' });
 }
 
 function openPayment(page: Page): Promise<void> {
-  return press(page, /^Strawberries, /, 'Pay');
+  return pressButtons(page, /^Strawberries, /, 'Pay');
 }
 
 async function listOrders({ api }: Account): Promise<OrderOutput[]> {
@@ -35,9 +30,9 @@ test('Acceptance check 2: cash sale', async ({ owner, phone, page }) => {
   await phone.openTab('Checkout');
 
   await openPayment(page);
-  await press(page, /^Cash/, '2', '0');
+  await pressButtons(page, /^Cash/, '2', '0');
   await expect(page.getByText('¥7.50')).toBeVisible();
-  await press(page, 'Confirm payment');
+  await pressButtons(page, 'Confirm payment');
 
   await expect(page.getByText('Receipt printed')).toBeVisible();
   expect(await getPrintedTexts(phone)).toEqual([expect.stringMatching(/Total ￥12\.50[^]*Change 7\.50/)]);
@@ -48,7 +43,7 @@ test('A cash sale takes 3 taps and returns to an empty cart', async ({ owner, ph
   await createProduct(owner, 1250);
   await phone.open(owner);
 
-  await press(page, /^Strawberries, /, 'Pay', /^Exact cash/);
+  await pressButtons(page, /^Strawberries, /, 'Pay', /^Exact cash/);
 
   await expect(page.getByText('Payment received')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Checkout' })).toBeVisible();
@@ -60,14 +55,14 @@ test('Acceptance check 4: stored value refused', async ({ owner, phone, page }) 
   await createProduct(owner, 4500);
   const { id: memberId } = await owner.api.post('/members', { name: 'Wang Fang', phone: '13800136621' });
   const payments = [{ method: 'cash', amountCents: 3000 }];
-  await owner.api.post('/orders', { clientRef: generateUuid(), kind: 'topup', memberId, amountCents: 3000, payments });
+  await owner.api.post('/orders', { clientRef: randomUUID(), kind: 'topup', memberId, amountCents: 3000, payments });
   await phone.open(owner);
   await openPayment(page);
-  await press(page, /^Select member/, /^Wang Fang/);
+  await pressButtons(page, /^Select member/, /^Wang Fang/);
 
-  await press(page, /^Stored value/);
+  await pressButtons(page, /^Stored value/);
   await expect(page.getByRole('dialog', { name: 'Not enough stored value' })).toContainText('Balance¥30.00');
-  await press(page, /^Cash/, 'Confirm payment');
+  await pressButtons(page, /^Cash/, 'Confirm payment');
 
   await expect(page.getByText('Wang Fang · Balance ¥0.00')).toBeVisible();
   expect((await owner.api.get<MemberDetailOutput>(`/members/${memberId}`)).balanceCents).toBe(0);
@@ -85,7 +80,7 @@ test.describe('Acceptance check 8: scan-to-pay polling', () => {
     await createProduct(owner, 3000);
     await phone.open(owner);
     await openPayment(page);
-    await press(page, /^Scan to pay/);
+    await pressButtons(page, /^Scan to pay/);
   });
 
   test('the order is paid after polling', async ({ owner, phone, page }) => {
@@ -124,7 +119,7 @@ test.describe('Acceptance check 9: offline cash', () => {
     await openPayment(page);
     await phone.setOffline(true);
     await expect(page.getByRole('button', { name: /^Scan to pay/ })).toBeDisabled();
-    await press(page, /^Exact cash/);
+    await pressButtons(page, /^Exact cash/);
     await expect(page.getByText('1 to upload')).toBeVisible();
     expect(await listOrders(owner)).toEqual([]);
   });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from './support';
+import { type Account, expect, test } from './support';
 
-async function sellAmount(owner, name, amountCents, method = 'cash') {
+async function sellAmount(owner: Account, name: string, amountCents: number, method = 'cash'): Promise<void> {
   const product = await owner.api.post('/products', { name, priceCents: amountCents });
   const order = await owner.api.post('/orders', {
     clientRef: randomUUID(),
@@ -12,7 +12,7 @@ async function sellAmount(owner, name, amountCents, method = 'cash') {
   await owner.api.post(`/orders/${order.id}/payments`, { method, amountCents, code });
 }
 
-async function sellThreeOrders(owner) {
+async function sellThreeOrders(owner: Account): Promise<void> {
   await sellAmount(owner, 'Lemons', 1000);
   await sellAmount(owner, 'Pears', 2000);
   await sellAmount(owner, 'Cherries', 3000, 'wechat');

@@ -1,11 +1,9 @@
 // createAppStore is left out because it imports every slice, and slices import this file.
 export { type Capability, hasPermission, selectAuthStatus, selectHasPermission, selectSession } from './auth/selectors';
-export { sessionEnded, sessionStarted } from './auth/slice';
+export { sessionEnded } from './auth/slice';
 export { beginStoreSetup, deleteAccount, leaveStore, signIn, signOut } from './auth/thunks';
 export { useAppDispatch, useAppSelector, useAppStore, useIsOnline, usePermission, useSession } from './hooks';
-export { appResumed, appStarted, connectionRestored } from './lifecycle';
+export { appResumed } from './lifecycle';
 export { selectIsOnline } from './network/slice';
-export { persistSlice } from './persistence';
 export { selectSettings, settingsChanged } from './settings/slice';
-export type { AppDispatch, AppStartListening, AppThunk, RootState } from './types';
 export { useClientRef } from './useClientRef';

@@ -6,7 +6,7 @@ import { buildProduct } from './catalog';
 export const juice = buildProduct({ name: 'Juice', priceCents: 650 });
 export const grapes = buildProduct({ name: 'Grapes', priceCents: 700, unit: 'kg', weighed: true });
 
-export function addProduct(store: AppStore, product = juice, qtyThousandths = 1000): void {
+export function addProductLine(store: AppStore, product = juice, qtyThousandths = 1000): void {
   store.dispatch(productAdded({ product, qtyThousandths }));
 }
 

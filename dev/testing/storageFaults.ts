@@ -9,10 +9,14 @@ export function failWrites({ storage }: FakeServices, keyPrefix: string): () => 
   return () => Object.assign(storage, { setItem, removeItem });
 }
 
+let warnSpy: jest.SpyInstance | undefined;
+
+afterEach(() => warnSpy?.mockRestore());
+
 /** Keeps the storage warnings that a test provokes out of the output. Any other warning is still printed. */
 export function captureStorageWarnings(): void {
   const { warn } = console;
-  jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
+  warnSpy = jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
     if (!String(message).startsWith('Could not ')) {
       warn(message, ...details);
     }

@@ -8,7 +8,7 @@ import { formatMoney, formatShortMoney, formatYuan, parseMoney } from '@/utils/m
 
 import { ChangeBanner } from './ChangeBanner';
 import { suggestReceivedAmounts } from './suggestions';
-import { Stage } from '../Payment/Stage';
+import { CenteredContent } from '../Payment/CenteredContent';
 
 interface CashPaymentViewProps {
   dueCents: number;
@@ -45,10 +45,10 @@ export function CashPaymentView({ dueCents, isSubmitting, isAvailable, onConfirm
         />
       }
     >
-      <Stage>
+      <CenteredContent>
         <Text color="muted">{t('payment.cash.due', { amount: formatMoney(dueCents) })}</Text>
         <AmountDisplay typedText={typedText || trimTrailingZeros(formatYuan(receivedCents))} />
-      </Stage>
+      </CenteredContent>
       <ChangeBanner changeCents={receivedCents - dueCents} />
       <Row style={styles.suggestions}>
         {[dueCents, ...suggestReceivedAmounts(dueCents)].map((cents) => (

@@ -5,7 +5,8 @@ import { OpenPaymentNotices } from '@/screens/Payment/OpenPaymentNotices';
 import { useAppDispatch, useAppSelector, useIsOnline } from '@/store';
 import { memberDetached, selectCartMember } from '@/store/cart';
 
-import { useCouponCheck, useMemberRefresh } from './useCartUpkeep';
+import { useCouponCheck } from './useCouponCheck';
+import { useMemberRefresh } from './useMemberRefresh';
 
 /** Also runs the cart's background checks, so that their updates do not render the product grid. */
 export function CheckoutNotices() {

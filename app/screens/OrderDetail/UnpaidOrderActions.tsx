@@ -5,6 +5,7 @@ import { type OrderOutput, type PaymentMethod, useCancelOrderMutation } from '@/
 import { Button, ErrorNotice, SubmitButton, Text, useConfirm, useToast } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { useIsOnline } from '@/store';
+import { isUnresolved } from '@/store/paymentSession';
 import { formatMoney } from '@/utils/money';
 
 import { useCanCancelOrder } from './useCanCancelOrder';
@@ -20,7 +21,7 @@ function describeCancellation(t: TFunction, order: OrderOutput): string {
         method: t(`common.methods.${method}`),
       })
     );
-  const hasOpenPayment = order.payments.some(({ status }) => status === 'pending' || status === 'user_paying');
+  const hasOpenPayment = order.payments.some(isUnresolved);
   const usesBenefits = order.memberCouponId !== null || order.lines.some((line) => line.memberCardId);
   return [
     ...returns,

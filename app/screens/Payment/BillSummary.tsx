@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountDisplay, Text } from '@/components';
 import { formatMoney } from '@/utils/money';
 
-import { Stage } from './Stage';
+import { CenteredContent } from './CenteredContent';
 import type { PaymentFlowState } from './usePaymentFlow';
 
 export function BillSummary({ flow: { bill, split, amountCents, session } }: { flow: PaymentFlowState }) {
@@ -39,12 +39,12 @@ export function BillSummary({ flow: { bill, split, amountCents, session } }: { f
 
   const [label, detail] = describeBill();
   return (
-    <Stage>
+    <CenteredContent>
       <Text color="muted">{label}</Text>
       <AmountDisplay cents={amountCents} />
       <Text variant="small" color="muted" align="center">
         {detail}
       </Text>
-    </Stage>
+    </CenteredContent>
   );
 }

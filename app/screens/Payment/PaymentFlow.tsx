@@ -24,30 +24,30 @@ export function PaymentFlow({ source, clientRef }: { source: PaymentSource; clie
   const paidOrder = flow.queuedSale?.order ?? (phase === 'paid' ? session?.order : undefined);
   const isNewOrder = source.type !== 'order' && source.type !== 'session';
   const guard = useLeaveGuard(flow, isNewOrder, Boolean(paidOrder));
-  const leave = () => (source.type === 'cart' ? navigation.popToTop() : navigation.goBack());
+  const leaveScreen = () => (source.type === 'cart' ? navigation.popToTop() : navigation.goBack());
 
   function renderOutcome() {
     const openCharge = findOpenCharge(session?.order ?? null);
     const lastPayment = session?.order?.payments.at(-1);
     if (session && phase === 'unconfirmed') {
-      return <UnconfirmedView session={session} onLeave={leave} />;
+      return <UnconfirmedView session={session} onLeave={leaveScreen} />;
     }
     if (session && (phase === 'refused' || phase === 'cancelled')) {
-      return <NotSoldView session={session} onLeave={leave} />;
+      return <NotSoldView session={session} onLeave={leaveScreen} />;
     }
     if (session && openCharge) {
-      return <ChargeWaitingView session={session} charge={openCharge} onLeave={leave} />;
+      return <ChargeWaitingView session={session} charge={openCharge} onLeave={leaveScreen} />;
     }
     if (lastPayment && wasAbandoned(lastPayment) && lastPayment.id !== dismissedChargeId) {
-      const dismiss = (nextStep: typeof step) => {
+      const dismissCharge = (nextStep: typeof step) => {
         setDismissedChargeId(lastPayment.id);
         setStep(nextStep);
       };
       return (
         <ChargeFailedView
           charge={lastPayment}
-          onScanAgain={() => dismiss('scan')}
-          onChooseMethod={() => dismiss('methods')}
+          onScanAgain={() => dismissCharge('scan')}
+          onChooseMethod={() => dismissCharge('methods')}
         />
       );
     }
@@ -79,7 +79,7 @@ export function PaymentFlow({ source, clientRef }: { source: PaymentSource; clie
         cart={flow.queuedSale?.cart ?? session?.cart}
         isQueued={flow.queuedSale !== undefined}
         canAutoReturn={isNewOrder}
-        onDone={leave}
+        onDone={leaveScreen}
       />
     );
   }

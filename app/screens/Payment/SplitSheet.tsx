@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountDisplay, BottomSheet, Button, Keypad, Text } from '@/components';
 import { formatMoney, parseMoney } from '@/utils/money';
 
-import { Stage } from './Stage';
+import { CenteredContent } from './CenteredContent';
 
 interface SplitSheetProps {
   totalCents: number;
@@ -18,7 +18,7 @@ export function SplitSheet({ totalCents, onConfirm, onClose }: SplitSheetProps) 
   const amountCents = parseMoney(text || '0') ?? totalCents;
   const isTooLarge = amountCents >= totalCents;
 
-  function confirm() {
+  function confirmSplit() {
     onClose();
     onConfirm(amountCents);
   }
@@ -28,9 +28,11 @@ export function SplitSheet({ totalCents, onConfirm, onClose }: SplitSheetProps) 
       isVisible
       onClose={onClose}
       title={t('payment.split.title')}
-      footer={<Button label={t('payment.split.next')} isDisabled={amountCents === 0 || isTooLarge} onPress={confirm} />}
+      footer={
+        <Button label={t('payment.split.next')} isDisabled={amountCents === 0 || isTooLarge} onPress={confirmSplit} />
+      }
     >
-      <Stage>
+      <CenteredContent>
         <Text color="muted">{t('payment.split.firstDue')}</Text>
         <AmountDisplay typedText={text} />
         <Text variant="small" color={isTooLarge ? 'danger' : 'muted'} align="center">
@@ -38,7 +40,7 @@ export function SplitSheet({ totalCents, onConfirm, onClose }: SplitSheetProps) 
             ? t('payment.split.tooLarge', { total: formatMoney(totalCents) })
             : t('payment.split.secondPart', { amount: formatMoney(totalCents - amountCents) })}
         </Text>
-      </Stage>
+      </CenteredContent>
       <Keypad value={text} onChange={setText} />
     </BottomSheet>
   );

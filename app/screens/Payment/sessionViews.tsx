@@ -5,7 +5,7 @@ import { Button, IconCircle, Screen, StackHeader } from '@/components';
 import { useAppDispatch, useAppSelector } from '@/store';
 import { type PaymentSession, retryRequest, selectIsPaymentBusy } from '@/store/paymentSession';
 
-import { StatusStage } from './Stage';
+import { StatusContent } from './CenteredContent';
 
 interface SessionViewProps {
   session: PaymentSession;
@@ -26,7 +26,7 @@ export function UnconfirmedView({ session: { clientRef, request, totalCents }, o
         </>
       }
     >
-      <StatusStage
+      <StatusContent
         mark={<IconCircle icon="cloud-sync" tone="warning" size={88} />}
         title={t('payment.unconfirmed.title')}
         message={t('payment.unconfirmed.message')}
@@ -45,7 +45,7 @@ export function NotSoldView({ session: { order, refusal, cart, totalCents }, onL
       header={<StackHeader title={t('payment.title')} hasBack={false} />}
       footer={<Button label={cart ? t('payment.notSold.backToCart') : t('common.done')} onPress={onLeave} />}
     >
-      <StatusStage
+      <StatusContent
         mark={<IconCircle icon="close-thick" tone="danger" size={88} />}
         title={order ? t('payment.notSold.cancelled') : t('payment.notSold.refused')}
         message={

@@ -71,7 +71,7 @@ export function usePaymentFlow(source: PaymentSource, clientRef: string) {
     }
   }
 
-  async function submit(tenders: Tender[]): Promise<void> {
+  async function submitPayments(tenders: Tender[]): Promise<void> {
     if (isSubmitting.current) {
       return;
     }
@@ -104,7 +104,7 @@ export function usePaymentFlow(source: PaymentSource, clientRef: string) {
       setSplit({ ...split, firstTender: tender });
       setStep('methods');
     } else {
-      void submit(split?.firstTender ? [split.firstTender, tender] : [tender]);
+      void submitPayments(split?.firstTender ? [split.firstTender, tender] : [tender]);
     }
   }
 
@@ -122,6 +122,6 @@ export function usePaymentFlow(source: PaymentSource, clientRef: string) {
     setStep,
     setSplit,
     takePayment,
-    completeZeroTotal: () => submit([]),
+    completeZeroTotal: () => submitPayments([]),
   };
 }

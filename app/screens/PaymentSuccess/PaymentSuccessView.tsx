@@ -11,7 +11,7 @@ import { PaidOrderCard } from './PaidOrderCard';
 import { SuccessMark } from './SuccessMark';
 import { useReceipt } from './useReceipt';
 import { ChangeBanner } from '../CashPayment/ChangeBanner';
-import { StatusStage } from '../Payment/Stage';
+import { StatusContent } from '../Payment/CenteredContent';
 import { ReturnedChargeNotice } from '../ScanToPay/ReturnedChargeNotice';
 
 const AUTO_RETURN_MS = 2_000;
@@ -83,7 +83,7 @@ export function PaymentSuccessView({ order, cart, isQueued, canAutoReturn, onDon
         </>
       }
     >
-      <StatusStage mark={<SuccessMark />} title={t('payment.success.title')} amountCents={order.totalCents} />
+      <StatusContent mark={<SuccessMark />} title={t('payment.success.title')} amountCents={order.totalCents} />
       {returnedCharges.map((charge) => (
         <ReturnedChargeNotice key={charge.id} charge={charge} />
       ))}

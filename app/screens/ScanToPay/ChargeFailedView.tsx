@@ -5,7 +5,7 @@ import { Button, IconCircle, Screen, StackHeader } from '@/components';
 import { useIsOnline } from '@/store';
 
 import { ReturnedChargeNotice } from './ReturnedChargeNotice';
-import { StatusStage } from '../Payment/Stage';
+import { StatusContent } from '../Payment/CenteredContent';
 
 interface ChargeFailedViewProps {
   charge: PaymentOutput;
@@ -29,7 +29,7 @@ export function ChargeFailedView({ charge, onScanAgain, onChooseMethod }: Charge
         </>
       }
     >
-      <StatusStage
+      <StatusContent
         mark={<IconCircle icon="close-thick" tone={hasFailed ? 'danger' : 'warning'} size={88} />}
         title={hasFailed ? t('payment.charge.failed') : t('payment.charge.cancelled')}
         message={charge.errorCode === 'cancelled' ? t('payment.charge.stillDue') : reason}

@@ -9,14 +9,14 @@ import { useAppDispatch, useAppSelector, useIsOnline } from '@/store';
 import { cancelCharge, type PaymentSession, selectIsPaymentBusy } from '@/store/paymentSession';
 
 import { Countdown } from './Countdown';
-import { StatusStage } from '../Payment/Stage';
+import { StatusContent } from '../Payment/CenteredContent';
 
 export function ChargeSendingView({ method, amountCents }: { method: PaymentMethod; amountCents: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <Screen header={<StackHeader title={t(`common.methods.${method}`)} hasBack={false} />}>
-      <StatusStage
+      <StatusContent
         mark={<ActivityIndicator size="large" color={colors.primaryText} />}
         title={t('payment.charge.sending')}
         message={t('payment.charge.doNotRescan')}
@@ -40,7 +40,7 @@ export function ChargeWaitingView({ session: { clientRef, requestedAtMs }, charg
   const [hasCancelFailed, setHasCancelFailed] = useState(false);
   const isEnteringPassword = isOnline && charge.status === 'user_paying';
 
-  function cancel() {
+  function requestCancel() {
     setHasCancelFailed(false);
     dispatch(cancelCharge(clientRef)).catch(() => setHasCancelFailed(true));
   }
@@ -50,13 +50,18 @@ export function ChargeWaitingView({ session: { clientRef, requestedAtMs }, charg
       header={<StackHeader title={t(`common.methods.${charge.method}`)} hasBack={false} />}
       footer={
         isOnline ? (
-          <Button variant="secondary" label={t('payment.charge.cancel')} isLoading={isCancelling} onPress={cancel} />
+          <Button
+            variant="secondary"
+            label={t('payment.charge.cancel')}
+            isLoading={isCancelling}
+            onPress={requestCancel}
+          />
         ) : (
           <Button variant="secondary" label={t('payment.setAside')} onPress={onLeave} />
         )
       }
     >
-      <StatusStage
+      <StatusContent
         // The phone's own timestamp keeps the countdown right when its clock differs from the server's.
         mark={
           <Countdown

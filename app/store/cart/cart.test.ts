@@ -14,7 +14,7 @@ import {
   selectOrderRequest,
 } from '.';
 import { buildSession, startAppStore } from '../../../dev/testing';
-import { addProduct, grapes, juice, listLines } from '../../../dev/testing/cart';
+import { addProductLine, grapes, juice, listLines } from '../../../dev/testing/cart';
 import { buildDiscountCampaign, serveCatalog } from '../../../dev/testing/catalog';
 import { buildMember, buildMemberCoupon } from '../../../dev/testing/members';
 import type { AppStore } from '../createAppStore';
@@ -25,8 +25,8 @@ describe('cart lines', () => {
   it('merges repeated units of a counted product', async () => {
     const { store } = await startAppStore();
 
-    addProduct(store);
-    addProduct(store);
+    addProductLine(store);
+    addProductLine(store);
 
     expect(listLines(store)).toEqual(['Juice × 2']);
   });
@@ -34,8 +34,8 @@ describe('cart lines', () => {
   it('keeps each weighing as its own line', async () => {
     const { store } = await startAppStore();
 
-    addProduct(store, grapes, 285);
-    addProduct(store, grapes, 500);
+    addProductLine(store, grapes, 285);
+    addProductLine(store, grapes, 500);
 
     expect(listLines(store)).toEqual(['Grapes × 0.285', 'Grapes × 0.5']);
   });
@@ -44,10 +44,10 @@ describe('cart lines', () => {
     'does not merge into a line edited with %j',
     async (edit) => {
       const { store } = await startAppStore();
-      addProduct(store);
+      addProductLine(store);
       store.dispatch(lineEdited({ lineId: 1, edit }));
 
-      addProduct(store);
+      addProductLine(store);
 
       expect(listLines(store)).toEqual(['Juice × 1', 'Juice × 1']);
     }
@@ -55,9 +55,9 @@ describe('cart lines', () => {
 
   it('follows a changed list price, except on a line with an edited price', async () => {
     const { store, server } = await startAppStore({ server: serveCatalog({ products: [juice] }) });
-    addProduct(store);
+    addProductLine(store);
     store.dispatch(lineEdited({ lineId: 1, edit: { customPriceCents: 500 } }));
-    addProduct(store);
+    addProductLine(store);
 
     serveCatalog({ version: 2, products: [{ ...juice, priceCents: 800 }] }, server);
     store.dispatch(topicsChanged(['catalog']));
@@ -82,8 +82,8 @@ describe('cart lines', () => {
 describe('order request', () => {
   it('sends a unit price only for an edited price or a typed amount', async () => {
     const { store } = await startAppStore();
-    addProduct(store);
-    addProduct(store, grapes, 285);
+    addProductLine(store);
+    addProductLine(store, grapes, 285);
     store.dispatch(lineEdited({ lineId: 2, edit: { customPriceCents: 600 } }));
     store.dispatch(amountAdded({ name: 'Bag', amountCents: 50 }));
 
@@ -136,7 +136,7 @@ describe('campaigns and coupons', () => {
     services.network.isConnected.set(false);
     const { store } = await startAppStore({ services, now: new Date(time) });
 
-    addProduct(store);
+    addProductLine(store);
 
     expect(getTotalCents(store)).toBe(expected);
   });
@@ -145,7 +145,7 @@ describe('campaigns and coupons', () => {
     const campaigns = [buildDiscountCampaign({ active: false })];
     const { store } = await startAppStore({ server: serveCatalog({ campaigns }) });
 
-    addProduct(store);
+    addProductLine(store);
 
     expect(getTotalCents(store)).toBe(650);
   });

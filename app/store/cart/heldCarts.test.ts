@@ -1,15 +1,15 @@
 import { cartCleared, cartHeld, cartResumed, cartReturned, heldCartDeleted, selectCart, selectHeldCarts } from '.';
 import { buildSession, startAppStore } from '../../../dev/testing';
-import { addProduct, grapes, listLines } from '../../../dev/testing/cart';
+import { addProductLine, grapes, listLines } from '../../../dev/testing/cart';
 import { captureStorageWarnings, failWrites } from '../../../dev/testing/storageFaults';
 import { sessionEnded, sessionStarted } from '../auth/slice';
 
 describe('held and stored carts', () => {
   it('holds the open cart in exchange for a resumed one', async () => {
     const { store } = await startAppStore();
-    addProduct(store);
+    addProductLine(store);
     store.dispatch(cartHeld(100));
-    addProduct(store, grapes, 500);
+    addProductLine(store, grapes, 500);
 
     store.dispatch(cartResumed({ cartId: 1, now: 200 }));
 
@@ -19,10 +19,10 @@ describe('held and stored carts', () => {
 
   it('keeps the next customer’s cart when a refused sale returns', async () => {
     const { store } = await startAppStore();
-    addProduct(store);
+    addProductLine(store);
     const cart = selectCart(store.getState());
     store.dispatch(cartCleared());
-    addProduct(store, grapes, 500);
+    addProductLine(store, grapes, 500);
 
     store.dispatch(cartReturned({ cart, now: 200 }));
 
@@ -32,9 +32,9 @@ describe('held and stored carts', () => {
 
   it('restores the open cart and the held carts after a restart', async () => {
     const { store, services } = await startAppStore();
-    addProduct(store);
+    addProductLine(store);
     store.dispatch(cartHeld(100));
-    addProduct(store, grapes, 500);
+    addProductLine(store, grapes, 500);
 
     const restarted = await startAppStore({ services });
 
@@ -44,7 +44,7 @@ describe('held and stored carts', () => {
 
   it('does not restore a cart that was sold', async () => {
     const { store, services } = await startAppStore();
-    addProduct(store);
+    addProductLine(store);
     await jest.advanceTimersByTimeAsync(0);
     store.dispatch(cartCleared());
 
@@ -59,7 +59,7 @@ describe('held and stored carts', () => {
   ])('after a sign-out from store-1, gives %s the lines %j', async (storeId, expected) => {
     const { store, server } = await startAppStore();
     const session = buildSession({ store: { id: storeId } });
-    addProduct(store);
+    addProductLine(store);
     await jest.advanceTimersByTimeAsync(0);
     store.dispatch(sessionEnded(null));
     await jest.advanceTimersByTimeAsync(0);
@@ -75,9 +75,9 @@ describe('held and stored carts', () => {
     const { store, services } = await startAppStore();
     captureStorageWarnings();
     jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
-    addProduct(store);
+    addProductLine(store);
     await jest.advanceTimersByTimeAsync(0);
-    addProduct(store);
+    addProductLine(store);
 
     const restarted = await startAppStore({ services });
 
@@ -87,7 +87,7 @@ describe('held and stored carts', () => {
   it('restores the other carts when one stored cart is corrupt', async () => {
     const { store, services } = await startAppStore();
     captureStorageWarnings();
-    addProduct(store);
+    addProductLine(store);
     await services.storage.setItem('cart/v1/store-1/9', '{"id":');
 
     const restarted = await startAppStore({ services });
@@ -99,7 +99,7 @@ describe('held and stored carts', () => {
     const { store, services } = await startAppStore();
     captureStorageWarnings();
     const restoreWrites = failWrites(services, 'cart/v1/store-1/2');
-    addProduct(store);
+    addProductLine(store);
     store.dispatch(cartHeld(100));
     await jest.advanceTimersByTimeAsync(0);
     restoreWrites();

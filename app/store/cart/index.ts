@@ -1,10 +1,4 @@
-export {
-  type CouponOption,
-  type CouponProblem,
-  getUnitPriceCents,
-  listVisitCards,
-  type SaleLine,
-} from './memberBenefits';
+export { type CouponProblem, getUnitPriceCents, listVisitCards } from './memberBenefits';
 export { selectChargedLines, selectOrderRequest } from './orderRequest';
 export { resolveScannedCode, type ScannedLabel } from './scannedCodes';
 export * from './selectors';

@@ -11,6 +11,7 @@ export {
 export {
   findOpenCharge,
   getPhase,
+  isUnresolved,
   mayHaveDebited,
   type PaymentPhase,
   type PaymentSession,

@@ -39,7 +39,7 @@ export type PaymentPhase =
   | 'paid'
   | 'cancelled';
 
-function isUnresolved({ status }: PaymentOutput): boolean {
+export function isUnresolved({ status }: PaymentOutput): boolean {
   return status === 'pending' || status === 'user_paying';
 }
 

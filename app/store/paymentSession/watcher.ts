@@ -18,7 +18,7 @@ import {
   selectPaymentSessions,
 } from './slice';
 
-export const POLL_INTERVAL_MS = 3_000;
+const POLL_INTERVAL_MS = 3_000;
 
 /** Reloads the session's order. It takes no lock, so the clerk can cancel while a slow poll is in progress. */
 function refreshOrder(session: PaymentSession, paymentId?: string): AppThunk<Promise<void>> {

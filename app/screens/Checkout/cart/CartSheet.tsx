@@ -37,7 +37,7 @@ export function CartSheet({ onClose, onPay }: { onClose: () => void; onPay: () =
     void kitchenTicket.printUnsentLines(cart);
   }
 
-  async function clearCart() {
+  async function confirmClearing() {
     const isConfirmed = await confirm({
       title: t('checkout.cart.clearTitle'),
       message: t('checkout.cart.clearMessage'),
@@ -58,7 +58,7 @@ export function CartSheet({ onClose, onPay }: { onClose: () => void; onPay: () =
         headerActions={
           <>
             <Pill label={t('checkout.cart.hold')} onPress={holdCart} />
-            <Pill label={t('checkout.cart.clear')} onPress={clearCart} />
+            <Pill label={t('checkout.cart.clear')} onPress={confirmClearing} />
             <Pill icon="chevron-down" label={t('common.close')} isIconOnly onPress={onClose} />
           </>
         }

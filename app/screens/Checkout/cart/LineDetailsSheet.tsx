@@ -43,7 +43,7 @@ export function LineDetailsSheet({ line, onSave, onClose }: LineDetailsSheetProp
     onClose();
   });
 
-  function removeLine() {
+  function deleteLine() {
     onClose();
     dispatch(lineRemoved(line.id));
   }
@@ -56,7 +56,7 @@ export function LineDetailsSheet({ line, onSave, onClose }: LineDetailsSheetProp
       onClose={onClose}
       footer={
         <Row>
-          <Button variant="danger" label={t('checkout.line.remove')} onPress={removeLine} style={styles.remove} />
+          <Button variant="danger" label={t('checkout.line.remove')} onPress={deleteLine} style={styles.remove} />
           <Button label={t('common.done')} onPress={saveLine} style={styles.done} />
         </Row>
       }

@@ -10,7 +10,7 @@ import { calculateLineCents } from '@/utils/pricing';
 import { THOUSANDTHS_PER_UNIT } from '@/utils/quantity';
 
 import { NewProductSheet } from './NewProductSheet';
-import { useAddProduct } from './useAddProduct';
+import { useAddProductLine } from './useAddProductLine';
 import { WeighSheet } from './WeighSheet';
 
 type PendingEntry = { type: 'weight'; product: CatalogProduct } | { type: 'newProduct'; barcode: string };
@@ -28,18 +28,18 @@ export function useProductEntry(): ProductEntry {
   const { t } = useTranslation();
   const store = useAppStore();
   const showToast = useToast();
-  const addProduct = useAddProduct();
+  const addProductLine = useAddProductLine();
   const [pending, setPending] = useState<PendingEntry | null>(null);
   const closeSheet = () => setPending(null);
 
   const enterProduct = useCallback(
     (product: CatalogProduct) =>
-      product.weighed ? setPending({ type: 'weight', product }) : addProduct(product, THOUSANDTHS_PER_UNIT),
-    [addProduct]
+      product.weighed ? setPending({ type: 'weight', product }) : addProductLine(product, THOUSANDTHS_PER_UNIT),
+    [addProductLine]
   );
 
   function enterLabel({ product, qtyThousandths, labelCents }: ScannedLabel) {
-    addProduct(product, qtyThousandths);
+    addProductLine(product, qtyThousandths);
     const lineCents = calculateLineCents({ qtyThousandths, unitPriceCents: product.priceCents });
     if (labelCents !== null && labelCents !== lineCents) {
       const amounts = { labelAmount: formatMoney(labelCents), amount: formatMoney(lineCents) };
@@ -83,7 +83,7 @@ export function useProductEntry(): ProductEntry {
     (pending.type === 'weight' ? (
       <WeighSheet
         product={pending.product}
-        onConfirm={(qtyThousandths) => addProduct(pending.product, qtyThousandths)}
+        onConfirm={(qtyThousandths) => addProductLine(pending.product, qtyThousandths)}
         onClose={closeSheet}
       />
     ) : (

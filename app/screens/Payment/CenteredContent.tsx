@@ -5,20 +5,20 @@ import { AmountDisplay, Text } from '@/components';
 import { spacing } from '@/config/theme';
 
 /** Centers the leading content in the space that the controls leave. */
-export function Stage({ children }: { children: ReactNode }) {
-  return <View style={styles.stage}>{children}</View>;
+export function CenteredContent({ children }: { children: ReactNode }) {
+  return <View style={styles.content}>{children}</View>;
 }
 
-interface StatusStageProps {
+interface StatusContentProps {
   mark: ReactNode;
   title: string;
   message?: string;
   amountCents: number;
 }
 
-export function StatusStage({ mark, title, message, amountCents }: StatusStageProps) {
+export function StatusContent({ mark, title, message, amountCents }: StatusContentProps) {
   return (
-    <Stage>
+    <CenteredContent>
       <View style={styles.mark}>{mark}</View>
       <Text role="heading" aria-live="polite" variant="heading" align="center">
         {title}
@@ -29,12 +29,12 @@ export function StatusStage({ mark, title, message, amountCents }: StatusStagePr
         </Text>
       )}
       <AmountDisplay cents={amountCents} />
-    </Stage>
+    </CenteredContent>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: spacing.xs },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: spacing.xs },
   mark: { marginBottom: spacing.page },
   message: { marginTop: spacing.xs, marginBottom: spacing.md, paddingHorizontal: spacing.page },
 });

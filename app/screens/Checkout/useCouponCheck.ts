@@ -1,19 +1,11 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetMemberQuery } from '@/api';
 import { useToast } from '@/components';
 import { useAppDispatch, useAppSelector } from '@/store';
-import { cartEdited, selectCartMember, selectCartPricing, selectChosenCoupon } from '@/store/cart';
+import { cartEdited, selectCartPricing, selectChosenCoupon } from '@/store/cart';
 
 import { describeCouponProblem } from './labels';
-
-/** Keeps the attached member current. The cart slice takes the result of each request. */
-export function useMemberRefresh(): void {
-  const memberId = useAppSelector((state) => selectCartMember(state)?.id);
-  useGetMemberQuery(memberId ? { memberId } : skipToken, { refetchOnMountOrArgChange: true });
-}
 
 /** Removes a coupon that no longer applies and says why. */
 export function useCouponCheck(): void {

@@ -8,7 +8,7 @@ import type { CatalogProduct } from '@/store/catalog';
 import { formatQuantity } from '@/utils/quantity';
 
 /** Returns a function that adds a quantity to the cart, and warns when the cart first exceeds the product's stock. */
-export function useAddProduct(): (product: CatalogProduct, qtyThousandths: number) => void {
+export function useAddProductLine(): (product: CatalogProduct, qtyThousandths: number) => void {
   const { t } = useTranslation();
   const store = useAppStore();
   const showToast = useToast();
