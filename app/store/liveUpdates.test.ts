@@ -34,6 +34,18 @@ it("refetches members after this phone's own sale", async () => {
   expect(server.getRequests('GET /members')).toHaveLength(2);
 });
 
+it('refetches for the first event of a burst and once after it', async () => {
+  const { server, services } = await startWithMemberList();
+
+  for (let index = 0; index < 10; index++) {
+    services.notifier.emitTopic('members');
+    await jest.advanceTimersByTimeAsync(50);
+  }
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(server.getRequests('GET /members')).toHaveLength(3);
+});
+
 it('refetches after an event while an unrelated request is pending', async () => {
   const { server, services, store } = await startWithMemberList();
   server.on('GET /staff', () => new Promise(() => undefined));

@@ -1,16 +1,20 @@
-import { isAnyOf } from '@reduxjs/toolkit';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
-import { api, isTopic, TOPICS, topicsChanged } from '@/api';
+import { api, isTopic, type Topic, TOPICS, topicsChanged } from '@/api';
 
 import { selectSession } from './auth/selectors';
 import { sessionEnded, sessionStarted } from './auth/slice';
 import { appResumed, connectionRestored } from './lifecycle';
 import type { AppStartListening, AppThunk } from './types';
 
+const MIN_REFETCH_INTERVAL_MS = 1_000;
+
+const topicEventReceived = createAction<Topic>('liveUpdates/topicEventReceived');
+
 function handleNotifierTopic(topic: string): AppThunk {
   return (dispatch) => {
     if (isTopic(topic)) {
-      dispatch(topicsChanged([topic]));
+      dispatch(topicEventReceived(topic));
     } else if (topic === 'ready') {
       // Events that were published while the socket was closed are lost.
       dispatch(topicsChanged(TOPICS));
@@ -21,7 +25,28 @@ function handleNotifierTopic(topic: string): AppThunk {
   };
 }
 
+/** Handles a topic's first event at once and a burst once a second, as when a phone uploads its queued sales. */
+function throttleTopicEvents(startListening: AppStartListening, topic: Topic): void {
+  let hasUnhandledEvent = false;
+  let isThrottling = false;
+  startListening({
+    predicate: (action) => topicEventReceived.match(action) && action.payload === topic,
+    effect: async (_action, { delay, dispatch }) => {
+      hasUnhandledEvent = true;
+      while (hasUnhandledEvent && !isThrottling) {
+        hasUnhandledEvent = false;
+        isThrottling = true;
+        dispatch(topicsChanged([topic]));
+        await delay(MIN_REFETCH_INTERVAL_MS);
+        isThrottling = false;
+      }
+    },
+  });
+}
+
 export function addLiveUpdateListeners(startListening: AppStartListening): void {
+  TOPICS.forEach((topic) => throttleTopicEvents(startListening, topic));
+
   startListening({
     actionCreator: topicsChanged,
     effect: ({ payload }, { dispatch }) => {

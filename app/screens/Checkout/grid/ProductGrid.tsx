@@ -10,6 +10,8 @@ import type { CatalogProduct } from '@/store/catalog';
 import { ProductTile } from './ProductTile';
 
 const MIN_COLUMN_WIDTH = 112;
+/** Each keystroke replaces every tile, so a search renders fewer of them beyond the screen. */
+const SEARCH_DRAW_DISTANCE = 60;
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 export function useColumnCount(): number {
@@ -52,6 +54,7 @@ export function ProductGrid({ products, filterKey, isSearching, onProductPress }
         numColumns={useColumnCount()}
         keyExtractor={({ id }) => id}
         renderItem={renderTile}
+        drawDistance={isSearching ? SEARCH_DRAW_DISTANCE : undefined}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         // Dismissing the keyboard outside a search would take the focus from the barcode gun's input.
         keyboardDismissMode={isSearching ? 'on-drag' : 'none'}
