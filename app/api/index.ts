@@ -14,6 +14,6 @@ export type { SessionOutput as Session } from './generated';
 export { createHttpClient, REQUEST_TIMEOUT_MS } from './httpClient';
 export { getAffectedTopics, isTopic, type Topic, TOPICS, topicsChanged } from './topics';
 export { buildUploadRequest, type UploadInput, useSendPhotoMutation } from './uploads';
-export { useErrorMessage } from './useErrorMessage';
+export { useErrorCodeMessage, useErrorMessage } from './useErrorMessage';
 export { type PagedListResult, usePagedList } from './usePagedList';
 export { createWebSocketNotifier } from './webSocketNotifier';

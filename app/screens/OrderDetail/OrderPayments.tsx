@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { PaymentOutput } from '@/api';
+import { type PaymentOutput, useErrorCodeMessage } from '@/api';
 import { Badge, ListGroup, ListRow, PaymentMethodIcon, SectionHeader, Text } from '@/components';
 import { spacing, type Tone } from '@/config/theme';
 import { formatMoney } from '@/utils/money';
-
-import { useErrorCodeMessage } from './useErrorCodeMessage';
 
 const STATUS_TONES = {
   pending: 'warning',

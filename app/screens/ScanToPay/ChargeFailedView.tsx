@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { type PaymentOutput, useErrorMessage } from '@/api';
+import { type PaymentOutput, useErrorCodeMessage } from '@/api';
 import { Button, IconCircle, Screen, StackHeader } from '@/components';
 import { useIsOnline } from '@/store';
 
@@ -15,9 +15,9 @@ interface ChargeFailedViewProps {
 
 export function ChargeFailedView({ charge, onScanAgain, onChooseMethod }: ChargeFailedViewProps) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
+  const getErrorCodeMessage = useErrorCodeMessage();
   const isOnline = useIsOnline();
-  const reason = getErrorMessage({ status: null, code: charge.errorCode ?? 'declined', message: '', details: {} });
+  const reason = getErrorCodeMessage(charge.errorCode ?? 'declined');
   const hasFailed = charge.status === 'failed' && charge.errorCode !== 'cancelled';
   return (
     <Screen

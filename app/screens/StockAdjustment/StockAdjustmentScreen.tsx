@@ -16,14 +16,17 @@ export function StockAdjustmentScreen({ route }: StackScreenProps<'StockAdjustme
   const { type, productId } = route.params;
   const { t } = useTranslation();
   const scanProduct = useScanProduct();
-  const { control, lines, isSubmitting, error, addProduct, removeLine, submit } = useAdjustmentForm(type, productId);
+  const { control, lines, isSubmitting, error, addProductLine, deleteLine, submit } = useAdjustmentForm(
+    type,
+    productId
+  );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [unknownBarcode, setUnknownBarcode] = useState<string>();
 
   async function addScannedProduct(): Promise<void> {
     const scan = await scanProduct();
     if (scan?.product) {
-      addProduct(scan.product, { isScanned: true });
+      addProductLine(scan.product, { isScanned: true });
     } else {
       setUnknownBarcode(scan?.barcode);
     }
@@ -62,7 +65,7 @@ export function StockAdjustmentScreen({ route }: StackScreenProps<'StockAdjustme
           type={type}
           index={index}
           productId={line.productId}
-          onRemove={() => removeLine(index)}
+          onRemove={() => deleteLine(index)}
         />
       ))}
       {lines.length > 0 ? (
@@ -79,11 +82,13 @@ export function StockAdjustmentScreen({ route }: StackScreenProps<'StockAdjustme
           message={t(`catalog.stock.${type}.hint`)}
         />
       )}
-      {isPickerOpen && <ProductPickerSheet type={type} onSelect={addProduct} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <ProductPickerSheet type={type} onSelect={addProductLine} onClose={() => setIsPickerOpen(false)} />
+      )}
       {unknownBarcode && (
         <NewProductSheet
           barcode={unknownBarcode}
-          onCreated={(product) => addProduct(product, { isScanned: true })}
+          onCreated={(product) => addProductLine(product, { isScanned: true })}
           onClose={() => setUnknownBarcode(undefined)}
         />
       )}

@@ -17,8 +17,8 @@ interface AdjustmentForm {
   isSubmitting: boolean;
   error: unknown;
   /** Adds a line for `product` unless it has one. A scan also counts one unit of a counted product. */
-  addProduct: (product: CatalogProduct, options?: { isScanned: boolean }) => void;
-  removeLine: (index: number) => void;
+  addProductLine: (product: CatalogProduct, options?: { isScanned: boolean }) => void;
+  deleteLine: (index: number) => void;
   submit: () => Promise<void>;
 }
 
@@ -42,7 +42,7 @@ export function useAdjustmentForm(type: AdjustmentType, productId: string | unde
   const { fields, prepend, remove } = useFieldArray({ control, name: 'lines' });
   const finishEditing = useFinishEditing(formState.isDirty && fields.length > 0);
 
-  function addProduct(product: CatalogProduct, { isScanned } = { isScanned: false }): void {
+  function addProductLine(product: CatalogProduct, { isScanned } = { isScanned: false }): void {
     const lines = getValues('lines');
     const index = lines.findIndex((line) => line.productId === product.id);
     const countsOneUnit = isScanned && !product.weighed;
@@ -74,8 +74,8 @@ export function useAdjustmentForm(type: AdjustmentType, productId: string | unde
     lines: fields,
     isSubmitting: formState.isSubmitting,
     error,
-    addProduct,
-    removeLine: remove,
+    addProductLine,
+    deleteLine: remove,
     submit,
   };
 }

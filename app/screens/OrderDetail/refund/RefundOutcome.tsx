@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import type { RefundOutput } from '@/api';
+import { type RefundOutput, useErrorCodeMessage } from '@/api';
 import { Notice } from '@/components';
 
-import { useErrorCodeMessage } from '../useErrorCodeMessage';
 import { RefundEffects } from './RefundEffects';
 
 /** What a refund did, or why it has not. */
