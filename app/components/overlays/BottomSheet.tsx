@@ -28,14 +28,12 @@ interface BottomSheetProps extends SheetVisibility {
   hasList?: boolean;
   /** Asks before closing. */
   isDirty?: boolean;
-  onHidden?: () => void;
   children?: ReactNode;
 }
 
 export function BottomSheet({
   isVisible,
   onClose,
-  onHidden,
   title,
   headerActions,
   footer,
@@ -65,7 +63,7 @@ export function BottomSheet({
   };
 
   return (
-    <Overlay placement="bottom" isVisible={isVisible} onClose={requestClose} onHidden={onHidden}>
+    <Overlay placement="bottom" isVisible={isVisible} onClose={requestClose}>
       <View
         role="dialog"
         aria-label={title}

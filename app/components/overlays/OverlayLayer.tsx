@@ -1,12 +1,13 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { memo, useContext } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme } from '@/config/theme';
 
 import type { OverlayContent } from './overlayContext';
+import { KeyboardAvoider } from '../layout/KeyboardAvoider';
 import { useReducedMotion } from '../primitives/useReducedMotion';
 
 export interface Layer {
@@ -24,7 +25,7 @@ interface OverlayLayerProps {
 }
 
 export const OverlayLayer = memo(function OverlayLayerView({ layer, isTop, onRemove }: OverlayLayerProps) {
-  const { placement, children, isSuspended, onClose, onHidden } = layer.content;
+  const { placement, children, isSuspended, onClose } = layer.content;
   const { colors, colorScheme } = useTheme();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
@@ -61,19 +62,15 @@ export const OverlayLayer = memo(function OverlayLayerView({ layer, isTop, onRem
         useNativeDriver
         // The library consumes the back button whenever it is visible, so a suspended layer passes it on.
         onBackButtonPress={isSuspended ? () => navigationContainer?.goBack() : onClose}
-        onModalHide={() => {
-          onRemove(layer.id);
-          onHidden?.();
-        }}
+        onModalHide={() => onRemove(layer.id)}
         style={styles.modal}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
+        <KeyboardAvoider
+          bottomInset={insets.bottom}
           style={[styles.content, styles[placement], { paddingTop: insets.top + spacing.page }]}
         >
           {children}
-        </KeyboardAvoidingView>
+        </KeyboardAvoider>
       </Modal>
     </View>
   );

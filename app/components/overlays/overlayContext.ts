@@ -7,8 +7,6 @@ export interface OverlayContent {
   isSuspended: boolean;
   /** Called for the backdrop and the Android back button. */
   onClose: () => void;
-  /** Called after the closing animation. */
-  onHidden?: () => void;
 }
 
 export interface OverlayHandle {
