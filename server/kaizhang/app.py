@@ -28,8 +28,8 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Kaizhang API",
         version="0.1.0",
-        lifespan=run_background_work,
-        generate_unique_id_function=get_operation_id,
+        lifespan=_run_background_work,
+        generate_unique_id_function=_get_operation_id,
         responses={"4XX": {"model": ErrorOutput, "description": "The request was refused"}},
     )
     app.add_middleware(BodyLimitMiddleware)
@@ -40,12 +40,12 @@ def create_api() -> FastAPI:
     return app
 
 
-def get_operation_id(route: APIRoute) -> str:
+def _get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
 @asynccontextmanager
-async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
+async def _run_background_work(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     tune_interpreter()
     scheduler = create_scheduler(runtime, JOBS)

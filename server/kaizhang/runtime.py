@@ -55,9 +55,9 @@ class Runtime:
         return self._read_semaphores.setdefault(store_id, asyncio.Semaphore(CONCURRENT_READS_PER_STORE))
 
 
-async def get_runtime(connection: HTTPConnection) -> Runtime:
+async def _get_runtime(connection: HTTPConnection) -> Runtime:
     runtime: Runtime = connection.app.state.runtime
     return runtime
 
 
-CurrentRuntime = Annotated[Runtime, Depends(get_runtime)]
+CurrentRuntime = Annotated[Runtime, Depends(_get_runtime)]

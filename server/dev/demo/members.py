@@ -47,18 +47,18 @@ def create_members(owner: DemoClient, store: DemoStore, products: list[Resource]
         for price, bonus in TOPUP_TIERS_YUAN
     ]
     for index, member in enumerate(members[1::2]):
-        sell_plan(owner, member, topup_plans[3 - index % 2])
+        _sell_plan(owner, member, topup_plans[3 - index % 2])
     discount_plan = owner.post(
         "/card-plans", type="discount", name="银卡", priceCents=2900, discountPct=5, validDays=365
     )
-    sell_plan(owner, members[0], discount_plan)
-    sell_plan(owner, members[0], topup_plans[1])
+    _sell_plan(owner, members[0], discount_plan)
+    _sell_plan(owner, members[0], topup_plans[1])
     if store.visit_card:
-        sell_plan(owner, members[1], create_visit_plan(owner, store.visit_card, products))
+        _sell_plan(owner, members[1], _create_visit_plan(owner, store.visit_card, products))
     return members
 
 
-def create_visit_plan(owner: DemoClient, terms: tuple[str, str, int, int], products: list[Resource]) -> Resource:
+def _create_visit_plan(owner: DemoClient, terms: tuple[str, str, int, int], products: list[Resource]) -> Resource:
     name, product_name, visits, price_cents = terms
     product_ids = [product["id"] for product in products if product["name"] == product_name]
     return owner.post(
@@ -72,7 +72,7 @@ def create_visit_plan(owner: DemoClient, terms: tuple[str, str, int, int], produ
     )
 
 
-def sell_plan(owner: DemoClient, member: Resource, plan: Resource) -> None:
+def _sell_plan(owner: DemoClient, member: Resource, plan: Resource) -> None:
     owner.post(
         "/orders",
         kind="topup" if plan["type"] == "stored_value" else "card",

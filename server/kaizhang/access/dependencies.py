@@ -75,7 +75,7 @@ def create_store_access(runtime: Runtime, claims: TokenClaims) -> StoreAccess:
     return StoreAccess(runtime, claims.store_id, claims.sign_in_id)
 
 
-async def get_token_claims(
+async def _get_token_claims(
     runtime: CurrentRuntime,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))],
 ) -> TokenClaims:
@@ -84,10 +84,10 @@ async def get_token_claims(
     return decode_token(credentials.credentials, runtime.settings.accepted_token_secrets, runtime.services.clock.now())
 
 
-CurrentClaims = Annotated[TokenClaims, Depends(get_token_claims)]
+CurrentClaims = Annotated[TokenClaims, Depends(_get_token_claims)]
 
 
-async def queue_store_read(
+async def _queue_store_read(
     request: Request, runtime: CurrentRuntime, claims: CurrentClaims
 ) -> AsyncIterator[StoreAccess]:
     access = create_store_access(runtime, claims)
@@ -98,14 +98,14 @@ async def queue_store_read(
 
 
 # Holds the store's read semaphore until a synchronous handler returns. An async one wraps each write in `run_queued`.
-ReadAccess = Annotated[StoreAccess, Depends(queue_store_read, scope="function")]
+ReadAccess = Annotated[StoreAccess, Depends(_queue_store_read, scope="function")]
 
 
-async def queue_store_write(runtime: CurrentRuntime, claims: CurrentClaims) -> AsyncIterator[StoreAccess]:
+async def _queue_store_write(runtime: CurrentRuntime, claims: CurrentClaims) -> AsyncIterator[StoreAccess]:
     access = create_store_access(runtime, claims)
     async with runtime.get_write_semaphore(access.store_id):
         yield access
 
 
 # Holds the store's write semaphore until the handler returns.
-WriteAccess = Annotated[StoreAccess, Depends(queue_store_write, scope="function")]
+WriteAccess = Annotated[StoreAccess, Depends(_queue_store_write, scope="function")]

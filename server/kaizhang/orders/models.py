@@ -9,11 +9,10 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from kaizhang.catalog.models import MAX_UNIT_LENGTH, Product
 from kaizhang.core.models import Base, PrimaryKey, StoreId
 from kaizhang.core.schemas import MAX_NAME_LENGTH
+from kaizhang.core.text import RECEIPT_NUMBER_LENGTH
 from kaizhang.members.models import MAX_LICENCE_PLATE_LENGTH, Member
 from kaizhang.orders.errors import MemberRequiredError
 from kaizhang.staff.models import Staff
-
-ORDER_NUMBER_LENGTH = 8
 
 
 class OrderKind(StrEnum):
@@ -88,7 +87,7 @@ class Order(Base):
     store_id: Mapped[StoreId]
     client_ref: Mapped[UUID]
     request_hash: Mapped[bytes] = mapped_column(BINARY(32))
-    number: Mapped[str] = mapped_column(String(ORDER_NUMBER_LENGTH))
+    number: Mapped[str] = mapped_column(String(RECEIPT_NUMBER_LENGTH))
     kind: Mapped[OrderKind]
     status: Mapped[OrderStatus]
     clerk_id: Mapped[UUID] = mapped_column(ForeignKey("staff.id"))
