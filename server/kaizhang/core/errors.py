@@ -15,6 +15,16 @@ class ApiError(Exception):
         self.message = message
         self.details = details or {}
 
+    def __reduce__(self) -> tuple[object, ...]:
+        # A child process returns its error by pickle, which would call the subclass's constructor with `message`.
+        return restore_error, (type(self), self.message, self.details)
+
+
+def restore_error(error_type: type[ApiError], message: str, details: dict[str, object]) -> ApiError:
+    error = error_type.__new__(error_type)
+    ApiError.__init__(error, message, details)
+    return error
+
 
 class RuleViolationError(ApiError):
     """Base class of well-formed requests that a business rule refuses."""

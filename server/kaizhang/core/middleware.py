@@ -10,11 +10,11 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from kaizhang.core.error_handlers import build_error_response
 from kaizhang.core.errors import InternalError, TooLargeError
+from kaizhang.core.units import MEGABYTE
 
 logger = logging.getLogger("kaizhang.requests")
 current_request_id: ContextVar[str] = ContextVar("current_request_id", default="-")
 
-MEGABYTE = 1024 * 1024
 MAX_JSON_BYTES = MEGABYTE
 MAX_FILE_BYTES_BY_PATH_PREFIX = {"/uploads": 15 * MEGABYTE, "/imports/": 20 * MEGABYTE}
 MULTIPART_OVERHEAD_BYTES = 64 * 1024

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import zipfile
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
@@ -9,12 +10,19 @@ from datetime import date
 import charset_normalizer
 from python_calamine import CalamineError, CalamineWorkbook, CellError, SheetVisibleEnum
 
-from kaizhang.imports.errors import ImportFilePasswordProtectedError, ImportFileUnreadableError
+from kaizhang.core.units import MEGABYTE
+from kaizhang.imports.errors import (
+    ImportFilePasswordProtectedError,
+    ImportFileUnreadableError,
+    ImportResourceLimitError,
+)
 
 XLSX_SIGNATURE = b"PK\x03\x04"
 # A password-protected .xlsx file has this signature too.
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
 ENCRYPTED_STREAM_NAME = "EncryptedPackage".encode("utf-16-le")
+# 50,000 rows of 50 columns are about 150 MB of XML.
+MAX_UNCOMPRESSED_MEGABYTES = 256
 CSV_ENCODINGS = ["utf_8", "gb18030", "utf_16"]
 CSV_DELIMITERS = ",;\t"
 
@@ -28,12 +36,25 @@ class Grid:
 
 
 def read_grids(content: bytes) -> list[Grid]:
+    if content.startswith(XLSX_SIGNATURE):
+        _check_uncompressed_size(content)
     if content.startswith((XLSX_SIGNATURE, XLS_SIGNATURE)):
         return _read_worksheets(content)
     text = charset_normalizer.from_bytes(content, cp_isolation=CSV_ENCODINGS, threshold=1).best()
     if text is None:
         raise ImportFileUnreadableError(f"content is not text in one of {CSV_ENCODINGS}")
     return [Grid(None, _read_csv_rows(str(text), delimiter)) for delimiter in CSV_DELIMITERS]
+
+
+def _check_uncompressed_size(content: bytes) -> None:
+    """Reads the declared sizes. The time limit of the parser process stops a file that understates them."""
+    try:
+        with zipfile.ZipFile(io.BytesIO(content)) as archive:
+            uncompressed_bytes = sum(part.file_size for part in archive.infolist())
+    except (zipfile.BadZipFile, NotImplementedError, ValueError) as error:
+        raise ImportFileUnreadableError(str(error)) from error
+    if uncompressed_bytes > MAX_UNCOMPRESSED_MEGABYTES * MEGABYTE:
+        raise ImportResourceLimitError(f"{MAX_UNCOMPRESSED_MEGABYTES} MB uncompressed")
 
 
 def _read_csv_rows(text: str, delimiter: str) -> Iterator[list[str]]:

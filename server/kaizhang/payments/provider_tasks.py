@@ -4,6 +4,7 @@ import asyncio
 import logging
 from collections.abc import Callable, Iterable
 from concurrent.futures import Future, ThreadPoolExecutor
+from contextvars import copy_context
 from typing import TypeVar
 
 from kaizhang.payments.provider import ProviderMethod
@@ -27,7 +28,8 @@ async def run_provider_task(method: str, task: Callable[[], Result]) -> Result |
 
     A task that has started by then runs to its end. One that has not never starts, so no charge is sent late.
     """
-    future = EXECUTORS[ProviderMethod(method)].submit(task)
+    # The context carries the request id to the task's log lines.
+    future = EXECUTORS[ProviderMethod(method)].submit(copy_context().run, task)
     try:
         return await asyncio.wait_for(asyncio.wrap_future(future), TASK_TIMEOUT_SECONDS)
     except TimeoutError:

@@ -14,3 +14,10 @@ class TooManyPixelsError(TooLargeError):
     def __init__(self, limit_megapixels: int) -> None:
         message = f"The image exceeds the limit of {limit_megapixels} megapixels"
         super().__init__(message, {"limitMegapixels": limit_megapixels})
+
+
+class PhotoResourceLimitError(TooLargeError):
+    code = "photo_resource_limit"
+
+    def __init__(self, limit: str) -> None:
+        super().__init__(f"Decoding the image exceeds the limit of {limit}")

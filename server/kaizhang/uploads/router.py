@@ -10,12 +10,12 @@ from kaizhang.access.transactions import OWNER
 from kaizhang.core.errors import NotFoundError
 from kaizhang.core.schemas import OutputModel
 from kaizhang.runtime import CurrentRuntime
-from kaizhang.uploads.images import convert_photo
+from kaizhang.uploads.images import convert_photo_in_child_process
 from kaizhang.uploads.storage import get_store_directory, save_photo
 
 router = APIRouter(tags=["uploads"])
 
-# Decoding a 50-megapixel PNG takes 200 MB, so a process converts one photo at a time.
+# Bounds the memory that the decoder children of one server process use.
 conversion_limiter = CapacityLimiter(1)
 
 
@@ -26,7 +26,8 @@ class UploadOutput(OutputModel):
 @router.post("/uploads", status_code=201)
 async def upload_photo(file: UploadFile, access: ReadAccess) -> UploadOutput:
     await access.check_requirement(OWNER)
-    content = await to_thread.run_sync(convert_photo, file.file, limiter=conversion_limiter)
+    async with conversion_limiter:
+        content = await to_thread.run_sync(convert_photo_in_child_process, await file.read())
     return UploadOutput(url=await save_photo(access.runtime.settings.upload_directory, access.store_id, content))
 
 

@@ -191,4 +191,4 @@ def test_workbook_that_expands_beyond_the_memory_limit_is_refused(owner, stray_c
     content = io.BytesIO()
     workbook.save(content)
 
-    assert get_error(post_import(owner, "products", content.getvalue())) == (413, "import_memory_limit")
+    assert get_error(post_import(owner, "products", content.getvalue())) == (413, "import_resource_limit")

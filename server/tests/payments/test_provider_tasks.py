@@ -1,6 +1,7 @@
 import asyncio
 import threading
 
+from kaizhang.core.middleware import current_request_id
 from kaizhang.payments import provider_tasks
 from kaizhang.payments.provider_tasks import run_provider_jobs, run_provider_task
 
@@ -28,3 +29,11 @@ def test_error_in_one_job_task_is_logged_and_the_others_run(caplog):
 
     assert results == ["done"]
     assert "ZeroDivisionError" in caplog.text
+
+
+def test_task_runs_with_the_request_id():
+    async def handle_request():
+        current_request_id.set("0123456789abcdef")
+        return await run_provider_task("wechat", current_request_id.get)
+
+    assert asyncio.run(handle_request()) == "0123456789abcdef"

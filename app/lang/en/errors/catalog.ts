@@ -8,5 +8,6 @@ export const catalogErrors = {
   stock_already_tracked: 'Stock of “{{name}}” is already tracked. Change it with a count.',
   stock_not_tracked: 'Stock of “{{name}}” is not tracked.',
   not_an_image: 'This file is not a photo. Choose a JPEG or PNG image.',
+  photo_resource_limit: 'This photo is too large to process. Choose a smaller one.',
   too_many_pixels: 'This photo is over {{limitMegapixels}} megapixels. Choose a smaller one.',
 };

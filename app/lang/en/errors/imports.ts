@@ -5,5 +5,5 @@ export const importsErrors = {
   import_columns_missing: 'A required column was not found in this file.',
   import_mapping_invalid: 'The file has changed. Choose it again.',
   import_row_limit: 'The file has more than {{limit}} rows. Split it into smaller files.',
-  import_memory_limit: 'The sheet covers too many cells. Copy your rows into a new file, or save it as CSV.',
+  import_resource_limit: 'The sheet covers too many cells. Copy your rows into a new file, or save it as CSV.',
 };

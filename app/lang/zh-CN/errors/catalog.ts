@@ -11,5 +11,6 @@ export const catalogErrors: ChineseTranslation<typeof source> = {
   stock_already_tracked: '“{{name}}”已经在记库存，要改数量请用盘点。',
   stock_not_tracked: '“{{name}}”没有记库存。',
   not_an_image: '这个文件不是图片，请选 JPG 或 PNG 图片。',
+  photo_resource_limit: '图片太大，处理不了，请换一张小一点的。',
   too_many_pixels: '图片超过 {{limitMegapixels}} 百万像素，请换一张小一点的。',
 };

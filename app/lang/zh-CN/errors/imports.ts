@@ -8,5 +8,5 @@ export const importsErrors: ChineseTranslation<typeof source> = {
   import_columns_missing: '文件里缺少必需的列。',
   import_mapping_invalid: '文件有变动，请重新选择。',
   import_row_limit: '文件超过 {{limit}} 行，请拆成几个文件分别导入。',
-  import_memory_limit: '表格范围太大。请把内容复制到新表格，或者另存为 CSV。',
+  import_resource_limit: '表格范围太大。请把内容复制到新表格，或者另存为 CSV。',
 };
