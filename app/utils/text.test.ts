@@ -1,4 +1,11 @@
-import { isMobilePhone, maskPhone, normalizeLicencePlate, normalizePhone, normalizeSearchText } from './text';
+import {
+  groupPhoneDigits,
+  isMobilePhone,
+  maskPhone,
+  normalizeLicencePlate,
+  normalizePhone,
+  normalizeSearchText,
+} from './text';
 
 describe('text normalization', () => {
   it.each(['138 0013 8000', '+86 138-0013-8000', '008613800138000', '＋８６１３８００１３８０００'])(
@@ -30,4 +37,14 @@ describe('text normalization', () => {
   it('removes separators from a licence plate and converts it to upper case', () => {
     expect(normalizeLicencePlate('沪a·12 345')).toBe('沪A12345');
   });
+});
+
+it.each([
+  ['138', '138'],
+  ['138 ', '138'],
+  ['1380', '138 0'],
+  ['+86 13800138000', '138 0013 8000'],
+  ['138001380001', '138001380001'],
+])('groups the typed phone number %j as %j', (text, expected) => {
+  expect(groupPhoneDigits(text)).toBe(expected);
 });

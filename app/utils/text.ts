@@ -20,6 +20,12 @@ export function normalizePhone(text: string): string {
     .replace(/^(\+|00)86/, '');
 }
 
+/** Groups a whole or partly typed mobile number as `138 0013 8000`, and returns any other text unchanged. */
+export function groupPhoneDigits(text: string): string {
+  const groups = /^(1\d{2})(\d{0,4})(\d{0,4})$/.exec(normalizePhone(text));
+  return groups ? groups.slice(1).filter(Boolean).join(' ') : text;
+}
+
 /** Tests a normalized phone number against the format of mainland China mobile numbers. */
 export function isMobilePhone(phone: string): boolean {
   return /^1[3-9]\d{9}$/.test(phone);

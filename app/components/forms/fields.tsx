@@ -27,11 +27,13 @@ function useBoundField<Values extends FieldValues, Output>(binding: FieldBinding
   return { field, error: message && i18n.exists(message) ? t(message as TranslationKey) : message };
 }
 
-type TextFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> & LabeledInputProps;
+type TextFieldProps<Values extends FieldValues, Output> = FieldBinding<Values, Output> &
+  LabeledInputProps & { formatText?: (typedText: string) => string };
 
 export function TextField<Values extends FieldValues, Output>({
   control,
   name,
+  formatText,
   ...props
 }: TextFieldProps<Values, Output>) {
   const { field, error } = useBoundField({ control, name });
@@ -39,7 +41,7 @@ export function TextField<Values extends FieldValues, Output>({
     <LabeledInput
       ref={field.ref}
       value={field.value ?? ''}
-      onChangeText={field.onChange}
+      onChangeText={(text) => field.onChange(formatText?.(text) ?? text)}
       onBlur={field.onBlur}
       error={error}
       {...props}

@@ -6,6 +6,7 @@ import { Button, ErrorNotice, Logo, Notice, Screen, Text, TextButton, TextField 
 import { spacing } from '@/config/theme';
 import { useAppNavigation } from '@/navigation';
 import { useAppSelector } from '@/store';
+import { groupPhoneDigits } from '@/utils/text';
 
 import { SmsCodeField } from './SmsCodeField';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -44,6 +45,7 @@ export function SignInScreen(): ReactElement {
         label={t('account.signIn.phone')}
         placeholder={t('account.signIn.phonePlaceholder')}
         prefix="+86"
+        formatText={groupPhoneDigits}
         keyboardType="phone-pad"
         autoComplete="tel"
         maxLength={20}
