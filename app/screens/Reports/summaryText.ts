@@ -11,7 +11,7 @@ function formatRow({ label, value, detail }: ReportRow): string {
 }
 
 function formatSection({ title, rows }: ReportSection): string {
-  return [...(title ? [`【${title}】`] : []), ...rows.map(formatRow)].join('\n');
+  return [...(title ? [`[${title}]`] : []), ...rows.map(formatRow)].join('\n');
 }
 
 export function formatSummaryText(storeName: string, { title, subtitle, sections }: Summary): string {
