@@ -15,5 +15,5 @@ export { createHttpClient, REQUEST_TIMEOUT_MS } from './httpClient';
 export { getAffectedTopics, isTopic, type Topic, TOPICS, topicsChanged } from './topics';
 export { buildUploadRequest, type UploadInput, useSendPhotoMutation } from './uploads';
 export { useErrorCodeMessage, useErrorMessage } from './useErrorMessage';
-export { type PagedListResult, usePagedList } from './usePagedList';
+export { MAX_PAGE_SIZE, type PagedListResult, usePagedList } from './usePagedList';
 export { createWebSocketNotifier } from './webSocketNotifier';

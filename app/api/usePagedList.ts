@@ -5,6 +5,9 @@ import { api, endpointDefinitions } from './api';
 import type { ApiRequest } from './baseApi';
 import { isTopic } from './topics';
 
+/** The largest `limit` that the server accepts. */
+export const MAX_PAGE_SIZE = 200;
+
 interface Page {
   items: unknown[];
   nextCursor?: string | null;

@@ -1,7 +1,6 @@
-import { api, type CardPlanOutput, usePagedList } from '@/api';
+import { api, type CardPlanOutput, MAX_PAGE_SIZE, usePagedList } from '@/api';
 import type { StackScreenProps } from '@/navigation';
 import { MarketingListScreen } from '@/screens/Marketing/MarketingListScreen';
-import { MAX_PAGE_SIZE } from '@/screens/Marketing/queries';
 
 import { CardPlanRow } from './CardPlanRow';
 import { PLAN_TYPES } from './planTypes';

@@ -4,6 +4,7 @@ import type { IssuedCouponOutput } from '@/api';
 import { Avatar, ListRow } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { formatMemberName } from '@/screens/Members/memberText';
+import { joinCaption } from '@/utils/captions';
 import { formatTimestamp } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
@@ -18,7 +19,7 @@ export function IssuedCouponRow({ issuedCoupon }: { issuedCoupon: IssuedCouponOu
   return orderId === null ? (
     <ListRow
       {...sharedProps}
-      subtitle={[maskedPhone, t('marketing.coupons.issuedOn', { date: time })].filter(Boolean).join(' · ')}
+      subtitle={joinCaption([maskedPhone, t('marketing.coupons.issuedOn', { date: time })])}
       hasChevron
       onPress={() => navigation.push('MemberDetail', { memberId })}
     />

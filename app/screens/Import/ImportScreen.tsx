@@ -13,6 +13,7 @@ import {
   TextButton,
 } from '@/components';
 import type { StackScreenProps } from '@/navigation';
+import { joinCaption } from '@/utils/captions';
 
 import { ColumnList } from './ColumnList';
 import { ControlTotals } from './ControlTotals';
@@ -53,9 +54,10 @@ export function ImportScreen({ navigation, route }: StackScreenProps<'Import'>):
           <ListRow
             icon="file-table-outline"
             title={flow.fileName ?? ''}
-            subtitle={[preview.layout.sheetName, t('imports.headerRow', { row: preview.layout.headerRow })]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinCaption([
+              preview.layout.sheetName,
+              t('imports.headerRow', { row: preview.layout.headerRow }),
+            ])}
             trailing={<TextButton label={t('imports.change')} isDisabled={!!activity} onPress={flow.pickFile} />}
           />
           {activity === 'checking' && <Skeleton width="100%" height={TOTALS_HEIGHT} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportRowError } from '@/api';
 import { BottomSheet, ListGroup, ListRow, NoResultsView, Notice, PagedList, SectionHeader } from '@/components';
+import { joinCaption } from '@/utils/captions';
 
 import { getFieldLabel } from './fields';
 import type { ImportKind, ImportOutput } from './importApi';
@@ -36,7 +37,7 @@ export function SkippedRows({ kind, output }: { kind: ImportKind; output: Import
   return (
     <>
       <SectionHeader title={title} />
-      <Notice tone={invalidRowCount > 0 ? 'warning' : 'info'} message={causes.filter(Boolean).join(' · ')} />
+      <Notice tone={invalidRowCount > 0 ? 'warning' : 'info'} message={joinCaption(causes)} />
       <ListGroup>
         {errors.slice(0, INLINE_ERROR_COUNT).map(renderError)}
         {errors.length > INLINE_ERROR_COUNT && (

@@ -1,8 +1,6 @@
-import { useListCampaignsQuery, useListCardPlansQuery, useListCouponsQuery } from '@/api';
+import { MAX_PAGE_SIZE, useListCampaignsQuery, useListCardPlansQuery, useListCouponsQuery } from '@/api';
 
-/** The API's largest page. A store has a handful of plans and current promotions, so one page holds them. */
-export const MAX_PAGE_SIZE = 200;
-
+// A store has a handful of plans and current promotions, so one page holds them.
 export function useCardPlans() {
   return useListCardPlansQuery({ limit: MAX_PAGE_SIZE });
 }

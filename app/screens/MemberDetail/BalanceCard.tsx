@@ -5,6 +5,7 @@ import type { MemberOutput } from '@/api';
 import { AmountDisplay, FeatureCard, IconButton, Row, Text } from '@/components';
 import { spacing } from '@/config/theme';
 import { formatMemberCode, formatMemberName } from '@/screens/Members/memberText';
+import { joinCaption } from '@/utils/captions';
 import { groupThousands } from '@/utils/fixedPoint';
 import { formatMoney } from '@/utils/money';
 
@@ -20,9 +21,7 @@ export function BalanceCard({ member, onCodePress }: { member: MemberOutput; onC
       <Row style={styles.header}>
         <View style={styles.identity}>
           <Text variant="large">{formatMemberName(member.name, t)}</Text>
-          <Text variant="small">
-            {[member.maskedPhone, `No. ${formatMemberCode(member.code)}`].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="small">{joinCaption([member.maskedPhone, `No. ${formatMemberCode(member.code)}`])}</Text>
         </View>
         {onCodePress && <IconButton icon="qrcode" label={t('members.detail.code')} onPress={onCodePress} />}
       </Row>

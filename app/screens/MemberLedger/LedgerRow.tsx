@@ -5,6 +5,7 @@ import type { LedgerEntryOutput } from '@/api';
 import { ListRow } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { BalanceReturnReceiptSheet } from '@/screens/MemberDetail/BalanceReturnReceiptSheet';
+import { joinCaption } from '@/utils/captions';
 import { formatTimestamp } from '@/utils/dates';
 
 import { formatEntryMethod, formatEntryTitle, listEntryChanges } from './ledgerText';
@@ -29,7 +30,7 @@ export function LedgerRow({ entry }: { entry: LedgerEntryOutput }) {
     <>
       <ListRow
         title={formatEntryTitle(entry, t)}
-        subtitle={notes.filter(Boolean).join(' · ')}
+        subtitle={joinCaption(notes)}
         {...mainChange}
         onPress={entry.type === 'balance_return' ? () => setIsReceiptOpen(true) : openOrder}
       />

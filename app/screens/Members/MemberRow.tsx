@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MemberOutput } from '@/api';
 import { Avatar, Badge, ListRow } from '@/components';
+import { joinCaption } from '@/utils/captions';
 import { getStoreDate, type StoreDate } from '@/utils/dates';
 import { formatDiscount, formatMoney } from '@/utils/money';
 
@@ -36,7 +37,7 @@ export function MemberRow({ member, ...rowProps }: { member: MemberOutput } & Pa
       leading={<Avatar name={member.name} />}
       title={member.name}
       badge={<MemberBadges member={member} today={today} />}
-      subtitle={[contact, member.licencePlate, formatLastVisit(member, today, t)].filter(Boolean).join(' · ')}
+      subtitle={joinCaption([contact, member.licencePlate, formatLastVisit(member, today, t)])}
       value={formatMoney(member.balanceCents)}
       detail={formatPoints(member.points, t)}
       {...rowProps}

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetOpenShiftQuery, useListPaymentAccountsQuery, useListStaffNamesQuery } from '@/api';
+import { MAX_PAGE_SIZE, useGetOpenShiftQuery, useListPaymentAccountsQuery, useListStaffNamesQuery } from '@/api';
 import { useDeviceStatus } from '@/hardware';
 import { useSession } from '@/store';
 import { formatTime, formatTimestamp, getStoreDate } from '@/utils/dates';
 
 import { type MenuBadge, type MenuEntryProps, MenuRow } from './MenuRow';
 import { useMenuQueryOptions } from './useMenuQueryOptions';
-
-const MAX_PAGE_SIZE = 200;
 
 function formatShiftStart(startedAt: string, language: string): string {
   const now = Date.now();

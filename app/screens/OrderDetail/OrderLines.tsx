@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { OrderLineOutput, OrderOutput } from '@/api';
 import { Badge, DetailRow, ListGroup, ListRow, SectionHeader } from '@/components';
 import { spacing } from '@/config/theme';
-import { formatLineQuantity, getLineName, getOrderTitle, joinCaption } from '@/screens/Orders/orderLabels';
+import { formatLineQuantity, getLineName, getOrderTitle } from '@/screens/Orders/orderLabels';
+import { joinCaption } from '@/utils/captions';
 import { formatDiscount, formatMoney } from '@/utils/money';
 import { decodeQuantity } from '@/utils/quantity';
 

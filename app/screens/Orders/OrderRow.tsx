@@ -5,10 +5,11 @@ import { Badge, IconCircle, ListRow, PaymentMethodIcon } from '@/components';
 import { useAppNavigation } from '@/navigation';
 import { usePermission } from '@/store';
 import type { QueuedOrder } from '@/store/orderQueue';
+import { joinCaption } from '@/utils/captions';
 import { formatTimestamp, formatTime, getStoreDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
-import { getOrderMethods, getOrderTitle, joinCaption } from './orderLabels';
+import { getOrderMethods, getOrderTitle } from './orderLabels';
 import { OrderStatusBadge } from './OrderStatusBadge';
 
 function OrderIcon({ methods, isMuted }: { methods: PaymentMethod[]; isMuted: boolean }) {

@@ -1,11 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import type { OrderLineOutput, OrderOutput, PaymentMethod } from '@/api';
+import { joinCaption } from '@/utils/captions';
 import { formatQuantity, formatWeight } from '@/utils/quantity';
-
-export function joinCaption(parts: readonly (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function getLineName(t: TFunction, line: Pick<OrderLineOutput, 'name'>): string {
   return line.name || t('orders.typedAmount');

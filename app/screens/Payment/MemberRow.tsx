@@ -5,6 +5,7 @@ import type { MemberDetailOutput } from '@/api';
 import { Avatar, Badge, IconCircle, ListRow, Notice } from '@/components';
 import { useAppDispatch, useIsOnline } from '@/store';
 import { memberAttached, memberDetached } from '@/store/cart';
+import { joinCaption } from '@/utils/captions';
 import { groupThousands } from '@/utils/fixedPoint';
 import { formatDiscount } from '@/utils/money';
 
@@ -32,9 +33,10 @@ export function MemberRow({ member, canChange }: { member: MemberDetailOutput | 
           leading={<Avatar name={member.name} />}
           title={member.name}
           badge={!!member.discountPct && <Badge label={formatDiscount(member.discountPct, i18n.language)} />}
-          subtitle={[member.maskedPhone, t('payment.member.points', { points: groupThousands(String(member.points)) })]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinCaption([
+            member.maskedPhone,
+            t('payment.member.points', { points: groupThousands(String(member.points)) }),
+          ])}
           detail={openPicker && t('payment.member.change')}
           onPress={openPicker}
         />

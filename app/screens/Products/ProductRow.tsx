@@ -5,6 +5,7 @@ import { Badge, ListRow, Text } from '@/components';
 import { ProductPhoto } from '@/screens/Checkout/ProductPhoto';
 import { useAppSelector } from '@/store';
 import { type CatalogProduct, selectCategories } from '@/store/catalog';
+import { joinCaption } from '@/utils/captions';
 import { formatMoney } from '@/utils/money';
 
 import { formatStock, getStockLevel, STOCK_LEVEL_COLORS } from './stockLevels';
@@ -29,7 +30,7 @@ export const ProductRow = memo(function ProductListRow({ product, onPress }: Pro
       leading={<ProductPhoto product={product} />}
       title={product.name}
       badge={product.archived && <Badge tone="neutral" label={t('catalog.products.archived')} />}
-      subtitle={traits.filter(Boolean).join(' · ')}
+      subtitle={joinCaption(traits)}
       value={formatMoney(product.priceCents)}
       detail={
         !product.isService && (

@@ -7,6 +7,7 @@ import type { Tone } from '@/config/theme';
 import { useAppNavigation } from '@/navigation';
 import { formatStock, formatStockChange } from '@/screens/Products/stockLevels';
 import { ADJUSTMENT_STYLES } from '@/screens/StockAdjustment/adjustmentTypes';
+import { joinCaption } from '@/utils/captions';
 import { formatTimestamp } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 import { decodeQuantity } from '@/utils/quantity';
@@ -27,7 +28,7 @@ export function StockEntryRow({ entry, unit }: { entry: StockEntryOutput; unit: 
   const captionLines = [
     [formatTimestamp(entry.createdAt, Date.now(), i18n.language), entry.staffName],
     [cost, entry.reason],
-  ].map((parts) => parts.filter(Boolean).join(' · '));
+  ].map((parts) => joinCaption(parts));
   return (
     <ListRow
       leading={<IconCircle {...ENTRY_STYLES[entry.type]} />}

@@ -11,6 +11,7 @@ import {
   selectHeldCarts,
   selectHeldSubtotalCents,
 } from '@/store/cart';
+import { joinCaption } from '@/utils/captions';
 import { formatMonthDay, formatTime, getStoreDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
@@ -31,7 +32,7 @@ function HeldCartRow({ cart, onResume, onDelete }: { cart: Cart; onResume: () =>
     <Row gap={0}>
       <ListRow
         title={label}
-        subtitle={[orderLabel && timeLabel, cart.member?.name, ...names].filter(Boolean).join(' · ')}
+        subtitle={joinCaption([orderLabel && timeLabel, cart.member?.name, ...names])}
         value={formatMoney(subtotalCents)}
         detail={t('common.itemCount', { count: cart.lines.length })}
         onPress={onResume}

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RefundEffectsOutput, RefundLineOutput, RefundPartOutput } from '@/api';
-import { getLineName, joinCaption } from '@/screens/Orders/orderLabels';
+import { getLineName } from '@/screens/Orders/orderLabels';
+import { joinCaption } from '@/utils/captions';
 import { formatMoney } from '@/utils/money';
 import { decodeQuantity, formatQuantity } from '@/utils/quantity';
 

@@ -5,7 +5,7 @@ import type { OrderOutput, PagedListResult, RefundOutput, RefundPage, RefundStat
 import { Badge, ErrorNotice, IconButton, ListGroup, ListRow, SectionHeader, TextButton } from '@/components';
 import { spacing, type Tone } from '@/config/theme';
 import { usePrinter } from '@/hardware';
-import { joinCaption } from '@/screens/Orders/orderLabels';
+import { joinCaption } from '@/utils/captions';
 import { formatTimestamp } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
