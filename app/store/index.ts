@@ -7,3 +7,4 @@ export { appResumed } from './lifecycle';
 export { selectIsOnline } from './network/slice';
 export { selectSettings, settingsChanged } from './settings/slice';
 export { useClientRef } from './useClientRef';
+export type { AppThunk } from './types';
