@@ -2,6 +2,7 @@
 
 from tests.access.store_resources import StoreResources
 from tests.support import orders
+from tests.support.catalog import create_product
 from tests.support.members import create_member, issue_coupon
 
 
@@ -10,8 +11,8 @@ def fill_store(owner):
     resources = StoreResources(owner)
     owner.patch("/stores/current", {"externalPaymentsEnabled": True})
     product = {"id": resources.product_id}
-    weighed_product = orders.create_product(owner, 598, weighed=True, stock="50", categoryId=resources.category_id)
-    service = orders.create_product(owner, 3800, isService=True)
+    weighed_product = create_product(owner, 598, weighed=True, stock="50", categoryId=resources.category_id)
+    service = create_product(owner, 3800, isService=True)
     member = create_member(owner)
     top_up = orders.top_up(owner, member, 100_000, 20_000)
     card_order, visit_card_id = orders.sell_visit_card(owner, member, service, 10)

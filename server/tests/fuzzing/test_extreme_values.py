@@ -1,17 +1,16 @@
 """Values that Schemathesis does not generate, each put into one field of an otherwise valid request."""
 
+import base64
 import json
 from urllib.parse import urlencode
 
 import pytest
 
-from kaizhang.core.paging import encode_cursor
 from kaizhang.openapi import build_description
 from tests.access.route_table import ROUTES
 from tests.access.store_resources import StoreResources
 from tests.access.test_route_access import fill_in
-from tests.support.api_client import generate_phone, get_error
-from tests.support.orders import generate_client_ref
+from tests.support.api_client import generate_client_ref, generate_phone, get_error
 
 DESCRIPTION = build_description()
 ROW_ID = "01900000-0000-7000-8000-000000000000"
@@ -26,7 +25,9 @@ VALUES_BY_TYPE = {
 }
 SORT_VALUES = [*TIMESTAMPS[:2], "0001-01-01T00:00:00", "0001-01-01", 10**100, "\x00", None]
 CURSORS = [
-    encode_cursor(values) for value in SORT_VALUES for values in ([value], [value, ROW_ID], [value, value, ROW_ID])
+    base64.urlsafe_b64encode(json.dumps(values).encode()).decode()
+    for value in SORT_VALUES
+    for values in ([value], [value, ROW_ID], [value, value, ROW_ID])
 ]
 
 
