@@ -49,3 +49,12 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. React Navigation's browser stack removes it, and FlashList then
+ * measures every item as 0 pixels high and mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
