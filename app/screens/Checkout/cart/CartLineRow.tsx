@@ -27,7 +27,7 @@ export function CartLineRow({ line, onEdit }: { line: CartLine; onEdit: (editor:
   const lineCents = useAppSelector((state) => selectLineCents(state, lineId));
   const stockThousandths = useAppSelector((state) => product && selectInsufficientStock(state, product));
 
-  function changeQuantity(changeThousandths: number) {
+  function stepQuantity(changeThousandths: number) {
     const edit = { qtyThousandths: qtyThousandths + changeThousandths };
     dispatch(edit.qtyThousandths > 0 ? lineEdited({ lineId, edit }) : lineRemoved(lineId));
   }
@@ -68,8 +68,8 @@ export function CartLineRow({ line, onEdit }: { line: CartLine; onEdit: (editor:
               name={name}
               value={formatQuantity(qtyThousandths)}
               canIncrease={qtyThousandths + THOUSANDTHS_PER_UNIT <= MAX_QTY_THOUSANDTHS}
-              onDecrease={() => changeQuantity(-THOUSANDTHS_PER_UNIT)}
-              onIncrease={() => changeQuantity(THOUSANDTHS_PER_UNIT)}
+              onDecrease={() => stepQuantity(-THOUSANDTHS_PER_UNIT)}
+              onIncrease={() => stepQuantity(THOUSANDTHS_PER_UNIT)}
               onValuePress={() => onEdit('details')}
             />
           )}
