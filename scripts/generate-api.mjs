@@ -1,6 +1,7 @@
 // Writes server/openapi.json and the app's endpoints and types. With --check, fails when either is stale.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
+
 import { generateEndpoints } from '@rtk-query/codegen-openapi';
 
 const DESCRIPTION_PATH = 'server/openapi.json';
