@@ -34,4 +34,7 @@ const endpoints = await generateEndpoints({
   useUnknown: true,
   prettierConfigFile: '.prettierrc',
 });
-writeOrCheck(ENDPOINTS_PATH, `// Generated from ${DESCRIPTION_PATH} by \`npm run generate:api\`. Do not edit.\n${endpoints}`);
+writeOrCheck(
+  ENDPOINTS_PATH,
+  `// Generated from ${DESCRIPTION_PATH} by \`npm run generate:api\`. Do not edit.\n${endpoints}`
+);

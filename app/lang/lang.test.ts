@@ -2,7 +2,6 @@ import { createI18n, resolveLanguage } from '.';
 import { en } from './en';
 import { zhCN } from './zh-CN';
 
-
 function flattenTexts(table: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(table).flatMap(([key, value]): [string, string][] =>
     typeof value === 'string' ? [[prefix + key, value]] : flattenTexts(value, `${prefix}${key}.`)

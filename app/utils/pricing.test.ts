@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-
 import { sumIntegers } from './fixedPoint';
 import { priceCart, type PricingInput, type PricingLine } from './pricing';
 import { decodeQuantity } from './quantity';
