@@ -23,7 +23,7 @@ function registerNotifier(getToken = () => 'token-1'): { topics: string[]; unreg
 
 function failConnections(count: number): void {
   for (let index = 0; index < count; index += 1) {
-    sockets.at(-1).onclose();
+    sockets.at(-1)?.onclose?.();
     jest.runOnlyPendingTimers();
   }
 }
@@ -44,7 +44,7 @@ beforeEach(() => {
 it('sends the token in the first message, not in the address', () => {
   registerNotifier();
 
-  sockets[0].onopen();
+  sockets[0].onopen?.();
 
   expect(sockets[0].url).toBe('wss://api.test/events');
   expect(sockets[0].send).toHaveBeenCalledWith('{"token":"token-1"}');
@@ -53,7 +53,7 @@ it('sends the token in the first message, not in the address', () => {
 it("delivers the server's topics", () => {
   const { topics } = registerNotifier();
 
-  sockets[0].onmessage({ data: '{"topic":"catalog"}' });
+  sockets[0].onmessage?.({ data: '{"topic":"catalog"}' });
 
   expect(topics).toEqual(['catalog']);
 });
@@ -70,7 +70,7 @@ it('returns to the shortest delay after a successful connection', () => {
   registerNotifier();
   failConnections(4);
 
-  sockets.at(-1).onmessage({ data: '{"topic":"ready"}' });
+  sockets.at(-1)?.onmessage?.({ data: '{"topic":"ready"}' });
 
   expect(measureRetryDelayMs()).toBe(500);
 });
@@ -81,7 +81,7 @@ it('reconnects with the renewed token', () => {
   token = 'token-2';
 
   failConnections(1);
-  sockets[1].onopen();
+  sockets[1].onopen?.();
 
   expect(sockets[1].send).toHaveBeenCalledWith('{"token":"token-2"}');
 });

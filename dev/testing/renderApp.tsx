@@ -1,4 +1,4 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, userEvent } from '@testing-library/react-native';
 import type { ContextType, ReactElement } from 'react';
@@ -46,7 +46,7 @@ async function renderInProviders(navigator: ReactElement, options: StoreOptions)
 export async function renderApp({ route, ...options }: StoreOptions & { route?: Route } = {}): Promise<RenderedApp> {
   const app = await renderInProviders(<AppNavigator />, options);
   if (route) {
-    act(() => app.navigation.navigate(route.name, route.params));
+    act(() => app.navigation.dispatch(CommonActions.navigate(route.name, route.params)));
     await advanceTime(50);
   }
   return app;

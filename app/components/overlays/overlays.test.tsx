@@ -60,7 +60,7 @@ describe('sheets', () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await openSheet('Stack');
 
-    await act(async () => addListener.mock.lastCall?.[1]());
+    await act(async () => addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
 
     expect(getAccessibleHeadings()).toEqual(['First']);
   });

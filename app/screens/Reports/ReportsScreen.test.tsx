@@ -35,9 +35,9 @@ const REPORT = {
   grossProfit: { amountCents: 4000, costCents: 2000, uncostedLineCount: 2 },
 };
 
-async function renderReports(reply = REPORT) {
+function renderReports(reply: object = REPORT) {
   const server = new StandInServer().on('GET /reports/summary', reply);
-  return { server, ...(await renderApp({ server, route: { name: 'Tabs', params: { screen: 'Reports' } } })) };
+  return renderApp({ server, route: { name: 'Tabs', params: { screen: 'Reports' } } });
 }
 
 it('requests the last 7 store days for that preset', async () => {
@@ -45,7 +45,7 @@ it('requests the last 7 store days for that preset', async () => {
 
   await user.press(screen.getByRole('button', { name: '7 days' }));
 
-  expect(server.getRequests('GET /reports/summary').pop().query).toEqual({ from: '2026-03-04', to: '2026-03-10' });
+  expect(server.getRequests('GET /reports/summary').pop()?.query).toEqual({ from: '2026-03-04', to: '2026-03-10' });
 });
 
 it('shows the change from the previous period', async () => {

@@ -2,7 +2,7 @@ import { addDays } from '@/utils/dates';
 
 import { buildChartBars, formatAxisLabel, roundUpAxisCents } from './chartBars';
 
-function buildSeries(dayCount, centsByHour = {}) {
+function buildSeries(dayCount: number, centsByHour: Record<number, number> = {}) {
   return {
     dailyRevenue: Array.from({ length: dayCount }, (_, index) => ({
       date: addDays('2027-01-01', index),

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import type { StorePatch } from '@/api';
+import type { StoreOutput } from '@/api';
 
 import {
   buildClerkSession,
@@ -11,7 +11,7 @@ import {
   StandInServer,
 } from '../../../dev/testing';
 
-function renderSettings(settings: StorePatch = {}): Promise<RenderedApp> {
+function renderSettings(settings: Partial<StoreOutput> = {}): Promise<RenderedApp> {
   let session = buildSession({ store: settings });
   const server = new StandInServer()
     .on('GET /auth/session', () => session)

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { queueCashSale } from '@/store/orderQueue';
 
 import { pairFakeDevices } from '../../../dev/bluetooth';
-import { createFakeServices, renderApp, replyWithError, StandInServer } from '../../../dev/testing';
+import { createFakeServices, renderApp, type RenderedApp, replyWithError, StandInServer } from '../../../dev/testing';
 import { fillCart } from '../../../dev/testing/sales';
 
 const TAKINGS = [{ method: 'cash', paidCents: 4000, refundedCents: 1500, payoutCents: 0, netCents: 2500 }];
@@ -34,7 +34,7 @@ async function renderShift(services = createFakeServices()) {
   return { ...app, server };
 }
 
-async function handOver(user) {
+async function handOver(user: RenderedApp['user']) {
   await user.paste(screen.getByLabelText('Counted cash'), '224.5');
   await user.press(screen.getByRole('button', { name: 'Hand over' }));
 }
