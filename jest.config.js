@@ -7,6 +7,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|@react-navigation|uuid|@shopify/flash-list|react-redux|immer))',
   ],
-  // With a cold transform cache, the first render of a file compiles every module that it loads.
-  testTimeout: 180_000,
+  // With a cold transform cache, the first render of a file compiles React Native's lazily required modules.
+  testTimeout: 60_000,
 };
