@@ -1,8 +1,13 @@
+@font-face {
+  font-family: Roboto;
+  src: url('../../app/assets/fonts/Roboto-Regular.ttf');
+}
+
 body {
   margin: 0;
   background: #e9e9ee;
   color: #212121;
-  font: 14px/1.4 system-ui, sans-serif;
+  font: 14px/1.4 Roboto, system-ui, sans-serif;
 }
 
 main {
@@ -114,7 +119,8 @@ small {
   accent-color: #db1640;
 }
 
-.panel button {
+.panel button,
+.panel select {
   padding: 7px 10px;
   border: 0;
   border-radius: 8px;

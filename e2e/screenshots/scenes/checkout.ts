@@ -25,7 +25,7 @@ defineScenes('checkout', {
     'account.tabs.Checkout',
     pressRecord('weighedProduct'),
   ],
-  grid: ['checkout.addToCart', pressRecord('product'), 'checkout.header.member', pressRecord('member')],
+  grid: ['checkout.addLine', pressRecord('product'), 'checkout.header.member', pressRecord('member')],
   member: [pressRecord('member')],
   cart: ['common.close', 'checkout.cart.title'],
   line: ['checkout.line.edit'],
