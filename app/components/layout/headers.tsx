@@ -24,7 +24,7 @@ export function PageHeader({ title, subtitle, children }: HeaderProps & { subtit
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="muted" numberOfLines={1} style={styles.pageSubtitle}>
+          <Text variant="caption" color="muted" numberOfLines={2} style={styles.pageSubtitle}>
             {subtitle || '\u00A0'}
           </Text>
         )}
@@ -85,7 +85,7 @@ export function SectionHeader({ title, detail, children }: HeaderProps & { detai
 const styles = StyleSheet.create({
   page: { flexWrap: 'wrap', rowGap: 0, paddingTop: spacing.gap },
   pageTitle: { flexGrow: 1, paddingLeft: spacing.xs },
-  // With no width of its own, a long subtitle is truncated instead of pushing the actions onto a second line.
+  // With no width of its own, a long subtitle wraps instead of pushing the actions onto a second line.
   pageSubtitle: { width: 0, minWidth: '100%' },
   pageActions: { maxWidth: '100%' },
   stack: { minHeight: 48 },

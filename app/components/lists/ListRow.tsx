@@ -15,6 +15,7 @@ const IsInGroupContext = createContext(false);
 interface ListRowProps extends Omit<CardProps, 'children'> {
   title: string;
   subtitle?: string;
+  subtitleLineLimit?: number;
   /** Shown in a square at the left. For anything else use `leading`. */
   icon?: IconName;
   leading?: ReactNode;
@@ -33,6 +34,7 @@ interface ListRowProps extends Omit<CardProps, 'children'> {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineLimit,
   icon,
   leading,
   badge,
@@ -47,9 +49,9 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const isInGroup = useContext(IsInGroupContext);
-  const renderCaption = (caption: ReactNode) =>
+  const renderCaption = (caption: ReactNode, lineLimit?: number) =>
     typeof caption === 'string' && caption !== '' ? (
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" numberOfLines={lineLimit}>
         {caption}
       </Text>
     ) : (
@@ -67,7 +69,7 @@ export function ListRow({
               </Text>
               {badge}
             </View>
-            {renderCaption(subtitle)}
+            {renderCaption(subtitle, subtitleLineLimit)}
           </View>
           {!!(value || detail) && (
             <View style={styles.end}>

@@ -115,6 +115,7 @@ export const orders = {
   pending: {
     resume: 'Collect {{amount}}',
     cancel: 'Cancel order',
+    keep: 'Keep the order',
     cancelTitle: 'Cancel this order?',
     cancelBenefits: 'Its coupon and visits go back to the member.',
     cancelUnpaid: 'The customer has paid nothing for it.',

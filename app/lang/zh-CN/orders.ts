@@ -114,6 +114,7 @@ export const orders: ChineseTranslation<typeof source> = {
   pending: {
     resume: '继续收款 {{amount}}',
     cancel: '取消订单',
+    keep: '先留着',
     cancelTitle: '取消这笔订单？',
     cancelBenefits: '用掉的优惠券和次数会退回给会员。',
     cancelUnpaid: '顾客还没有付款。',

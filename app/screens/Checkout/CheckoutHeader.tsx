@@ -7,7 +7,6 @@ import { useAppSelector, useIsOnline, usePermission, useSession } from '@/store'
 import { selectCartMember, selectHeldCarts } from '@/store/cart';
 
 const NARROW_WIDTH = 380;
-const MAX_MEMBER_PILL_WIDTH = 104;
 
 export type HeaderSheet = 'heldCarts' | 'amount' | 'member';
 
@@ -54,12 +53,13 @@ export const CheckoutHeader = memo(function CheckoutHeaderContent({
         variant={memberName ? 'tinted' : 'plain'}
         isIconOnly={excessLabelCount > 1}
         onPress={() => (isMemberUnavailable ? showToast(t('checkout.member.offline'), 'info') : onOpen('member'))}
-        style={[{ maxWidth: MAX_MEMBER_PILL_WIDTH * fontScale }, isMemberUnavailable && styles.unavailable]}
+        style={[!!memberName && styles.memberName, isMemberUnavailable && styles.unavailable]}
       />
     </PageHeader>
   );
 });
 
 const styles = StyleSheet.create({
+  memberName: { maxWidth: 104 },
   unavailable: { opacity: 0.45 },
 });

@@ -61,7 +61,7 @@ export function CouponTicket({ coupon, isMuted, badge, trailing, children, ...ca
 const useStyles = makeStyles(({ colors }) => ({
   ticket: { flexDirection: 'row', padding: 0, borderWidth: 0, overflow: 'hidden' },
   stub: {
-    width: 100,
+    width: 112,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,

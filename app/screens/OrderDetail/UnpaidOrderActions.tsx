@@ -48,6 +48,7 @@ export function UnpaidOrderActions({ order }: { order: OrderOutput }) {
       title: t('orders.pending.cancelTitle'),
       message: describeCancellation(t, order),
       confirmLabel: t('orders.pending.cancel'),
+      cancelLabel: t('orders.pending.keep'),
       isDestructive: true,
     });
     if (isConfirmed && (await cancelOrder({ orderId: order.id })).data) {

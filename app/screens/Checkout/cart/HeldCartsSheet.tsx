@@ -33,6 +33,7 @@ function HeldCartRow({ cart, onResume, onDelete }: { cart: Cart; onResume: () =>
       <ListRow
         title={label}
         subtitle={joinCaption([orderLabel && timeLabel, cart.member?.name, ...names])}
+        subtitleLineLimit={2}
         value={formatMoney(subtotalCents)}
         detail={t('common.itemCount', { count: cart.lines.length })}
         onPress={onResume}
