@@ -59,6 +59,25 @@ describe('editions', () => {
     expect(selectOrderRequest(store.getState()).lines[0]?.staffId).toBe('staff-tony');
   });
 
+  it('prints the staff member of a service on the receipt of a queued cash sale', async () => {
+    const { pressTile, openCart, pressButton, services } = await renderStore('salon', {
+      staffNames: [{ id: 'staff-tony', name: 'Tony' }],
+      pairedDevice: 'printer',
+    });
+    await pressTile('Wash');
+    await openCart();
+    await pressButton('Choose staff');
+    await pressButton('Tony');
+
+    await pressButton(/^Pay ¥/);
+    // DoubleTapGuard ignores presses just after Payment opens.
+    await advanceTime(1000);
+    await pressButton(/^Exact cash/);
+    await advanceTime(10_000);
+
+    expect(services.bluetooth.printer.getPrintedTexts()).toEqual([expect.stringContaining('By Tony')]);
+  });
+
   it('labels a held cart with its normalized licence plate', async () => {
     const { pressTile, openCart, pressButton, fillField } = await renderStore('auto');
     await pressButton(/^Licence plate/);

@@ -3,6 +3,7 @@ import { getStoreDate } from '@/utils/dates';
 import { sumIntegers } from '@/utils/fixedPoint';
 
 import { selectCart, selectCartPricing, selectChargedLines, selectOrderRequest, selectSaleLines } from '../cart';
+import { selectStaffNames } from '../catalog';
 import type { RootState } from '../types';
 import type { QueuedOrder } from './slice';
 
@@ -19,6 +20,7 @@ export function getOrderNumber(clientRef: string): string {
 
 function buildLines(state: RootState): OrderLineOutput[] {
   const saleLines = selectSaleLines(state);
+  const staffNames = selectStaffNames(state);
   return selectChargedLines(state).map((line, index) => {
     const product = saleLines[index]?.line.product;
     return {
@@ -29,7 +31,7 @@ function buildLines(state: RootState): OrderLineOutput[] {
       listPriceCents: product?.priceCents ?? line.unitPriceCents,
       note: line.note ?? null,
       staffId: line.staffId ?? null,
-      staffName: null,
+      staffName: staffNames.find(({ id }) => id === line.staffId)?.name ?? null,
       memberCardId: null,
       cardName: null,
       remainingVisits: null,
