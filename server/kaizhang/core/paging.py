@@ -38,15 +38,22 @@ def fetch_page(
     session: Session, statement: Select[Item], query: PageQuery, sort_columns: SortColumns, *, descending: bool = True
 ) -> tuple[list[Item], str | None]:
     """Return one page of `statement` and the next cursor. `sort_columns` are not null and end with a unique one."""
-    if query.cursor:
-        values = _decode_cursor(query.cursor, sort_columns)
-        statement = statement.where(_build_after_condition(sort_columns, values, descending))
-    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    rows = list(session.scalars(statement.order_by(*ordering).limit(query.limit + 1)))
+    rows = list(session.scalars(limit_to_page(statement, query, sort_columns, descending=descending)))
     if len(rows) <= query.limit:
         return rows, None
     last_row = rows[query.limit - 1]
     return rows[: query.limit], _encode_cursor([getattr(last_row, column.key) for column in sort_columns])
+
+
+def limit_to_page(
+    statement: Select[Item], query: PageQuery, sort_columns: SortColumns, *, descending: bool = True
+) -> Select[Item]:
+    """Select the page's rows and one more, which shows whether another page follows."""
+    if query.cursor:
+        values = _decode_cursor(query.cursor, sort_columns)
+        statement = statement.where(_build_after_condition(sort_columns, values, descending))
+    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
+    return statement.order_by(*ordering).limit(query.limit + 1)
 
 
 def _build_after_condition(columns: SortColumns, values: Sequence[object], descending: bool) -> ColumnElement[bool]:

@@ -52,9 +52,11 @@ class Member(Base):
         UniqueConstraint("store_id", "reversed_phone"),
         UniqueConstraint("store_id", "code"),
         UniqueConstraint("store_id", "card_number"),
-        Index(None, "store_id", "name"),
-        Index(None, "store_id", "reversed_name"),
-        Index(None, "store_id", "pinyin_initials"),
+        # With `last_active_at`, a search sorts its matches without reading their rows.
+        Index(None, "store_id", "name", "last_active_at"),
+        Index(None, "store_id", "reversed_name", "last_active_at"),
+        Index(None, "store_id", "name_length", "name_middle", "last_active_at"),
+        Index(None, "store_id", "pinyin_initials", "last_active_at"),
         Index(None, "store_id", "reversed_licence_plate"),
         Index(None, "store_id", "erased_at", "last_active_at"),
         Index(None, "store_id", "birth_month", "last_active_at"),
@@ -92,6 +94,11 @@ class Member(Base):
     # An index matches only prefixes, so searches by suffix use reversed copies. No code loads the deferred ones.
     reversed_name: Mapped[str | None] = mapped_column(
         String(MAX_NAME_LENGTH), Computed("reverse(name)", persisted=True), deferred=True
+    )
+    name_length: Mapped[int | None] = mapped_column(Computed("char_length(name)", persisted=True), deferred=True)
+    # The name without its first and last character.
+    name_middle: Mapped[str | None] = mapped_column(
+        String(MAX_NAME_LENGTH), Computed("substr(name, 2, char_length(name) - 2)", persisted=True), deferred=True
     )
     reversed_phone: Mapped[str | None] = mapped_column(
         String(11), Computed("reverse(phone)", persisted=True), deferred=True

@@ -2,12 +2,13 @@
 
 import re
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, true, union
+from sqlalchemy import ColumnElement, Select, Subquery, and_, func, or_, select, true, union
 from sqlalchemy.orm import selectinload
 
 from kaizhang.access.transactions import StoreTransaction
-from kaizhang.core.paging import fetch_page
+from kaizhang.core.paging import PageQuery, fetch_page, limit_to_page
 from kaizhang.core.text import MOBILE_PHONE_PATTERN
 from kaizhang.members.models import Member
 from kaizhang.members.schemas import MemberCountsOutput, MemberFilter, MemberQuery, normalize_identifier
@@ -15,10 +16,18 @@ from kaizhang.members.schemas import MemberCountsOutput, MemberFilter, MemberQue
 INACTIVITY_PERIOD = timedelta(days=30)
 MIN_PHONE_SUFFIX_LENGTH = 4
 MIN_PLATE_SUFFIX_LENGTH = 3
-MAX_INFIX_MATCH_COUNT = 1000
+SORT_COLUMNS = (Member.last_active_at, Member.id)
 
 
 def select_members(transaction: StoreTransaction, member_filter: MemberFilter = MemberFilter.ALL) -> Select[Member]:
+    return select(Member).where(
+        Member.store_id == transaction.store.id,
+        Member.erased_at.is_(None),
+        _build_filter_condition(transaction, member_filter),
+    )
+
+
+def _build_filter_condition(transaction: StoreTransaction, member_filter: MemberFilter) -> ColumnElement[bool]:
     conditions: dict[MemberFilter, ColumnElement[bool]] = {
         MemberFilter.ALL: true(),
         MemberFilter.HAS_BALANCE: Member.balance_cents > 0,
@@ -26,32 +35,29 @@ def select_members(transaction: StoreTransaction, member_filter: MemberFilter = 
         MemberFilter.BIRTHDAY_THIS_MONTH: Member.birth_month == transaction.today.month,
         MemberFilter.INACTIVE: Member.last_active_at < transaction.now - INACTIVITY_PERIOD,
     }
-    return select(Member).where(
-        Member.store_id == transaction.store.id, Member.erased_at.is_(None), conditions[member_filter]
-    )
+    return conditions[member_filter]
 
 
 def list_members(transaction: StoreTransaction, query: MemberQuery) -> tuple[list[Member], str | None]:
     """Return one page, with the most recent visit first."""
-    statement = select_members(transaction, query.filter).options(selectinload(Member.cards))
+    conditions = [Member.store_id == transaction.store.id, _build_filter_condition(transaction, query.filter)]
     if query.joined_from is not None:
-        statement = statement.where(Member.joined_on >= query.joined_from)
+        conditions.append(Member.joined_on >= query.joined_from)
     if query.joined_to is not None:
-        statement = statement.where(Member.joined_on <= query.joined_to)
+        conditions.append(Member.joined_on <= query.joined_to)
+    statement = select(Member).where(Member.erased_at.is_(None)).options(selectinload(Member.cards))
     if query.search:
-        statement = _restrict_to_matches(transaction, statement, query.search)
-    return fetch_page(transaction.session, statement, query, [Member.last_active_at, Member.id])
+        matches = _select_matches(select(Member.id).where(*conditions), query.search, query)
+        statement = statement.join(matches, matches.c.id == Member.id)
+    else:
+        statement = statement.where(*conditions)
+    return fetch_page(transaction.session, statement, query, SORT_COLUMNS)
 
 
-def _restrict_to_matches(transaction: StoreTransaction, statement: Select[Member], text: str) -> Select[Member]:
-    in_store = Member.store_id == transaction.store.id
-    # With OR in place of UNION, MySQL scans the store in sort order and uses none of the search indexes.
-    matches = union(*(select(Member.id).where(in_store, each) for each in _build_search_conditions(text))).subquery()
-    if normalize_identifier(text).isdigit() or transaction.session.scalar(select(matches).limit(1)) is not None:
-        return statement.join(matches, matches.c.id == Member.id)
-    # The middle of a name needs a scan, so it is the last resort. As its own statement it reads only the name index.
-    infix_matches = select(Member.id).where(in_store, Member.name.contains(text, autoescape=True))
-    return statement.where(Member.id.in_(transaction.session.scalars(infix_matches.limit(MAX_INFIX_MATCH_COUNT)).all()))
+def _select_matches(member_ids: Select[UUID], text: str, query: PageQuery) -> Subquery:
+    """Each condition supplies one page from its own index. With OR, MySQL would scan the store in sort order."""
+    pages = [limit_to_page(member_ids.where(each), query, SORT_COLUMNS) for each in _build_search_conditions(text)]
+    return union(*pages).subquery()
 
 
 def _build_search_conditions(text: str) -> list[ColumnElement[bool]]:
@@ -59,6 +65,7 @@ def _build_search_conditions(text: str) -> list[ColumnElement[bool]]:
     conditions = [
         Member.name.startswith(text, autoescape=True),
         Member.reversed_name.startswith(text[::-1], autoescape=True),
+        _build_name_middle_condition(text),
         Member.card_number == identifier,
     ]
     if len(identifier) >= MIN_PLATE_SUFFIX_LENGTH:
@@ -70,6 +77,15 @@ def _build_search_conditions(text: str) -> list[ColumnElement[bool]]:
     if digits.isdigit() and len(digits) >= MIN_PHONE_SUFFIX_LENGTH:
         conditions += [Member.reversed_phone.startswith(digits[::-1], autoescape=True), Member.code == digits]
     return conditions
+
+
+def _build_name_middle_condition(text: str) -> ColumnElement[bool]:
+    """Only names with a middle longer than `text` are scanned. Few Chinese names have more than three characters."""
+    shortest_name_length = len(text) + 2
+    return or_(
+        and_(Member.name_length == shortest_name_length, Member.name_middle == text),
+        and_(Member.name_length > shortest_name_length, Member.name_middle.contains(text, autoescape=True)),
+    )
 
 
 def count_rows(transaction: StoreTransaction, statement: Select[Member]) -> int:

@@ -20,6 +20,10 @@ class ReportRange(InputModel):
     def day_count(self) -> int:
         return (self.last_date - self.first_date).days + 1
 
+    @property
+    def dates(self) -> list[datetime.date]:
+        return [self.first_date + datetime.timedelta(days=offset) for offset in range(self.day_count)]
+
     @model_validator(mode="after")
     def check_day_count(self) -> Self:
         if not 1 <= self.day_count <= MAX_REPORT_DAYS:

@@ -18,6 +18,7 @@ from kaizhang.reports.schemas import (
     ReportRange,
     StaffServicesOutput,
 )
+from kaizhang.reports.top_products import load_top_products
 from kaizhang.staff.models import Staff
 from kaizhang.summaries.models import Metric
 
@@ -32,14 +33,13 @@ def build_report(transaction: StoreTransaction, period: ReportRange, *, include_
     staff = queries.load_staff(transaction)
     revenue_cents = totals[Metric.REVENUE].total()
     order_count = totals[Metric.CLERK_ORDER_COUNT].total()
-    dates = [period.first_date + timedelta(days=offset) for offset in range(period.day_count)]
     return ReportOutput(
         revenue_cents=revenue_cents,
         previous_revenue_cents=sum(cents for day, cents in revenue_by_date.items() if day < period.first_date),
         order_count=order_count,
         average_ticket_cents=divide_half_up(revenue_cents, order_count) if order_count else 0,
         revenue_by_method=_list_method_amounts(totals[Metric.REVENUE]),
-        daily_revenue=[DailyRevenueOutput(date=day, amount_cents=revenue_by_date[day]) for day in dates],
+        daily_revenue=[DailyRevenueOutput(date=day, amount_cents=revenue_by_date[day]) for day in period.dates],
         hourly_revenue=[
             HourlyRevenueOutput(hour=hour, amount_cents=totals[Metric.HOURLY_REVENUE][str(hour)])
             for hour in range(HOURS_PER_DAY)
@@ -60,7 +60,7 @@ def build_report(transaction: StoreTransaction, period: ReportRange, *, include_
         outstanding_debt_cents=members.debt_cents,
         debtor_count=members.debtor_count,
         outstanding_balance_cents=members.balance_cents,
-        top_products=queries.load_top_products(transaction, period),
+        top_products=load_top_products(transaction, period, revenue_by_date),
         takings_by_clerk=_list_clerk_takings(totals, staff),
         services_by_staff=_list_staff_services(totals, staff),
         gross_profit=_calculate_gross_profit(totals) if include_costs else None,

@@ -4,7 +4,7 @@ from datetime import date
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import String
+from sqlalchemy import Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kaizhang.core.models import Base, StoreId
@@ -46,6 +46,11 @@ class DailyTotal(Base):
 
 class DailyProductTotal(Base):
     __tablename__ = "daily_product_totals"
+    # For `reports/top_products.py`: a day's best sellers, and a product's sums.
+    __table_args__ = (
+        Index(None, "store_id", "business_date", "net_cents"),
+        Index("ix_daily_product_totals_product_sums", "product_id", "business_date", "net_cents", "qty_thousandths"),
+    )
 
     store_id: Mapped[StoreId] = mapped_column(primary_key=True)
     business_date: Mapped[date] = mapped_column(primary_key=True)

@@ -134,3 +134,28 @@ def test_search_finds_a_name_with_a_four_byte_character(owner, search):
     create_member(owner, "王芳𠮷")
 
     assert list_member_names(owner, search=search) == ["王芳𠮷", "王𠮷"]
+
+
+@pytest.mark.parametrize("search", ["小", "小明"])
+def test_search_finds_the_text_in_any_part_of_a_name(owner, search):
+    names = ["小明", "李小明", "王小明妈", "三栋小明妈妈"]
+    for name in [*names, "王大明"]:
+        create_member(owner, name)
+
+    assert list_member_names(owner, search=search) == names[::-1]
+
+
+def test_cursor_continues_a_search_that_matches_in_several_ways(owner):
+    for name in ("王一", "小王", "老王家", "王四", "阿王"):
+        create_member(owner, name)
+    first_page = owner.get("/members", search="王", limit=2)
+
+    assert list_member_names(owner, search="王", limit=2, cursor=first_page["nextCursor"]) == ["老王家", "小王"]
+
+
+def test_filter_applies_before_a_search_is_cut_to_one_page(owner):
+    record_opening(owner, create_member(owner, "王一"), balanceCents=3000)
+    for name in ("王二", "王三", "王四"):
+        create_member(owner, name)
+
+    assert list_member_names(owner, search="王", filter="has_balance", limit=1) == ["王一"]
