@@ -20,6 +20,7 @@ from kaizhang.imports.rows import RowError
 from kaizhang.imports.schemas import AcceptedRows, ImportQuery, ImportRowError, ImportSummary
 
 MAX_REPORTED_ERROR_COUNT = 2000
+INSERT_BATCH_SIZE = 2000
 
 # Bounds the memory that one server process and its parser children use for imports.
 import_limiter = CapacityLimiter(2)
@@ -77,7 +78,7 @@ def _commit_import(
         def write() -> AcceptedRows:
             new_records = {row: record for row, record in parsed.records_by_row.items() if row not in conflicts}
             if new_records:
-                importer.insert_records(transaction, list(new_records.values()))
+                _insert_in_batches(importer, transaction, list(new_records.values()))
                 imported_file.row_numbers = [*imported_file.row_numbers, *new_records]
                 transaction.session.add(imported_file)
             return AcceptedRows(row_numbers=list(new_records))
@@ -86,6 +87,12 @@ def _commit_import(
     # On a repeated clientRef, the rows that the first request wrote are found as conflicts.
     accepted_numbers = set(accepted.row_numbers)
     return _build_result(parsed, {row: error for row, error in conflicts.items() if row not in accepted_numbers})
+
+
+def _insert_in_batches(importer: Importer[Record], transaction: StaffTransaction, records: Sequence[Record]) -> None:
+    """A row's statement parameters take several times the memory of its record."""
+    for start_index in range(0, len(records), INSERT_BATCH_SIZE):
+        importer.insert_records(transaction, records[start_index : start_index + INSERT_BATCH_SIZE])
 
 
 def _get_imported_file(transaction: StoreTransaction, content_hash: bytes) -> ImportedFile:
