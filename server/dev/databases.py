@@ -39,17 +39,17 @@ def _create_alembic_config(url: str) -> Config:
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": url})
 
 
-def prepare_database(url: str) -> None:
+def prepare_database(url: str, revision: str = "head") -> None:
     _execute_database_statement(url, "CREATE DATABASE IF NOT EXISTS")
-    command.upgrade(_create_alembic_config(url), "head")
+    command.upgrade(_create_alembic_config(url), revision)
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
+def create_temporary_database(revision: str = "head") -> Iterator[str]:
     """Yield the address of a new, migrated database on the dev database's server, and drop it afterwards."""
     url = replace_database_name(get_dev_database_url(), f"kaizhang_test_{secrets.token_hex(6)}")
     try:
-        prepare_database(url)
+        prepare_database(url, revision)
         yield url
     finally:
         _execute_database_statement(url, "DROP DATABASE IF EXISTS")

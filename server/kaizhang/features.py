@@ -1,5 +1,6 @@
 """The routers, jobs and tables of all feature packages."""
 
+from kaizhang.account_deletion.jobs import JOBS as ACCOUNT_DELETION_JOBS
 from kaizhang.account_deletion.router import router as account_deletion_router
 from kaizhang.auth.jobs import JOBS as AUTH_JOBS
 from kaizhang.auth.router import router as auth_router
@@ -46,6 +47,6 @@ ROUTERS = [
     stores_router,
     uploads_router,
 ]
-JOBS = [*AUTH_JOBS, *PAYMENTS_JOBS, *REFUNDS_JOBS, *REPORTS_JOBS]
+JOBS = [*ACCOUNT_DELETION_JOBS, *AUTH_JOBS, *PAYMENTS_JOBS, *REFUNDS_JOBS, *REPORTS_JOBS]
 # The routers and jobs import every model, so this is complete.
 METADATA = Base.metadata

@@ -23,7 +23,7 @@ Requirement = Permission | Literal[Role.OWNER]
 
 Row = TypeVar("Row", bound=Base)
 
-SELECT_STORE = select(Store).where(Store.id == bindparam("store_id"))
+SELECT_STORE = select(Store).where(Store.id == bindparam("store_id"), Store.deleted_at.is_(None))
 LOCK_STORE = SELECT_STORE.with_for_update()
 
 

@@ -1,21 +1,16 @@
 """An owner's deletion removes the whole store. A clerk's removes only their identity."""
 
-import shutil
-
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import exists, select, update
 
 from kaizhang.access.dependencies import StoreAccess
 from kaizhang.access.transactions import StaffTransaction
 from kaizhang.account_deletion.errors import ProviderMoneyUnresolvedError
-from kaizhang.auth.models import SignIn
+from kaizhang.auth.sign_ins import revoke_staff_sign_ins
 from kaizhang.auth.sms_codes import consume_sms_code
-from kaizhang.core.models import Base
 from kaizhang.payments.models import ProviderCharge
 from kaizhang.refunds.models import RefundPart, RefundStatus
 from kaizhang.staff.employment import deactivate_clerk
 from kaizhang.staff.models import Staff
-from kaizhang.stores.models import Store
-from kaizhang.uploads.storage import get_store_directory
 
 # Shown in the app in place of the clerk's name on their past orders.
 DELETED_STAFF_NAME = "已注销"
@@ -24,17 +19,16 @@ DELETED_STAFF_NAME = "已注销"
 def delete_account(access: StoreAccess, code: str) -> None:
     with access.read() as transaction:
         phone = str(transaction.staff.phone)
+        # Also checked here, so that a refusal does not use up the code.
+        if transaction.staff.is_owner:
+            _check_provider_money_resolved(transaction)
     consume_sms_code(access.runtime, phone, code)
     with access.write() as transaction:
-        is_owner = transaction.staff.is_owner
-        if is_owner:
-            _delete_store(transaction)
+        if transaction.staff.is_owner:
+            _mark_store_deleted(transaction)
         else:
             deactivate_clerk(transaction, transaction.staff)
         _erase_staff_identity(transaction, phone)
-    photo_directory = get_store_directory(access.runtime.settings.upload_directory, access.store_id)
-    if is_owner and photo_directory.exists():
-        shutil.rmtree(photo_directory)
 
 
 def _erase_staff_identity(transaction: StaffTransaction, phone: str) -> None:
@@ -43,14 +37,15 @@ def _erase_staff_identity(transaction: StaffTransaction, phone: str) -> None:
     transaction.session.execute(statement.values(phone=None, name=DELETED_STAFF_NAME))
 
 
-def _delete_store(transaction: StaffTransaction) -> None:
+def _mark_store_deleted(transaction: StaffTransaction) -> None:
+    """Sign everyone out and free their numbers. Removing the rows of a large store takes longer than a request may."""
     _check_provider_money_resolved(transaction)
-    session, store_id = transaction.session, transaction.store.id
-    session.execute(delete(SignIn).where(SignIn.staff_id.in_(select(Staff.id).where(Staff.store_id == store_id))))
-    for table in reversed(Base.metadata.sorted_tables):
-        if "store_id" in table.columns:
-            session.execute(delete(table).where(table.c.store_id == store_id))
-    session.execute(delete(Store).where(Store.id == store_id))
+    staff = transaction.session.scalars(select(Staff).where(Staff.store_id == transaction.store.id)).all()
+    for staff_member in staff:
+        staff_member.phone = staff_member.active_phone = None
+        revoke_staff_sign_ins(transaction.session, staff_member.id)
+    transaction.store.deleted_at = transaction.now
+    transaction.store.report_email = None
     transaction.publish("staff")
 
 

@@ -54,3 +54,5 @@ class Store(Base):
     report_email: Mapped[str | None] = mapped_column(String(254))
     catalog_version: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[datetime]
+    # Once set, no transaction opens on the store, and `account_deletion/jobs.py` removes its rows.
+    deleted_at: Mapped[datetime | None] = mapped_column(index=True, deferred=True)

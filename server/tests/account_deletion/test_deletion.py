@@ -3,6 +3,9 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select
 
+from kaizhang.access.transactions import StoreNotFoundError, open_store_transaction
+from kaizhang.account_deletion import jobs
+from kaizhang.audit.stores import audit_store
 from kaizhang.features import METADATA
 from kaizhang.payments.provider import CancelStatus
 from tests.support.api_client import ApiClient, get_error, pick_fields
@@ -150,3 +153,58 @@ def test_deletion_removes_the_identity_from_a_former_store(owner, clerk, other_o
     request_deletion(ApiClient.sign_in(owner.http, owner.runtime, phone), sms_gateway)
 
     assert [staff["name"] for staff in owner.get("/staff")["items"]] == ["店主"]
+
+
+def test_refused_deletion_leaves_the_code_usable(owner, http, sms_gateway):
+    pay_order(owner, create_sale(owner, 1000), "wechat", 1000, last_digit="3")
+    phone = owner.staff["phone"]
+
+    request_deletion(owner, sms_gateway)
+
+    response = http.post("/auth/sms/verify", json={"phone": phone, "code": sms_gateway.last_code_by_phone[phone]})
+    assert response.status_code == 200
+
+
+@pytest.fixture
+def partly_purged_owner(owner, clerk, runtime, sms_gateway, monkeypatch):
+    """The owner of a deleted store that has more rows than one batch removes."""
+    fill_store(owner)
+    with monkeypatch.context() as patch:
+        patch.setattr(jobs, "BATCH_ROW_COUNT", 10)
+        request_deletion(owner, sms_gateway)
+        assert count_store_rows(runtime, owner.store_id) > 10
+        yield owner
+    jobs.purge_store_batch(runtime, owner.store_id)
+
+
+def test_job_removes_a_large_store_in_batches(partly_purged_owner, runtime):
+    store_id = partly_purged_owner.store_id
+    row_count = count_store_rows(runtime, store_id)
+
+    row_counts = []
+    for _ in range(row_count // 10 + 1):
+        jobs.purge_deleted_stores(runtime)
+        row_counts.append(count_store_rows(runtime, store_id))
+
+    assert row_counts == [*range(row_count - 10, -1, -10), 0]
+
+
+def test_staff_are_signed_out_before_the_rows_are_removed(partly_purged_owner, clerk):
+    errors = [get_error(client.request("GET", "/auth/session")) for client in (partly_purged_owner, clerk)]
+
+    assert errors == [(401, "not_signed_in")] * 2
+
+
+def test_clerk_can_join_another_store_before_the_rows_are_removed(partly_purged_owner, clerk, other_owner):
+    assert other_owner.post("/staff", {"phone": clerk.staff["phone"], "name": "小林"})["active"]
+
+
+def test_jobs_cannot_open_a_store_before_its_rows_are_removed(partly_purged_owner, runtime):
+    with pytest.raises(StoreNotFoundError), open_store_transaction(runtime, partly_purged_owner.store_id):
+        pass
+
+
+def test_audit_skips_a_store_whose_rows_are_being_removed(partly_purged_owner, runtime):
+    jobs.purge_deleted_stores(runtime)
+
+    assert audit_store(runtime.engine, partly_purged_owner.store_id) == []
