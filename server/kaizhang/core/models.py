@@ -2,12 +2,14 @@
 
 import enum
 from datetime import UTC, datetime
+from functools import cache
 from typing import Annotated, ClassVar
 from uuid import UUID
 
 from sqlalchemy import BINARY, BigInteger, Dialect, Enum, ForeignKey, MetaData, Table, TypeDecorator, event
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.orm import DeclarativeBase, mapped_column
+from sqlalchemy.sql.schema import ScalarElementColumnDefault
 from uuid_utils.compat import uuid7
 
 
@@ -62,6 +64,21 @@ class Base(DeclarativeBase):
         enum.Enum: Enum(
             enum.Enum, native_enum=False, length=32, values_callable=lambda members: [each.value for each in members]
         ),
+    }
+
+
+@event.listens_for(Base, "init", propagate=True)
+def _apply_column_defaults(instance: Base, _arguments: object, values: dict[str, object]) -> None:
+    """SQLAlchemy would leave these attributes None until a flush."""
+    for name, default in _get_column_defaults(type(instance)).items():
+        values.setdefault(name, default)
+
+
+@cache
+def _get_column_defaults(model: type[Base]) -> dict[str, object]:
+    columns = model.__table__.columns
+    return {
+        column.key: column.default.arg for column in columns if isinstance(column.default, ScalarElementColumnDefault)
     }
 
 

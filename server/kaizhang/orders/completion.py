@@ -33,9 +33,6 @@ def complete_order_if_paid(transaction: StoreTransaction, order: Order) -> None:
     if order.member:
         _update_member(transaction, order, order.member)
 
-    # A new order is first written here, in its final state, which saves an UPDATE of each of its rows.
-    transaction.session.add(order)
-    transaction.session.flush()
     stock_changes = [StockChange(line.product, -line.qty_thousandths) for line in order.lines if line.product]
     change_stock(transaction, stock_changes, StockEntryType.SALE, order_id=order.id)
     record_paid_order(transaction, order)

@@ -12,6 +12,7 @@ from kaizhang.orders.models import Order, OrderKind, OrderStatus
 from kaizhang.orders.queries import find_repeated_order
 from kaizhang.orders.queued_sales import record_queued_sale
 from kaizhang.orders.sales import prepare_sale
+from kaizhang.orders.storage import insert_order
 
 
 def create_order(transaction: StaffTransaction, body: OrderInput) -> Order:
@@ -25,8 +26,7 @@ def create_order(transaction: StaffTransaction, body: OrderInput) -> Order:
         record_queued_sale(transaction, order, body, body.sold_at)
     else:
         _price_and_pay_order(transaction, order, body)
-    transaction.session.add(order)
-    transaction.session.flush()
+    insert_order(transaction, order)
     transaction.publish("orders")
     return order
 

@@ -49,7 +49,6 @@ def build_line(line_input: OrderLineInput, product: Product | None, staff: Staff
         list_price_cents=list_price_cents,
         unit_price_cents=list_price_cents if line_input.unit_price_cents is None else line_input.unit_price_cents,
         unit_cost_cents=product.cost_cents if product else None,
-        visit_value_cents=0,
     )
 
 
@@ -67,6 +66,7 @@ def attach_priced_lines(order: Order, lines: list[OrderLine], pricing: CartPrici
         raise AmountLimitExceededError(pricing.subtotal_cents)
     for position, line in enumerate(lines):
         line.store_id = order.store_id
+        line.order_id = order.id
         line.position = position
         line.line_cents = pricing.line_cents[position]
         line.net_cents = pricing.net_cents[position]

@@ -28,8 +28,6 @@ def create_payment(transaction: StaffTransaction, order: Order, method: PaymentM
         method=method,
         status=PaymentStatus.PENDING,
         amount_cents=amount_cents,
-        # Set on every row, because rows that leave different columns to their defaults go into separate INSERTs.
-        bonus_cents=0,
         created_at=transaction.now,
     )
     order.payments.append(payment)
