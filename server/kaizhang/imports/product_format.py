@@ -1,8 +1,8 @@
 """The columns of a product file and the rules of one row."""
 
 import unicodedata
-from dataclasses import dataclass
 from datetime import date
+from typing import NamedTuple
 
 from kaizhang.catalog.barcodes import normalize_barcode
 from kaizhang.catalog.models import (
@@ -66,8 +66,7 @@ ARCHIVED_CHOICES = {
 }
 
 
-@dataclass(frozen=True)
-class ProductRecord:
+class ProductRecord(NamedTuple):
     name: str
     pinyin_initials: str
     price_cents: int

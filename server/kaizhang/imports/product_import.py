@@ -43,7 +43,7 @@ def _insert_products(transaction: StoreTransaction, records: Sequence[ProductRec
     entries = []
     for record in records:
         product_id = generate_id()
-        values = {"id": product_id, **shared_values, **vars(record)}
+        values = {"id": product_id, **shared_values, **record._asdict()}
         values["category_id"] = category_ids.get(values.pop("category_name"))
         products.append(values)
         if (stock := record.stock_thousandths) is not None:

@@ -1,8 +1,8 @@
 """Creates imported members and their opening ledger entries with two bulk inserts."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import date
+from typing import NamedTuple
 
 from sqlalchemy import insert
 
@@ -12,8 +12,7 @@ from kaizhang.members.codes import generate_codes
 from kaizhang.members.models import LedgerEntry, LedgerEntryType, Member
 
 
-@dataclass(frozen=True)
-class ImportedMember:
+class ImportedMember(NamedTuple):
     """`card_number` and `licence_plate` are in the form of `schemas.normalize_identifier`."""
 
     name: str
@@ -36,7 +35,7 @@ def create_imported_members(transaction: StaffTransaction, members: Sequence[Imp
     shared_values = {"store_id": transaction.store.id, "created_at": transaction.now}
     for member, code in zip(members, generate_codes(transaction, len(members)), strict=True):
         member_id = generate_id()
-        member_rows.append({"id": member_id, "code": code, **shared_values, **vars(member)})
+        member_rows.append({"id": member_id, "code": code, **shared_values, **member._asdict()})
         if member.balance_cents or member.points or member.debt_cents:
             references = {"member_id": member_id, "staff_id": transaction.staff.id}
             entry_rows.append({**references, **shared_values, **_build_opening_values(member)})
