@@ -27,7 +27,7 @@ def create_api() -> FastAPI:
     """The routes without a runtime, which is all that the OpenAPI file needs."""
     app = FastAPI(
         title="Kaizhang API",
-        version="0.1.0",
+        version="0.2.0",
         lifespan=_run_background_work,
         generate_unique_id_function=_get_operation_id,
         responses={"4XX": {"model": ErrorOutput, "description": "The request was refused"}},

@@ -27,12 +27,12 @@ SELECT_BEST_SELLERS_OF_DAY = (
     .order_by(DailyProductTotal.net_cents.desc())
     .limit(SAMPLE_PRODUCT_COUNT)
 )
-SELECT_CANDIDATES = (
-    # With a list of dates in place of BETWEEN, MySQL also uses the index for the amount.
-    _SELECT_PRODUCT_IDS.where(DailyProductTotal.business_date.in_(bindparam("dates")))
-    .where(DailyProductTotal.net_cents >= bindparam("min_daily_cents"))
-    .group_by(DailyProductTotal.product_id)
-    .having(func.sum(DailyProductTotal.net_cents) >= bindparam("min_total_cents"))
+# With a list of dates in place of BETWEEN, MySQL can also use the index for a condition on the amount.
+SELECT_SOLD_PRODUCTS = _SELECT_PRODUCT_IDS.where(DailyProductTotal.business_date.in_(bindparam("dates"))).group_by(
+    DailyProductTotal.product_id
+)
+SELECT_CANDIDATES = SELECT_SOLD_PRODUCTS.where(DailyProductTotal.net_cents >= bindparam("min_daily_cents")).having(
+    func.sum(DailyProductTotal.net_cents) >= bindparam("min_total_cents")
 )
 
 _QTY_THOUSANDTHS = func.sum(DailyProductTotal.qty_thousandths).label("qty_thousandths")
@@ -44,7 +44,7 @@ _RANKING = (
         DailyProductTotal.business_date.between(bindparam("first_date"), bindparam("last_date")),
     )
     .group_by(DailyProductTotal.product_id)
-    .having(_QTY_THOUSANDTHS > 0, _AMOUNT_CENTS >= 0)
+    .having(_QTY_THOUSANDTHS > 0)
     .order_by(_AMOUNT_CENTS.desc(), DailyProductTotal.product_id)
     .limit(TOP_PRODUCT_COUNT)
     .subquery()
@@ -73,14 +73,13 @@ def _choose_typical_date(period: ReportRange, revenue_by_date: Counter[date]) ->
 
 
 def _find_candidates(transaction: StoreTransaction, period: ReportRange, lower_bound_cents: int) -> Sequence[UUID]:
-    """The result includes every product that sold at least `lower_bound_cents` in `period`."""
-    parameters = {
-        "store_id": transaction.store.id,
-        "dates": period.dates,
-        "min_daily_cents": lower_bound_cents // 2 // period.day_count,
-        "min_total_cents": lower_bound_cents // 2,
-    }
-    return transaction.session.scalars(SELECT_CANDIDATES, parameters).all()
+    """The result includes every product that sold at least a positive `lower_bound_cents`, or else all products."""
+    parameters = {"store_id": transaction.store.id, "dates": period.dates}
+    if lower_bound_cents <= 0:
+        return transaction.session.scalars(SELECT_SOLD_PRODUCTS, parameters).all()
+    half_cents = lower_bound_cents // 2
+    thresholds = {"min_daily_cents": half_cents // period.day_count, "min_total_cents": half_cents}
+    return transaction.session.scalars(SELECT_CANDIDATES, parameters | thresholds).all()
 
 
 def _rank_products(
