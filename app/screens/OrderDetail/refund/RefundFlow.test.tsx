@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import type { OrderOutput, RefundOutput } from '@/api';
+import { type OrderOutput, type RefundOutput, topicsChanged } from '@/api';
 
 import { pairFakeDevices } from '../../../../dev/bluetooth';
 import { parseEscPos } from '../../../../dev/bluetooth/parseEscPos';
@@ -9,6 +9,7 @@ import { buildOrder, buildOrderLine, buildPayment } from '../../../../dev/testin
 import { buildRefund, buildRefundLine, buildRefundPart } from '../../../../dev/testing/refunds';
 import { PREVIEW_ROUTE, REFUND_ROUTE, renderRefund } from '../../../../dev/testing/renderRefund';
 
+const REPLY_LATENCY_MS = 500;
 const TWO_LINE_ORDER = buildOrder({
   lines: [
     buildOrderLine({ qty: '3', refundedQty: '1' }),
@@ -189,5 +190,44 @@ describe('the result', () => {
     const [firstBody, secondBody] = getRefundBodies();
     expect(secondBody).toBeDefined();
     expect(secondBody).not.toEqual(firstBody);
+  });
+});
+
+describe('the preview after confirming', () => {
+  it.each([
+    ['succeeds', buildRefund()],
+    ['gets no reply', NO_REPLY],
+  ])('is not requested again when the refund %s', async (_outcome, reply) => {
+    const { server, press } = await openSheet();
+    server.on(REFUND_ROUTE, () => new Promise((resolve) => setTimeout(() => resolve(reply), REPLY_LATENCY_MS)));
+    const previewCount = server.getRequests(PREVIEW_ROUTE).length;
+
+    await press('Refund ¥12.50');
+    await advanceTime(REPLY_LATENCY_MS);
+
+    expect(screen.queryByRole('button', { name: 'Refund ¥12.50' })).toBeNull();
+    expect(server.getRequests(PREVIEW_ROUTE)).toHaveLength(previewCount);
+  });
+
+  it('is not requested again when a live event arrives before the reply', async () => {
+    const { server, store, press } = await openSheet();
+    server.on(REFUND_ROUTE, () => new Promise(() => undefined));
+    const previewCount = server.getRequests(PREVIEW_ROUTE).length;
+    await press('Refund ¥12.50');
+
+    await act(async () => store.dispatch(topicsChanged(['orders'])));
+    await advanceTime(50);
+
+    expect(server.getRequests(PREVIEW_ROUTE)).toHaveLength(previewCount);
+    expect(screen.getByRole('button', { name: 'Refund ¥12.50' })).toBeBusy();
+  });
+
+  it('is requested again when the refund is refused', async () => {
+    const { server, press } = await openSheet();
+    server.on(REFUND_ROUTE, replyWithError(409, 'conflict')).on(PREVIEW_ROUTE, buildRefund({ amountCents: 500 }));
+
+    await press('Refund ¥12.50');
+
+    expect(screen.getByRole('button', { name: 'Refund ¥5.00' })).toBeEnabled();
   });
 });

@@ -24,7 +24,9 @@ export function RefundSheet({ order, submission, onConfirm, onClose }: RefundShe
   const { t } = useTranslation();
   const [draft, setDraft] = useState(() => createDraft(order));
   const selection = buildSelection(order, draft);
-  const preview = useRefundPreview(order.id, selection);
+  // The server refuses to preview a selection that it has already refunded.
+  const mayBeRefunded = submission.isSubmitting || (!!submission.error && !isRefusal(submission.error));
+  const preview = useRefundPreview(order.id, selection, mayBeRefunded);
   const { effects } = preview;
   const lines = getRefundableLines(order);
   const wholeLines = selectWholeLines(lines);
@@ -65,7 +67,7 @@ export function RefundSheet({ order, submission, onConfirm, onClose }: RefundShe
               </Text>
             )}
           </View>
-          {!submission.error && !submission.isSubmitting && (
+          {!submission.error && (
             <ErrorNotice error={preview.error} onRetry={isRefusal(preview.error) ? undefined : preview.refetch} />
           )}
           <SubmitButton

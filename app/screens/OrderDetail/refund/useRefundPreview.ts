@@ -26,12 +26,14 @@ interface RefundPreview {
   refetch: () => unknown;
 }
 
-export function useRefundPreview(orderId: string, selection: RefundSelection | null): RefundPreview {
+/** While `isPaused`, nothing is requested and the latest effects count as current. */
+export function useRefundPreview(orderId: string, selection: RefundSelection | null, isPaused: boolean): RefundPreview {
   const selectionJson = JSON.stringify(selection);
   const isSettled = useDebouncedValue(selectionJson) === selectionJson;
   const { currentData, data, error, refetch } = useGetRefundPreviewQuery(
-    selection && isSettled ? { orderId, selection } : skipToken
+    selection && isSettled && !isPaused ? { orderId, selection } : skipToken
   );
   const isUsable = selection !== null && !error;
-  return { effects: isUsable ? data : undefined, isCurrent: isUsable && currentData !== undefined, error, refetch };
+  const isCurrent = isUsable && (isPaused || currentData !== undefined);
+  return { effects: isUsable ? data : undefined, isCurrent, error, refetch };
 }
