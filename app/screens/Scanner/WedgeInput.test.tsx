@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { WedgeInput } from './WedgeInput';
 
@@ -17,6 +18,18 @@ function renderInput() {
 }
 
 describe('WedgeInput', () => {
+  it('keeps the focus when focusKey changes, and releases it when disabled', () => {
+    const onCode = jest.fn();
+    render(<WedgeInput isEnabled focusKey={1} onCode={onCode} />);
+    const blur = jest.spyOn(screen.UNSAFE_getByType(TextInput).instance, 'blur').mockClear();
+
+    screen.rerender(<WedgeInput isEnabled focusKey={2} onCode={onCode} />);
+    expect(blur).not.toHaveBeenCalled();
+
+    screen.rerender(<WedgeInput isEnabled={false} focusKey={2} onCode={onCode} />);
+    expect(blur).toHaveBeenCalledTimes(1);
+  });
+
   it('reports each of two scans of the same code', () => {
     const { onCode, scan } = renderInput();
 

@@ -16,13 +16,16 @@ export function WedgeInput({ isEnabled, focusKey, onCode }: WedgeInputProps) {
   const submittedText = useRef('');
 
   useEffect(() => {
-    const input = inputRef.current;
-    if (!isEnabled) {
-      return undefined;
+    if (isEnabled) {
+      inputRef.current?.focus();
     }
-    input?.focus();
-    return () => input?.blur();
   }, [isEnabled, focusKey]);
+
+  // Separate from the effect above, so that a new `focusKey` does not blur the input between two scans.
+  useEffect(() => {
+    const input = inputRef.current;
+    return isEnabled ? () => input?.blur() : undefined;
+  }, [isEnabled]);
 
   function detectClearing(text: string) {
     if (text.length <= submittedText.current.length || !text.startsWith(submittedText.current)) {
