@@ -17,12 +17,25 @@ function getSearchText(product: CatalogProduct): string {
   return searchText;
 }
 
-export function indexProducts(products: readonly CatalogProduct[]): void {
-  products.forEach(getSearchText);
+// A lookup in `searchTextByProduct` costs more than the comparison, so each immutable list keeps its texts in order.
+const searchTextsByList = new WeakMap<readonly CatalogProduct[], string[]>();
+
+/** Returns the search text of each product, by index. */
+export function indexProducts(products: readonly CatalogProduct[]): string[] {
+  let searchTexts = searchTextsByList.get(products);
+  if (searchTexts === undefined) {
+    searchTexts = products.map(getSearchText);
+    searchTextsByList.set(products, searchTexts);
+  }
+  return searchTexts;
 }
 
 /** Returns the products whose name, pinyin initials, barcode or PLU contains `text`, in their given order. */
 export function searchProducts<Product extends CatalogProduct>(products: Product[], text: string): Product[] {
   const query = normalizeSearchText(text);
-  return query === '' ? products : products.filter((product) => getSearchText(product).includes(query));
+  if (query === '') {
+    return products;
+  }
+  const searchTexts = indexProducts(products);
+  return products.filter((_product, index) => searchTexts[index]?.includes(query));
 }
