@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Locator, Page } from '@playwright/test';
 
+import { buildProduct, serveCatalog } from './benchmarks/catalog';
 import { expect, getButton, test } from './support';
 import { pairDevice } from './support/devices';
 
@@ -32,6 +33,58 @@ test('Acceptance check 3: weighed sale', async ({ owner, phone, page }) => {
   const line = page.getByRole('listitem', { name: 'Grapes' });
   await expect(line).toContainText('0.456 kg');
   await expect(line).toContainText('¥4.56');
+});
+
+test('a long grid scrolls to its last product, and returns to its top for a search', async ({ owner, phone, page }) => {
+  const productCount = 400;
+  const getProductTile = (index: number) => getTile(page, buildProduct(index).name);
+  await serveCatalog(page, productCount);
+  await phone.open(owner);
+  await getProductTile(0).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(getProductTile(productCount - 1)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+
+  await page.getByRole('searchbox').fill('durian');
+  await expect(page.getByText('Nothing found')).toBeInViewport();
+  await page.getByRole('searchbox').fill('500g');
+  await expect(getProductTile(0)).toBeInViewport();
+});
+
+test('the grid stays intact when a keystroke is undone before its results are shown', async ({
+  owner,
+  phone,
+  page,
+}) => {
+  await serveCatalog(page, 400);
+  await phone.open(owner);
+  const { name, barcode } = buildProduct(399);
+  const searchBox = page.getByRole('searchbox');
+  await searchBox.fill(String(barcode));
+  await expect(getTile(page, name)).toBeVisible();
+
+  // The number of tasks between the two keystrokes decides how far React has rendered the first one's results.
+  for (let taskCount = 1; taskCount <= 6; taskCount++) {
+    await searchBox.focus();
+    await searchBox.evaluate(async (input: HTMLInputElement, count) => {
+      const { port1, port2 } = new MessageChannel();
+      const query = input.value;
+      input.select();
+      document.execCommand('insertText', false, '500g');
+      for (let index = 0; index < count; index++) {
+        port2.postMessage(null);
+        await new Promise((resolve) => (port1.onmessage = resolve));
+      }
+      input.select();
+      document.execCommand('insertText', false, query);
+    }, taskCount);
+    await getTile(page, name).click();
+    await page.setViewportSize({ width: 390, height: 844 - 10 * taskCount });
+  }
+
+  await expect(getTile(page, name)).toHaveAccessibleName(/6 in the cart/);
 });
 
 test.describe('in a salon', () => {

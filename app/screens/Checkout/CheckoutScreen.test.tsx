@@ -53,6 +53,19 @@ describe('product grid', () => {
     expect(screen.queryByText('Juice')).toBeNull();
   });
 
+  it('hides the categories during a search, and returns to the chosen one afterwards', async () => {
+    const { pressButton, fillField } = await renderCheckout({ products, categories });
+    await pressButton('Drinks');
+    await fillField('Name or barcode', 'durian');
+    expect(screen.queryByRole('button', { name: 'Drinks' })).toBeNull();
+
+    await pressButton('Clear');
+
+    expect(screen.getByRole('button', { name: 'Drinks' })).toBeSelected();
+    expect(getTile('Juice')).toBeOnTheScreen();
+    expect(screen.queryByText('Nothing found')).toBeNull();
+  });
+
   it('adds the only search result on Enter', async () => {
     const { user } = await renderCheckout({ products });
 

@@ -1,8 +1,8 @@
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { NoResultsView, PillSelect } from '@/components';
+import { PillSelect } from '@/components';
 import { useAppSelector } from '@/store';
 import { type CatalogProduct, searchProducts, selectCategories, selectSellableProducts } from '@/store/catalog';
 
@@ -10,6 +10,17 @@ import { CatalogPlaceholder } from './CatalogPlaceholder';
 import { ProductGrid } from './ProductGrid';
 
 const ALL_CATEGORIES = 'all';
+
+interface CategoryPillsProps {
+  options: { value: string | null; label: string }[];
+  value: string | null;
+  onChange: (categoryId: string | null) => void;
+}
+
+const CategoryPills = memo(function CategoryPillsContent({ options, ...props }: CategoryPillsProps) {
+  const { t } = useTranslation();
+  return <PillSelect options={[{ value: ALL_CATEGORIES, label: t('common.all') }, ...options]} {...props} />;
+});
 
 interface ProductBrowserProps {
   query: string;
@@ -50,21 +61,13 @@ export const ProductBrowser = memo(function ProductBrowserContent({
   if (products.length === 0) {
     return <CatalogPlaceholder onAmountPress={onAmountPress} />;
   }
-  if (visibleProducts.length === 0) {
-    return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.message}>
-        <NoResultsView />
-      </ScrollView>
-    );
-  }
   return (
     <>
-      {query === '' && categoryOptions.length > 1 && (
-        <PillSelect
-          options={[{ value: ALL_CATEGORIES, label: t('common.all') }, ...categoryOptions]}
-          value={categoryId}
-          onChange={setChosenCategoryId}
-        />
+      {categoryOptions.length > 1 && (
+        // Hidden instead of unmounted, so that clearing a search does not render every pill again.
+        <View style={query !== '' && styles.hidden}>
+          <CategoryPills options={categoryOptions} value={categoryId} onChange={setChosenCategoryId} />
+        </View>
       )}
       <ProductGrid
         products={visibleProducts}
@@ -77,5 +80,5 @@ export const ProductBrowser = memo(function ProductBrowserContent({
 });
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1 },
+  hidden: { display: 'none' },
 });

@@ -36,47 +36,44 @@ export const ProductTile = memo(function ProductTileContent({ product, onPress }
   ];
 
   return (
-    <View style={styles.cell}>
-      <Card
-        aria-label={label.filter(Boolean).join(', ')}
-        isSelected={quantity !== null}
-        onPress={() => onPress(product)}
-        style={styles.tile}
-      >
-        <View style={styles.picture}>
-          <ProductPhoto product={product} size={58} isFrameless />
-          {isOutOfStock && (
-            <View style={styles.stockBadge}>
-              <Badge tone="warning" label={t('checkout.tile.soldOut')} />
-            </View>
-          )}
-        </View>
-        <Text variant="small" weight="bold" numberOfLines={2} style={styles.name}>
-          {product.name}
-        </Text>
-        <View style={styles.price}>
-          <Text variant={price.length > MAX_PRICE_LENGTH ? 'caption' : 'body'} weight="bold">
-            {price}
-          </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            /{product.unit}
-          </Text>
-        </View>
-        {quantity && (
-          <View style={styles.quantity}>
-            <Text variant="small" weight="bold" color="onPrimary" align="center">
-              {quantity}
-            </Text>
+    <Card
+      aria-label={label.filter(Boolean).join(', ')}
+      isSelected={quantity !== null}
+      onPress={() => onPress(product)}
+      style={styles.tile}
+    >
+      <View style={styles.picture}>
+        <ProductPhoto product={product} size={58} isFrameless />
+        {isOutOfStock && (
+          <View style={styles.stockBadge}>
+            <Badge tone="warning" label={t('checkout.tile.soldOut')} />
           </View>
         )}
-      </Card>
-    </View>
+      </View>
+      <Text variant="small" weight="bold" numberOfLines={2} style={styles.name}>
+        {product.name}
+      </Text>
+      <View style={styles.price}>
+        <Text variant={price.length > MAX_PRICE_LENGTH ? 'caption' : 'body'} weight="bold">
+          {price}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          /{product.unit}
+        </Text>
+      </View>
+      {quantity && (
+        <View style={styles.quantity}>
+          <Text variant="small" weight="bold" color="onPrimary" align="center">
+            {quantity}
+          </Text>
+        </View>
+      )}
+    </Card>
   );
 });
 
 const useStyles = makeStyles(({ colors }) => ({
-  cell: { flex: 1, paddingHorizontal: spacing.xs, paddingBottom: spacing.gap },
-  tile: { flex: 1, paddingHorizontal: 9, paddingVertical: spacing.gap },
+  tile: { flexGrow: 1, paddingHorizontal: 9, paddingVertical: spacing.gap },
   picture: { alignItems: 'center', marginBottom: spacing.xs },
   stockBadge: { position: 'absolute', bottom: -2 },
   name: { flexGrow: 1 },
