@@ -5,7 +5,6 @@ from sqlalchemy import exists, select, update
 from kaizhang.access.dependencies import StoreAccess
 from kaizhang.access.transactions import StaffTransaction
 from kaizhang.account_deletion.errors import ProviderMoneyUnresolvedError
-from kaizhang.auth.sign_ins import revoke_staff_sign_ins
 from kaizhang.auth.sms_codes import consume_sms_code
 from kaizhang.payments.models import ProviderCharge
 from kaizhang.refunds.models import RefundPart, RefundStatus
@@ -38,14 +37,13 @@ def _erase_staff_identity(transaction: StaffTransaction, phone: str) -> None:
 
 
 def _mark_store_deleted(transaction: StaffTransaction) -> None:
-    """Sign everyone out and free their numbers. Removing the rows of a large store takes longer than a request may."""
+    """Close the store and free its staff's numbers. Removing the rows of a large store outlasts a request."""
     _check_provider_money_resolved(transaction)
     staff = transaction.session.scalars(select(Staff).where(Staff.store_id == transaction.store.id)).all()
     for staff_member in staff:
         staff_member.phone = staff_member.active_phone = None
-        revoke_staff_sign_ins(transaction.session, staff_member.id)
+        staff_member.name = DELETED_STAFF_NAME
     transaction.store.deleted_at = transaction.now
-    transaction.store.report_email = None
     transaction.publish("staff")
 
 

@@ -13,7 +13,7 @@ from kaizhang.imports.tables import FieldAliases, Table, match_columns, read_tab
 
 SAMPLE_ROW_COUNT = 3
 
-# Records are named tuples, which take a third of the memory of dataclasses. A worker holds all those of a file.
+# Records are named tuples: unpickling a file's records peaks at half the memory that dataclasses need.
 Record = TypeVar("Record")
 
 

@@ -82,10 +82,11 @@ def _build_search_conditions(text: str) -> list[ColumnElement[bool]]:
 def _build_name_middle_condition(text: str) -> ColumnElement[bool]:
     """Only names with a middle longer than `text` are scanned. Few Chinese names have more than three characters."""
     shortest_name_length = len(text) + 2
-    return or_(
+    can_contain_text = or_(
         and_(Member.name_length == shortest_name_length, Member.name_middle == text),
-        and_(Member.name_length > shortest_name_length, Member.name_middle.contains(text, autoescape=True)),
+        Member.name_length > shortest_name_length,
     )
+    return and_(can_contain_text, Member.name_middle.contains(text, autoescape=True))
 
 
 def count_rows(transaction: StoreTransaction, statement: Select[Member]) -> int:

@@ -19,6 +19,7 @@ def insert_order(transaction: StoreTransaction, order: Order) -> None:
 
 
 def _insert_objects(connection: Connection, objects: Sequence[Order | OrderLine | Payment]) -> None:
+    """An unset column is written as NULL, so foreign keys must be set as ids, and defaults must be constants."""
     statement = INSERT_BY_MODEL[type(objects[0])]
     column_names = statement.table.columns.keys()
     connection.execute(statement, [{name: vars(each).get(name) for name in column_names} for each in objects])

@@ -4,9 +4,9 @@ import pytest
 from sqlalchemy import func, select
 
 from kaizhang.access.transactions import StoreNotFoundError, open_store_transaction
-from kaizhang.account_deletion import jobs
+from kaizhang.account_deletion import deletion, jobs, router
 from kaizhang.audit.stores import audit_store
-from kaizhang.features import METADATA
+from kaizhang.features import JOBS, METADATA
 from kaizhang.payments.provider import CancelStatus
 from tests.support.api_client import ApiClient, get_error, pick_fields
 from tests.support.catalog import create_product
@@ -208,3 +208,33 @@ def test_audit_skips_a_store_whose_rows_are_being_removed(partly_purged_owner, r
     jobs.purge_deleted_stores(runtime)
 
     assert audit_store(runtime.engine, partly_purged_owner.store_id) == []
+
+
+def test_purge_is_a_scheduled_job():
+    assert jobs.purge_deleted_stores in [job.run for job in JOBS]
+
+
+def test_photos_that_cannot_be_removed_delay_the_rows_of_no_store(
+    owner, other_owner, runtime, sms_gateway, monkeypatch
+):
+    def refuse_removal(directory):
+        raise PermissionError(directory)
+
+    monkeypatch.setattr(router, "purge_store_batch", lambda _runtime, _store_id: None)
+    monkeypatch.setattr(jobs.shutil, "rmtree", refuse_removal)
+    for client in (owner, other_owner):
+        client.post("/uploads", files={"file": ("photo.jpg", encode_image((8, 8)))})
+        request_deletion(client, sms_gateway)
+
+    jobs.purge_deleted_stores(runtime)
+
+    assert [count_store_rows(runtime, client.store_id) for client in (owner, other_owner)] == [0, 0]
+
+
+def test_charge_that_starts_while_the_code_is_checked_prevents_the_deletion(owner, sms_gateway, monkeypatch):
+    def start_charge(_runtime, _phone, _code):
+        pay_order(owner, create_sale(owner, 1000), "wechat", 1000, last_digit="3")
+
+    monkeypatch.setattr(deletion, "consume_sms_code", start_charge)
+
+    assert get_error(request_deletion(owner, sms_gateway)) == (409, "provider_money_unresolved")

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 from openpyxl import Workbook
 
+from kaizhang.imports import importing
 from tests.support.api_client import get_error
 from tests.support.catalog import create_category, create_product
 from tests.support.concurrency import run_concurrently
@@ -128,6 +129,24 @@ def test_repeated_client_ref_returns_the_first_result(owner):
     first, second = (import_file(owner, "members", MEMBERS, clientRef=client_ref) for _ in range(2))
 
     assert (second, first["acceptedRowCount"]) == (first, 3)
+
+
+def test_rows_of_every_batch_are_written_and_share_their_category(owner, monkeypatch):
+    monkeypatch.setattr(importing, "INSERT_BATCH_SIZE", 2)
+
+    import_file(owner, "products", build_csv("名称,售价,分类", *(f"商品{yuan},{yuan},水果" for yuan in range(1, 6))))
+
+    assert list_values(owner, "/products", "priceCents") == [100, 200, 300, 400, 500]
+    assert list_values(owner, "/categories", "name") == ["水果"]
+
+
+def test_import_that_is_refused_in_a_later_batch_writes_no_row(owner, monkeypatch):
+    monkeypatch.setattr(importing, "INSERT_BATCH_SIZE", 600)
+    content = build_csv("名称,售价,分类", *(f"商品{index},1,分类{index}" for index in range(1001)))
+
+    post_import(owner, "products", content)
+
+    assert owner.get("/products")["items"] == []
 
 
 def test_refused_import_writes_no_row(owner):

@@ -159,3 +159,11 @@ def test_filter_applies_before_a_search_is_cut_to_one_page(owner):
         create_member(owner, name)
 
     assert list_member_names(owner, search="王", filter="has_balance", limit=1) == ["王一"]
+
+
+@pytest.mark.parametrize("search", ["%", "_", "\ufe0f"])
+def test_wildcard_or_invisible_character_matches_the_middle_of_no_name(owner, search):
+    create_member(owner, "王小明妈妈")
+    create_member(owner, "张 三")
+
+    assert list_member_names(owner, search=search) == []

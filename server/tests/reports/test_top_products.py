@@ -71,3 +71,28 @@ def test_ranking_equals_that_of_the_sums_of_all_products(owner, runtime, seed):
     products = get_report(owner, "2027-01-08", "2027-01-10")["topProducts"]
 
     assert [(product["productId"], product["amountCents"]) for product in products] == expected
+
+
+def test_fewer_than_ten_products_are_all_listed(owner, clock):
+    sell_products(owner, create_product(owner, 100))
+    clock.advance(timedelta(days=1))
+    sell_products(owner, create_product(owner, 5000))
+
+    products = get_report(owner, "2027-01-10", "2027-01-11")["topProducts"]
+
+    assert [product["amountCents"] for product in products] == [5000, 100]
+
+
+def test_product_just_above_the_tenth_is_listed_although_most_of_its_days_are_below_average(owner, runtime):
+    rice_id, *other_ids = (create_product(owner, 100)["id"] for _ in range(11))
+    rice_cents = {(DATES[0], rice_id): 290, (DATES[1], rice_id): 330, (DATES[2], rice_id): 290}
+    insert_daily_totals(runtime, owner.store_id, rice_cents | {(DATES[2], each): 900 for each in other_ids})
+
+    assert get_report(owner, "2027-01-08", "2027-01-10")["topProducts"][0]["amountCents"] == 910
+
+
+def test_products_with_more_refunded_than_sold_are_ranked_last(owner, runtime):
+    product_ids = [create_product(owner, 100)["id"] for _ in range(10)]
+    insert_daily_totals(runtime, owner.store_id, {(DATES[2], each): -index for index, each in enumerate(product_ids)})
+
+    assert [product["productId"] for product in get_report(owner)["topProducts"]] == product_ids
