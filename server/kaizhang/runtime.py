@@ -1,6 +1,8 @@
 """The services and connections of one server process."""
 
 import asyncio
+from collections.abc import AsyncIterator
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
@@ -45,14 +47,21 @@ class Runtime:
         self.session_factory = create_session_factory(self.engine)
         self._write_semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
         self._read_semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = WeakValueDictionary()
+        self._connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
 
-    def get_write_semaphore(self, store_id: UUID) -> asyncio.Semaphore:
+    def queue_write(self, store_id: UUID) -> AbstractAsyncContextManager[None]:
         """A busy store's writes wait here, holding no thread or connection that another store needs."""
-        return self._write_semaphores.setdefault(store_id, asyncio.Semaphore(CONCURRENT_WRITES_PER_STORE))
+        return self._queue(self._write_semaphores.setdefault(store_id, asyncio.Semaphore(CONCURRENT_WRITES_PER_STORE)))
 
-    def get_read_semaphore(self, store_id: UUID) -> asyncio.Semaphore:
-        """Separate from the write semaphore, so that a store's own reads cannot delay its sales either."""
-        return self._read_semaphores.setdefault(store_id, asyncio.Semaphore(CONCURRENT_READS_PER_STORE))
+    def queue_read(self, store_id: UUID) -> AbstractAsyncContextManager[None]:
+        """Separate from the writes, so that a store's own reads cannot delay its sales either."""
+        return self._queue(self._read_semaphores.setdefault(store_id, asyncio.Semaphore(CONCURRENT_READS_PER_STORE)))
+
+    @asynccontextmanager
+    async def _queue(self, store_semaphore: asyncio.Semaphore) -> AsyncIterator[None]:
+        # Threads beyond the pool's size would only compete for the GIL, and be served out of order.
+        async with store_semaphore, self._connection_semaphore:
+            yield
 
 
 async def _get_runtime(connection: HTTPConnection) -> Runtime:

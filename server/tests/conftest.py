@@ -63,8 +63,8 @@ def shared_app(database_url, tmp_path_factory):
     app = create_app(create_dev_settings(database_url, tmp_path_factory.mktemp("uploads")), services)
     # An asyncio semaphore belongs to one event loop, and each request of the test client has its own. Without it the
     # store lock alone orders concurrent requests, as it does between server processes.
-    app.state.runtime.get_write_semaphore = lambda _store_id: nullcontext()
-    app.state.runtime.get_read_semaphore = lambda _store_id: nullcontext()
+    app.state.runtime.queue_write = lambda _store_id: nullcontext()
+    app.state.runtime.queue_read = lambda _store_id: nullcontext()
     yield app
     app.state.runtime.engine.dispose()
 

@@ -51,7 +51,7 @@ class StoreAccess:
 
     async def run_queued(self, write_step: Callable[[], Result]) -> Result:
         """Run one step of an async handler in a worker thread, holding the store's semaphore only for that step."""
-        async with self.runtime.get_write_semaphore(self.store_id):
+        async with self.runtime.queue_write(self.store_id):
             return await run_in_threadpool(write_step)
 
     @contextmanager
@@ -93,7 +93,7 @@ async def _queue_store_read(
     access = create_store_access(runtime, claims)
     # An async handler may wait for a provider or a file, and holds no shared thread meanwhile.
     is_async = inspect.iscoroutinefunction(request.scope["endpoint"])
-    async with nullcontext() if is_async else runtime.get_read_semaphore(access.store_id):
+    async with nullcontext() if is_async else runtime.queue_read(access.store_id):
         yield access
 
 
@@ -103,7 +103,7 @@ ReadAccess = Annotated[StoreAccess, Depends(_queue_store_read, scope="function")
 
 async def _queue_store_write(runtime: CurrentRuntime, claims: CurrentClaims) -> AsyncIterator[StoreAccess]:
     access = create_store_access(runtime, claims)
-    async with runtime.get_write_semaphore(access.store_id):
+    async with runtime.queue_write(access.store_id):
         yield access
 
 

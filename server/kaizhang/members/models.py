@@ -60,8 +60,8 @@ class Member(Base):
         Index(None, "store_id", "reversed_licence_plate"),
         Index(None, "store_id", "erased_at", "last_active_at"),
         Index(None, "store_id", "birth_month", "last_active_at"),
-        # Also covers the sum of all balances in a report.
-        Index(None, "store_id", "debt_cents", "balance_cents"),
+        Index(None, "store_id", "debt_cents"),
+        Index(None, "store_id", "has_balance", "balance_cents"),
         Index(None, "store_id", "joined_on"),
         CheckConstraint("bonus_cents >= 0 AND bonus_cents <= balance_cents", name="bonus_within_balance"),
         CheckConstraint("debt_cents >= 0", name="debt_not_negative"),
@@ -106,6 +106,8 @@ class Member(Base):
     reversed_licence_plate: Mapped[str | None] = mapped_column(
         String(MAX_LICENCE_PLATE_LENGTH), Computed("reverse(licence_plate)", persisted=True), deferred=True
     )
+    # MySQL sums the entries of one index value faster than those of a range.
+    has_balance: Mapped[bool | None] = mapped_column(Computed("balance_cents > 0", persisted=True), deferred=True)
     birth_month: Mapped[int | None] = mapped_column(Computed("month(birthday)", persisted=True), deferred=True)
     last_active_at: Mapped[datetime | None] = mapped_column(
         Computed("coalesce(last_visit_at, created_at)", persisted=True)

@@ -1,22 +1,17 @@
-"""Finds members through indexes, so that a search does not slow down as a store grows."""
+"""Member lists, their filters and their counts."""
 
-import re
 from datetime import timedelta
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Subquery, and_, func, or_, select, true, union
+from sqlalchemy import ColumnElement, Select, func, select, true
 from sqlalchemy.orm import selectinload
 
 from kaizhang.access.transactions import StoreTransaction
-from kaizhang.core.paging import PageQuery, fetch_page, limit_to_page
-from kaizhang.core.text import MOBILE_PHONE_PATTERN
+from kaizhang.core.paging import fetch_page
 from kaizhang.members.models import Member
-from kaizhang.members.schemas import MemberCountsOutput, MemberFilter, MemberQuery, normalize_identifier
+from kaizhang.members.schemas import MemberCountsOutput, MemberFilter, MemberQuery
+from kaizhang.members.text_search import SORT_COLUMNS, select_matching_members
 
 INACTIVITY_PERIOD = timedelta(days=30)
-MIN_PHONE_SUFFIX_LENGTH = 4
-MIN_PLATE_SUFFIX_LENGTH = 3
-SORT_COLUMNS = (Member.last_active_at, Member.id)
 
 
 def select_members(transaction: StoreTransaction, member_filter: MemberFilter = MemberFilter.ALL) -> Select[Member]:
@@ -45,48 +40,13 @@ def list_members(transaction: StoreTransaction, query: MemberQuery) -> tuple[lis
         conditions.append(Member.joined_on >= query.joined_from)
     if query.joined_to is not None:
         conditions.append(Member.joined_on <= query.joined_to)
-    statement = select(Member).where(Member.erased_at.is_(None)).options(selectinload(Member.cards))
     if query.search:
-        matches = _select_matches(select(Member.id).where(*conditions), query.search, query)
-        statement = statement.join(matches, matches.c.id == Member.id)
+        statement = select_matching_members(transaction, conditions, query.search, query)
     else:
-        statement = statement.where(*conditions)
+        statement = select(Member).where(*conditions)
+    # Not among `conditions`, because the search indexes do not cover it.
+    statement = statement.where(Member.erased_at.is_(None)).options(selectinload(Member.cards))
     return fetch_page(transaction.session, statement, query, SORT_COLUMNS)
-
-
-def _select_matches(member_ids: Select[UUID], text: str, query: PageQuery) -> Subquery:
-    """Each condition supplies one page from its own index. With OR, MySQL would scan the store in sort order."""
-    pages = [limit_to_page(member_ids.where(each), query, SORT_COLUMNS) for each in _build_search_conditions(text)]
-    return union(*pages).subquery()
-
-
-def _build_search_conditions(text: str) -> list[ColumnElement[bool]]:
-    identifier = normalize_identifier(text)
-    conditions = [
-        Member.name.startswith(text, autoescape=True),
-        Member.reversed_name.startswith(text[::-1], autoescape=True),
-        _build_name_middle_condition(text),
-        Member.card_number == identifier,
-    ]
-    if len(identifier) >= MIN_PLATE_SUFFIX_LENGTH:
-        conditions.append(Member.reversed_licence_plate.startswith(identifier[::-1], autoescape=True))
-    if re.fullmatch("[A-Z]+", identifier):
-        conditions.append(Member.pinyin_initials.startswith(identifier.lower(), autoescape=True))
-    full_phone = MOBILE_PHONE_PATTERN.fullmatch(identifier)
-    digits = full_phone[1] if full_phone else identifier
-    if digits.isdigit() and len(digits) >= MIN_PHONE_SUFFIX_LENGTH:
-        conditions += [Member.reversed_phone.startswith(digits[::-1], autoescape=True), Member.code == digits]
-    return conditions
-
-
-def _build_name_middle_condition(text: str) -> ColumnElement[bool]:
-    """Only names with a middle longer than `text` are scanned. Few Chinese names have more than three characters."""
-    shortest_name_length = len(text) + 2
-    can_contain_text = or_(
-        and_(Member.name_length == shortest_name_length, Member.name_middle == text),
-        Member.name_length > shortest_name_length,
-    )
-    return and_(can_contain_text, Member.name_middle.contains(text, autoescape=True))
 
 
 def count_rows(transaction: StoreTransaction, statement: Select[Member]) -> int:

@@ -4,7 +4,7 @@ from collections import Counter, defaultdict
 from datetime import date
 from typing import NamedTuple
 
-from sqlalchemy import and_, func, or_, select
+from sqlalchemy import func, select, true
 
 from kaizhang.access.transactions import StoreTransaction
 from kaizhang.members.models import Member
@@ -53,26 +53,18 @@ def load_revenue_by_date(transaction: StoreTransaction, first_date: date, last_d
 
 def load_member_figures(transaction: StoreTransaction, period: ReportRange) -> MemberFigures:
     members = select().select_from(Member).where(Member.store_id == transaction.store.id)
-    # Without the hints, MySQL would choose indexes that do not cover these queries.
-    new_member_count = (
-        members.with_hint(Member, "USE INDEX (ix_members_store_id_joined_on)")
-        .where(Member.joined_on.between(period.first_date, period.last_date))
-        .add_columns(func.count())
-        .correlate(None)
-        .scalar_subquery()
+    # With BETWEEN, MySQL would convert both dates again for each row.
+    new_members = members.where(Member.joined_on >= period.first_date, Member.joined_on <= period.last_date)
+    debtors = members.where(Member.debt_cents > 0)
+    figures = (
+        # For a period in which most members joined, MySQL would choose an index that does not cover the query.
+        new_members.with_hint(Member, "USE INDEX (ix_members_store_id_joined_on)").add_columns(func.count()),
+        debtors.add_columns(func.sum(Member.debt_cents)),
+        debtors.add_columns(func.count()),
+        members.where(Member.has_balance == true()).add_columns(func.sum(Member.balance_cents)),
     )
-    statement = (
-        members.with_hint(Member, "FORCE INDEX (ix_members_store_id_debt_cents_balance_cents)")
-        # In this form the condition is two ranges of the index, which leave out members without balance or debt.
-        .where(or_(Member.debt_cents > 0, and_(Member.debt_cents == 0, Member.balance_cents > 0)))
-        .add_columns(
-            new_member_count,
-            func.sum(Member.debt_cents),
-            func.count(func.nullif(Member.debt_cents, 0)),
-            func.sum(Member.balance_cents),
-        )
-    )
-    return MemberFigures(*(int(value or 0) for value in transaction.session.execute(statement).one()))
+    row = transaction.session.execute(select(*(figure.scalar_subquery() for figure in figures))).one()
+    return MemberFigures(*(int(value or 0) for value in row))
 
 
 def load_staff(transaction: StoreTransaction) -> list[Staff]:

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from kaizhang.members import text_search
 from tests.support.api_client import pick_fields
 from tests.support.catalog import create_product
 from tests.support.members import create_member, list_member_names, record_opening
@@ -167,3 +168,13 @@ def test_wildcard_or_invisible_character_matches_the_middle_of_no_name(owner, se
     create_member(owner, "张 三")
 
     assert list_member_names(owner, search=search) == []
+
+
+@pytest.mark.parametrize(("search", "expected_names"), [("王", ["小王", "王二", "王一"]), ("w", ["王二", "王一"])])
+def test_common_first_character_finds_the_same_members(owner, other_owner, monkeypatch, search, expected_names):
+    monkeypatch.setattr(text_search, "MAX_SORTED_MATCH_COUNT", 1)
+    for name in ("王一", "王二", "李三", "小王"):
+        create_member(owner, name)
+    create_member(other_owner, "王五")
+
+    assert list_member_names(owner, search=search) == expected_names
