@@ -20,6 +20,8 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 20
 # Above the usual 60 s of proxies, which would otherwise send a request on a connection that is being closed.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
+# uvloop accepts one connection in each iteration, which makes new clients of a saturated worker wait for seconds.
+EVENT_LOOP = "asyncio"
 
 
 def load_settings() -> ProductionSettings:
@@ -67,6 +69,7 @@ def run_server() -> None:
         host=settings.host,
         port=settings.port,
         workers=settings.worker_count,
+        loop=EVENT_LOOP,
         log_config=None,
         server_header=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,

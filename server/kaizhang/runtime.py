@@ -21,8 +21,8 @@ from kaizhang.settings import Settings
 
 # One write holds the store lock while the next prepares. Any more would only occupy threads and connections.
 CONCURRENT_WRITES_PER_STORE = 2
-# A long report leaves the store's other reads a slot.
-CONCURRENT_READS_PER_STORE = 2
+# Reads mostly compute, so a second one would add no throughput, and would double the GIL waits of other stores' sales.
+CONCURRENT_READS_PER_STORE = 1
 
 
 @dataclass(frozen=True)

@@ -6,7 +6,7 @@ import sys
 # After each statement a request must take the GIL again, and a computing thread, such as an export, keeps it for this
 # long. At the default of 5 ms, the 17 round trips of a sale would wait 85 ms.
 # A value below this one costs throughput under many clients.
-SWITCH_INTERVAL_SECONDS = 0.0003
+SWITCH_INTERVAL_SECONDS = 0.001
 
 
 def tune_interpreter() -> None:

@@ -2,9 +2,11 @@ import asyncio
 import threading
 
 import httpx2
+from anyio import to_thread
 
 from kaizhang.app import create_app
 from kaizhang.order_search import listing
+from tests.support.api_client import ApiClient
 
 # More than the connections of the pool.
 READ_COUNT = 15
@@ -40,5 +42,33 @@ def test_stalled_reads_of_one_store_leave_connections_for_another(runtime, owner
     app.state.runtime.engine.dispose()
 
     assert other_response.status_code == 200
-    assert stalled_count <= 2
+    assert stalled_count <= 1
     assert {response.status_code for response in responses} == {200}
+
+
+def test_requests_beyond_the_pool_size_wait_without_a_thread(http, runtime, monkeypatch):
+    owners = [ApiClient.register(http, runtime) for _ in range(3)]
+    has_stalled, release = threading.Event(), threading.Event()
+    list_orders = listing.list_orders
+
+    def list_orders_after_release(transaction, query):
+        has_stalled.set()
+        release.wait(timeout=30)
+        return list_orders(transaction, query)
+
+    monkeypatch.setattr(listing, "list_orders", list_orders_after_release)
+    app = create_app(runtime.settings.model_copy(update={"database_pool_size": 1}), runtime.services)
+
+    async def count_threads_during_stall():
+        async with httpx2.AsyncClient(transport=httpx2.ASGITransport(app), base_url="http://test") as client:
+            headers = [{"Authorization": f"Bearer {owner.token}"} for owner in owners]
+            reads = asyncio.gather(*(client.get("/orders", headers=each) for each in headers))
+            await asyncio.to_thread(has_stalled.wait, 30)
+            thread_count = to_thread.current_default_thread_limiter().borrowed_tokens
+            release.set()
+            return thread_count, [response.status_code for response in await reads]
+
+    result = asyncio.run(count_threads_during_stall())
+    app.state.runtime.engine.dispose()
+
+    assert result == (1, [200, 200, 200])
