@@ -1,4 +1,4 @@
-from sqlalchemy import func, or_, select
+from sqlalchemy import func, or_, select, true
 
 from kaizhang.access.transactions import StaffTransaction
 from kaizhang.account_deletion.schemas import DeletionPreviewOutput
@@ -8,13 +8,13 @@ from kaizhang.members.models import Member, MemberCard
 def build_deletion_preview(transaction: StaffTransaction) -> DeletionPreviewOutput:
     if not transaction.staff.is_owner:
         return DeletionPreviewOutput(deletes_store=False)
-    balance_cents, funded_member_count, debt_cents = transaction.session.execute(
-        select(
-            func.sum(Member.balance_cents),
-            func.count(func.nullif(Member.balance_cents, 0)),
-            func.sum(Member.debt_cents),
-        ).where(Member.store_id == transaction.store.id)
+    members = select().where(Member.store_id == transaction.store.id)
+    balance_cents, funded_member_count = transaction.session.execute(
+        members.where(Member.has_balance == true()).add_columns(func.sum(Member.balance_cents), func.count())
     ).one()
+    debt_cents = transaction.session.scalar(
+        members.where(Member.debt_cents > 0).add_columns(func.sum(Member.debt_cents))
+    )
     remaining_visit_count = transaction.session.scalar(
         select(func.sum(MemberCard.remaining_visits))
         .join(Member)
